@@ -1,0 +1,52 @@
+import type { Credential, HistoryEntry } from './credential';
+
+/** Returns `credential` with `password` recorded as a value that the site may have. */
+export function addCandidate(credential: Credential, password: string, now: string): Credential {
+  const isKnown =
+    password === credential.password || credential.history.some((entry) => entry.password === password);
+  if (isKnown) return credential;
+  return { ...credential, history: [{ password, kind: 'candidate', at: now }, ...credential.history] };
+}
+
+/**
+ * Returns `credential` with `password` as its current password and the replaced one in its history.
+ * The results of the checks belong to the replaced password, so they are reset.
+ */
+export function replacePassword(credential: Credential, password: string, now: string): Credential {
+  if (password === credential.password) return credential;
+  return {
+    ...credential,
+    password,
+    updatedAt: now,
+    isKept: false,
+    breachState: 'pending',
+    breachCount: 0,
+    breachCheckedAt: null,
+    patternResult: 'pending',
+    pendingPassword: credential.pendingPassword?.value === password ? null : credential.pendingPassword,
+    history: [
+      { password: credential.password, kind: 'previous', at: now },
+      ...credential.history.filter((entry) => entry.password !== password),
+    ],
+    isSavedInBrowser: false,
+  };
+}
+
+/** Returns `credential` as done with `password`. Its other candidates stay in the history as discarded. */
+export function completeRefresh(credential: Credential, password: string, now: string): Credential {
+  const refreshed = replacePassword(credential, password, now);
+  return {
+    ...refreshed,
+    status: 'done',
+    isKept: false,
+    pendingPassword: null,
+    history: refreshed.history.map((entry): HistoryEntry =>
+      entry.kind === 'candidate' ? { ...entry, kind: 'discarded' } : entry,
+    ),
+  };
+}
+
+/** True when a refreshed or copied password of `credential` exists only in this app. */
+export function hasUnsavedPassword(credential: Credential): boolean {
+  return !credential.isSavedInBrowser || credential.history.some((entry) => entry.kind === 'candidate');
+}
