@@ -1,0 +1,54 @@
+import { getPassphraseWords, isPassphraseWord } from '../wordLists/wordLists';
+
+const LETTER_POOL_SIZE = 26;
+const DIGIT_POOL_SIZE = 10;
+const SPECIAL_POOL_SIZE = 33;
+
+const LOWERCASE_PATTERN = /[a-z]/;
+const UPPERCASE_PATTERN = /[A-Z]/;
+const DIGIT_PATTERN = /[0-9]/;
+const SPECIAL_PATTERN = /[^A-Za-z0-9]/;
+const SURROGATE_PATTERN = /[\uD800-\uDBFF]/;
+
+/** Matches a first word and captures the separator after it. */
+const PASSPHRASE_START_PATTERN = /^[A-Za-z]{3,9}[0-9]?([-. _])/;
+/** Matches the digit that the generator can append to one word. */
+const ADDED_DIGIT_PATTERN = /[0-9](?=[-. _]|$)/;
+
+/** Returns the length of `password` in code points. */
+export function countCharacters(password: string): number {
+  return SURROGATE_PATTERN.test(password) ? Array.from(password).length : password.length;
+}
+
+/** True when `password` has a character outside `[A-Za-z0-9]`. */
+export function hasSpecialCharacter(password: string): boolean {
+  return SPECIAL_PATTERN.test(password);
+}
+
+/**
+ * Returns the word count when `password` is two or more bundled words, in any case, joined by one kind of
+ * separator, with at most one digit appended to one word. Returns 0 for any other password.
+ */
+export function countPassphraseWords(password: string): number {
+  const separator = PASSPHRASE_START_PATTERN.exec(password)?.[1];
+  if (separator === undefined) return 0;
+  const words = password.replace(ADDED_DIGIT_PATTERN, '').split(separator);
+  return words.every(isPassphraseWord) ? words.length : 0;
+}
+
+function computePoolSize(password: string): number {
+  return (
+    (LOWERCASE_PATTERN.test(password) ? LETTER_POOL_SIZE : 0) +
+    (UPPERCASE_PATTERN.test(password) ? LETTER_POOL_SIZE : 0) +
+    (DIGIT_PATTERN.test(password) ? DIGIT_POOL_SIZE : 0) +
+    (hasSpecialCharacter(password) ? SPECIAL_POOL_SIZE : 0)
+  );
+}
+
+/** Returns words × log2(list size) for a passphrase and length × log2(pool size) otherwise, rounded down. */
+export function computeEntropyBits(password: string): number {
+  if (password === '') return 0;
+  const wordCount = countPassphraseWords(password);
+  if (wordCount > 0) return Math.floor(wordCount * Math.log2(getPassphraseWords().length));
+  return Math.floor(countCharacters(password) * Math.log2(computePoolSize(password)));
+}
