@@ -1,0 +1,57 @@
+import type { Clock } from '../../src/ports';
+
+const START_TIME = new Date(2027, 0, 10, 12).getTime();
+
+export interface FakeClock extends Clock {
+  /** Moves both clocks forward by `durationMs` and fires the timers that become due, in order. */
+  advance(durationMs: number): void;
+  /** Moves the wall clock only, as the device's settings do. No timer fires. */
+  setTime(time: number): void;
+  getTimerCount(): number;
+  clearTimers(): void;
+}
+
+interface Timer {
+  dueTime: number;
+  callback(): void;
+}
+
+/** Returns a clock that starts at noon, local time, on 10 January 2027. */
+export function createFakeClock(): FakeClock {
+  const timers = new Set<Timer>();
+  let monotonicTime = 0;
+  let wallClockOffset = START_TIME;
+
+  function findDueTimer(endTime: number): Timer | undefined {
+    return Array.from(timers)
+      .filter((timer) => timer.dueTime <= endTime)
+      .sort((first, second) => first.dueTime - second.dueTime)[0];
+  }
+
+  return {
+    getTime: () => monotonicTime + wallClockOffset,
+    getMonotonicTime: () => monotonicTime,
+    startTimer(callback, delayMs) {
+      const timer = { callback, dueTime: monotonicTime + Math.max(0, delayMs) };
+      timers.add(timer);
+      return () => {
+        timers.delete(timer);
+      };
+    },
+    yieldToEventLoop: () => Promise.resolve(),
+    advance(durationMs) {
+      const endTime = monotonicTime + durationMs;
+      for (let timer = findDueTimer(endTime); timer; timer = findDueTimer(endTime)) {
+        timers.delete(timer);
+        monotonicTime = timer.dueTime;
+        timer.callback();
+      }
+      monotonicTime = endTime;
+    },
+    setTime(time) {
+      wallClockOffset = time - monotonicTime;
+    },
+    getTimerCount: () => timers.size,
+    clearTimers: () => timers.clear(),
+  };
+}

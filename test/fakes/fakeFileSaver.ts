@@ -1,0 +1,28 @@
+import type { FileSaver, FileSaveResult } from '../../src/ports';
+
+interface SavedFile {
+  fileName: string;
+  text: string;
+}
+
+export interface FakeFileSaver extends FileSaver {
+  /** Sets the result of every later save. The initial result is `saved`. */
+  setResult(result: FileSaveResult): void;
+  getSavedFiles(): SavedFile[];
+}
+
+export function createFakeFileSaver(): FakeFileSaver {
+  const savedFiles: SavedFile[] = [];
+  let saveResult: FileSaveResult = 'saved';
+
+  return {
+    async saveCsvFile(fileName, text) {
+      if (saveResult === 'saved') savedFiles.push({ fileName, text });
+      return saveResult;
+    },
+    setResult(result) {
+      saveResult = result;
+    },
+    getSavedFiles: () => [...savedFiles],
+  };
+}
