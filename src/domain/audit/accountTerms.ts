@@ -1,0 +1,54 @@
+import type { Credential } from '../credential/credential';
+import { normalizeSpelling } from './baseWord';
+import { countPassphraseWords } from './entropy';
+import type { GuessableReason } from './findings';
+
+const TERM_PATTERN = /[a-z\u00C0-\uFFFF]{4,}/g;
+/** A shorter term occurs by chance inside random passwords, so it counts only between non-letters. */
+const MIN_SUBSTRING_LENGTH = 5;
+/** Parts of names and hosts that do not identify a site. */
+const GENERIC_SITE_TERMS: ReadonlySet<string> = new Set([
+  'account',
+  'accounts',
+  'android',
+  'auth',
+  'http',
+  'https',
+  'info',
+  'login',
+  'mobile',
+  'online',
+  'secure',
+  'signin',
+]);
+
+function listTerms(text: string): string[] {
+  return text.toLowerCase().match(TERM_PATTERN) ?? [];
+}
+
+/** Returns the words of the part before `@`, and that part as a whole, with and without punctuation. */
+function listUsernameTerms(username: string): string[] {
+  const localPart = username.replace(/^@|@.*$/g, '');
+  const wholeTerms = [localPart, localPart.replace(/[._+-]/g, '')].map(normalizeSpelling);
+  return [...listTerms(localPart), ...wholeTerms];
+}
+
+function listSiteTerms({ name, host }: Credential): string[] {
+  return listTerms(`${name} ${host}`).filter((term) => !GENERIC_SITE_TERMS.has(term));
+}
+
+/** Returns the reason when the password of `credential` contains its username or its site's name. */
+export function findAccountTermReason(credential: Credential): GuessableReason | null {
+  const { password } = credential;
+  // The words of a generated passphrase are random, also when one of them equals a name.
+  if (countPassphraseWords(password) > 0) return null;
+
+  const normalizedPassword = normalizeSpelling(password);
+  const isInPassword = (term: string): boolean =>
+    normalizedPassword.includes(term) &&
+    (term.length >= MIN_SUBSTRING_LENGTH || listTerms(password).includes(term));
+
+  if (listUsernameTerms(credential.username).some(isInPassword)) return 'containsUsername';
+  if (listSiteTerms(credential).some(isInPassword)) return 'containsSiteName';
+  return null;
+}
