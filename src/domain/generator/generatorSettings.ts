@@ -1,5 +1,9 @@
 import * as v from 'valibot';
+import { getEnabledClasses } from './characterClasses';
+import { clampToRange } from './clampToRange';
 
+export const LENGTH_RANGE = { min: 8, max: 64 } as const;
+export const WORD_COUNT_RANGE = { min: 3, max: 10 } as const;
 export const SEPARATORS = ['-', '.', ' ', '_'] as const;
 
 export const generatorSettingsSchema = v.object({
@@ -33,3 +37,20 @@ export const DEFAULT_GENERATOR_SETTINGS: GeneratorSettings = {
   capitalize: false,
   addDigit: false,
 };
+
+/**
+ * Returns `settings` with `changes` applied and the length and word count clamped to their ranges.
+ * Returns `settings` itself when `changes` would disable every character class.
+ */
+export function changeSettings(
+  settings: GeneratorSettings,
+  changes: Partial<GeneratorSettings>,
+): GeneratorSettings {
+  const changed = { ...settings, ...changes };
+  if (getEnabledClasses(changed).length === 0) return settings;
+  return {
+    ...changed,
+    length: clampToRange(changed.length, LENGTH_RANGE),
+    words: clampToRange(changed.words, WORD_COUNT_RANGE),
+  };
+}

@@ -1,0 +1,34 @@
+import { unparse } from 'papaparse';
+import type { Credential } from '../credential/credential';
+import { containsFormula } from './spreadsheetFormula';
+
+/** Safari's columns, which include those that Chrome needs. */
+const HEADER = 'Title,URL,Username,Password,Notes,OTPAuth';
+const LINE_ENDING = '\r\n';
+
+interface CredentialExport {
+  csvText: string;
+  exportedCredentials: Credential[];
+  /** Not in `csvText`, because a spreadsheet would run one of their values as a formula. */
+  omittedCredentials: Credential[];
+}
+
+/**
+ * Builds a CSV file of the credentials whose password is not yet saved in the browser. Values are exact:
+ * escaping a formula would change the password that the browser imports, so such a row is omitted.
+ */
+export function exportCredentials(credentials: readonly Credential[]): CredentialExport {
+  const exportedCredentials: Credential[] = [];
+  const omittedCredentials: Credential[] = [];
+  for (const credential of credentials) {
+    if (credential.isSavedInBrowser) continue;
+    if (buildRow(credential).some(containsFormula)) omittedCredentials.push(credential);
+    else exportedCredentials.push(credential);
+  }
+  const rowsText = unparse(exportedCredentials.map(buildRow), { quotes: true, newline: LINE_ENDING });
+  return { csvText: HEADER + LINE_ENDING + rowsText, exportedCredentials, omittedCredentials };
+}
+
+function buildRow({ name, url, username, password, note }: Credential): string[] {
+  return [name, url, username, password, note, ''];
+}

@@ -1,0 +1,26 @@
+import type { GeneratorSettings } from './generatorSettings';
+
+const CHARACTER_CLASSES = ['lower', 'upper', 'digits', 'symbols'] as const;
+
+export type CharacterClass = (typeof CHARACTER_CLASSES)[number];
+
+export const SYMBOL_SETS = {
+  /** The symbols that sites with restrictive password rules accept most often. */
+  common: '!@#$',
+  /** All printable ASCII punctuation. */
+  all: '!"#$%&\'()*+,-./:;<=>?@[\\]^_`{|}~',
+} as const;
+
+export const ALPHANUMERIC_ALPHABETS = {
+  lower: 'abcdefghijklmnopqrstuvwxyz',
+  upper: 'ABCDEFGHIJKLMNOPQRSTUVWXYZ',
+  digits: '0123456789',
+} as const;
+
+export function getEnabledClasses(settings: GeneratorSettings): CharacterClass[] {
+  return CHARACTER_CLASSES.filter((characterClass) => settings[characterClass]);
+}
+
+export function isLastEnabledClass(settings: GeneratorSettings, characterClass: CharacterClass): boolean {
+  return settings[characterClass] && getEnabledClasses(settings).length === 1;
+}

@@ -1,0 +1,57 @@
+import type { PasswordPolicy } from '../credential/credential';
+import { ALPHANUMERIC_ALPHABETS, getEnabledClasses, SYMBOL_SETS } from './characterClasses';
+import { clampToRange } from './clampToRange';
+import type { GeneratorSettings } from './generatorSettings';
+import { POLICY_LENGTH_RANGE } from './passwordPolicy';
+
+const LOOK_ALIKE_PATTERN = /[0O1lI|]/g;
+
+export interface PasswordOptions {
+  mode: 'password';
+  length: number;
+  /** One non-empty alphabet for each required character class. */
+  alphabets: string[];
+}
+
+export interface PassphraseOptions {
+  mode: 'passphrase';
+  wordCount: number;
+  separator: string;
+  capitalize: boolean;
+  addDigit: boolean;
+}
+
+/** Returns only the options that affect the generated value, in a canonical form. */
+export function resolveOptions(
+  settings: GeneratorSettings,
+  policy: PasswordPolicy | null,
+): PasswordOptions | PassphraseOptions {
+  if (policy !== null) {
+    // Filtering the full set drops repeated and non-symbol characters, and makes the order canonical.
+    const symbols = [...SYMBOL_SETS.all].filter((symbol) => policy.symbols.includes(symbol)).join('');
+    const alphabets = [...Object.values(ALPHANUMERIC_ALPHABETS), symbols];
+    return buildPasswordOptions(
+      clampToRange(policy.maxLength, POLICY_LENGTH_RANGE),
+      alphabets,
+      settings.avoidSimilar,
+    );
+  }
+  if (settings.mode === 'passphrase') {
+    const { words, separator, capitalize, addDigit } = settings;
+    return { mode: 'passphrase', wordCount: words, separator, capitalize, addDigit };
+  }
+  const alphabets = getEnabledClasses(settings).map((characterClass) =>
+    characterClass === 'symbols' ? SYMBOL_SETS[settings.symbolSet] : ALPHANUMERIC_ALPHABETS[characterClass],
+  );
+  return buildPasswordOptions(settings.length, alphabets, settings.avoidSimilar);
+}
+
+function buildPasswordOptions(length: number, alphabets: string[], avoidSimilar: boolean): PasswordOptions {
+  return {
+    mode: 'password',
+    length,
+    alphabets: alphabets
+      .map((alphabet) => (avoidSimilar ? alphabet.replace(LOOK_ALIKE_PATTERN, '') : alphabet))
+      .filter((alphabet) => alphabet !== ''),
+  };
+}
