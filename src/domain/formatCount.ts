@@ -1,0 +1,14 @@
+/** Returns `count` with thousands separators. `toLocaleString` is slow on Hermes, and rows call this. */
+export function formatNumber(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Returns, for example, "1 login" or "1,204 logins". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns, for example, "9,204" or, from a million on, "52M". */
+export function formatCompactNumber(count: number): string {
+  return count >= 1_000_000 ? `${Math.floor(count / 1_000_000)}M` : formatNumber(count);
+}

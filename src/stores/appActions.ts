@@ -1,0 +1,99 @@
+import type { Adapters, LifecycleEvent } from '../ports';
+import type { AuditStore } from './auditStore';
+import type { ClipboardStore } from './clipboardStore';
+import type { GeneratorStore } from './generatorStore';
+import type { ImportStore } from './importStore';
+import type { LockStore } from './lockStore';
+import type { NoticeStore } from './noticeStore';
+import type { VaultStore } from './vaultStore';
+
+export interface AppActions {
+  /** Loads the stored data and resumes what a restart interrupted. Also the Retry for unreadable data. */
+  startApp(): Promise<void>;
+  /** Returns the function that unsubscribes. */
+  subscribeToLifecycle(): () => void;
+  /** Resolves to false when any stored data may remain. */
+  deleteAllData(): Promise<boolean>;
+}
+
+interface Dependencies {
+  auditStore: AuditStore;
+  clipboardStore: ClipboardStore;
+  generatorStore: GeneratorStore;
+  importStore: ImportStore;
+  lockStore: LockStore;
+  noticeStore: NoticeStore;
+  vaultStore: VaultStore;
+}
+
+export function createAppActions(
+  { appLifecycle, screenPrivacy }: Pick<Adapters, 'appLifecycle' | 'screenPrivacy'>,
+  {
+    auditStore,
+    clipboardStore,
+    generatorStore,
+    importStore,
+    lockStore,
+    noticeStore,
+    vaultStore,
+  }: Dependencies,
+): AppActions {
+  async function protectScreen(): Promise<void> {
+    try {
+      await screenPrivacy.enableProtection();
+    } catch {
+      noticeStore
+        .getState()
+        .showNotice({
+          kind: 'warning',
+          message: 'This phone may show the app’s content in the app switcher.',
+        });
+    }
+  }
+
+  async function handleLifecycleEvent(event: LifecycleEvent): Promise<void> {
+    switch (event) {
+      case 'background':
+        lockStore.getState().handleBackground();
+        // The system may end the process at any time from here on.
+        return auditStore.getState().flushResults();
+      case 'foreground':
+        return lockStore.getState().handleForeground();
+      case 'focus':
+        return clipboardStore.getState().enforceDeadline();
+    }
+  }
+
+  return {
+    async startApp() {
+      await Promise.all([
+        protectScreen(),
+        importStore.getState().deleteTemporaryFiles(),
+        vaultStore.getState().loadVault(),
+      ]);
+      if (vaultStore.getState().loadState !== 'loaded') return;
+      generatorStore.getState().resetGenerator();
+      await lockStore.getState().lockAtLaunch();
+      await Promise.all([
+        clipboardStore.getState().restoreDeadline(),
+        lockStore.getState().unlock(),
+        auditStore.getState().checkPendingPatterns(),
+      ]);
+    },
+
+    subscribeToLifecycle: () => appLifecycle.subscribe((event) => void handleLifecycleEvent(event)),
+
+    async deleteAllData() {
+      // Everything that could start a save stops first: a save after the erase would create a new key.
+      auditStore.getState().resetAudit();
+      importStore.getState().discardImport();
+      noticeStore.getState().dismissNotice();
+      await clipboardStore.getState().clearCopiedText();
+      await importStore.getState().deleteTemporaryFiles();
+      const isErased = await vaultStore.getState().eraseVault();
+      generatorStore.getState().resetGenerator();
+      if (isErased) await lockStore.getState().lockAtLaunch();
+      return isErased;
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { Adapters, Clock } from '../ports';
+import { createAppActions, type AppActions } from './appActions';
+import { createAuditStore, type AuditStore } from './auditStore';
+import { createClipboardStore, type ClipboardStore } from './clipboardStore';
+import { createCredentialActions, type CredentialActions } from './credentialActions';
+import { createExportActions, type ExportActions } from './exportActions';
+import { createGeneratorStore, type GeneratorStore } from './generatorStore';
+import { createImportStore, type ImportStore } from './importStore';
+import { createLockStore, type LockStore } from './lockStore';
+import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { createRefreshActions, type RefreshActions } from './refreshActions';
+import { createVaultStore, type VaultStore } from './vaultStore';
+
+/** A store holds state that the UI subscribes to. Actions hold none and coordinate the stores. */
+export interface Stores {
+  auditStore: AuditStore;
+  clipboardStore: ClipboardStore;
+  generatorStore: GeneratorStore;
+  importStore: ImportStore;
+  lockStore: LockStore;
+  noticeStore: NoticeStore;
+  vaultStore: VaultStore;
+  appActions: AppActions;
+  credentialActions: CredentialActions;
+  exportActions: ExportActions;
+  refreshActions: RefreshActions;
+  clock: Clock;
+}
+
+export function createStores(adapters: Adapters): Stores {
+  const noticeStore = createNoticeStore(adapters);
+  const vaultStore = createVaultStore(adapters, noticeStore);
+  const auditStore = createAuditStore(adapters, vaultStore);
+  const clipboardStore = createClipboardStore(adapters, vaultStore, noticeStore);
+  const lockStore = createLockStore(adapters, vaultStore, noticeStore);
+  const generatorStore = createGeneratorStore(adapters, vaultStore, clipboardStore);
+  const importStore = createImportStore(adapters, { auditStore, lockStore, noticeStore, vaultStore });
+  const stores = {
+    auditStore,
+    clipboardStore,
+    generatorStore,
+    importStore,
+    lockStore,
+    noticeStore,
+    vaultStore,
+  };
+
+  return {
+    ...stores,
+    appActions: createAppActions(adapters, stores),
+    credentialActions: createCredentialActions(vaultStore, auditStore),
+    exportActions: createExportActions(adapters, vaultStore, lockStore),
+    refreshActions: createRefreshActions(adapters, stores),
+    clock: adapters.clock,
+  };
+}

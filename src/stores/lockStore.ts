@@ -1,0 +1,130 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  hasTimeoutElapsed,
+  LOCK_TIMEOUT_MS,
+  SYSTEM_UI_LOCK_TIMEOUT_MS,
+  type ClockReading,
+} from '../domain/lock/lockTimeout';
+import type { Adapters, AuthenticationResult } from '../ports';
+import type { NoticeStore } from './noticeStore';
+import type { VaultStore } from './vaultStore';
+
+interface LockState {
+  /** `undetermined` until `lockAtLaunch` has decided, so that no content shows before it. */
+  lockStatus: 'undetermined' | 'locked' | 'unlocked';
+  isInBackground: boolean;
+  hasScreenLock: boolean;
+  hasAuthenticationFailed: boolean;
+  lockAtLaunch(): Promise<void>;
+  unlock(): Promise<void>;
+  /** Both directions need authentication: turning the lock on proves that the user can pass it. */
+  setLockEnabled(isLockEnabled: boolean): Promise<void>;
+  /** Resolves to true after authentication, or when the device has no screen lock to ask for. */
+  confirmOwner(promptMessage: string): Promise<boolean>;
+  /** Runs `task`, which shows a system prompt or picker, without counting it as leaving the app. */
+  runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
+  handleBackground(): void;
+  handleForeground(): Promise<void>;
+}
+
+export type LockStore = StoreApi<LockState>;
+
+export function createLockStore(
+  { authenticator, clock }: Pick<Adapters, 'authenticator' | 'clock'>,
+  vaultStore: VaultStore,
+  noticeStore: NoticeStore,
+): LockStore {
+  let systemUiCount = 0;
+  let backgroundPeriod: { start: ClockReading; timeoutMs: number } | null = null;
+
+  const readClock = (): ClockReading => ({ time: clock.getTime(), monotonicTime: clock.getMonotonicTime() });
+  const isLockEnabled = (): boolean => vaultStore.getState().vault.isLockEnabled === true;
+
+  return createStore<LockState>((set, get) => {
+    function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+      return get().runWithSystemUi(() => authenticator.authenticate(promptMessage));
+    }
+
+    async function refreshScreenLockState(): Promise<void> {
+      set({ hasScreenLock: await authenticator.hasScreenLock() });
+    }
+
+    return {
+      lockStatus: 'undetermined',
+      isInBackground: false,
+      hasScreenLock: false,
+      hasAuthenticationFailed: false,
+
+      async lockAtLaunch() {
+        await refreshScreenLockState();
+        set({ lockStatus: isLockEnabled() ? 'locked' : 'unlocked' });
+      },
+
+      async unlock() {
+        if (get().lockStatus !== 'locked' || systemUiCount > 0) return;
+        const result = await authenticate('Unlock your passwords');
+        if (result === 'cancelled' || result === 'failed') {
+          set({ hasAuthenticationFailed: result === 'failed' });
+          return;
+        }
+        set({
+          lockStatus: 'unlocked',
+          hasAuthenticationFailed: false,
+          hasScreenLock: result === 'succeeded',
+        });
+        if (result === 'unavailable') {
+          noticeStore
+            .getState()
+            .showNotice({
+              kind: 'warning',
+              message: 'App lock is off because this phone has no screen lock.',
+            });
+        }
+      },
+
+      async setLockEnabled(isLockEnabled) {
+        if (!(await get().confirmOwner(isLockEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
+        await vaultStore.getState().updateVault((vault) => ({ ...vault, isLockEnabled }));
+      },
+
+      async confirmOwner(promptMessage) {
+        const result = await authenticate(promptMessage);
+        if (result === 'failed') {
+          noticeStore
+            .getState()
+            .showNotice({ kind: 'warning', message: 'Couldn’t confirm that it’s you. Try again.' });
+        }
+        return result === 'succeeded' || result === 'unavailable';
+      },
+
+      async runWithSystemUi(task) {
+        systemUiCount += 1;
+        try {
+          return await task();
+        } finally {
+          systemUiCount -= 1;
+        }
+      },
+
+      handleBackground() {
+        backgroundPeriod ??= {
+          start: readClock(),
+          timeoutMs: systemUiCount > 0 ? SYSTEM_UI_LOCK_TIMEOUT_MS : LOCK_TIMEOUT_MS,
+        };
+        set({ isInBackground: true });
+      },
+
+      async handleForeground() {
+        const mustLock =
+          backgroundPeriod !== null &&
+          isLockEnabled() &&
+          hasTimeoutElapsed(backgroundPeriod.start, readClock(), backgroundPeriod.timeoutMs);
+        backgroundPeriod = null;
+        // One synchronous update, so that no frame shows content between the cover and the lock.
+        set({ isInBackground: false, lockStatus: mustLock ? 'locked' : get().lockStatus });
+        await refreshScreenLockState();
+        if (mustLock) await get().unlock();
+      },
+    };
+  });
+}

@@ -1,0 +1,107 @@
+import type { Credential, PasswordPolicy, PendingPassword } from '../domain/credential/credential';
+import { markAsUpdated } from '../domain/refresh/markAsUpdated';
+import {
+  applyPasswordPolicy,
+  ensurePendingPassword,
+  recordCandidate,
+  regeneratePendingPassword,
+} from '../domain/refresh/pendingPassword';
+import type { Adapters } from '../ports';
+import type { AuditStore } from './auditStore';
+import type { ClipboardStore } from './clipboardStore';
+import type { NoticeStore } from './noticeStore';
+import type { VaultStore } from './vaultStore';
+
+/** A second Mark as Updated within this interval, with no copy in between, is a double tap. */
+const DOUBLE_TAP_INTERVAL_MS = 800;
+
+/**
+ * Each action resolves to false when it changed nothing. `shownPassword` is the value on screen: passing it
+ * in means that a regeneration still being saved cannot change what is copied or stored.
+ */
+export interface RefreshActions {
+  preparePassword(credentialId: string): Promise<boolean>;
+  regeneratePassword(credentialId: string): Promise<boolean>;
+  setOwnPassword(credentialId: string, value: string): Promise<boolean>;
+  setPasswordPolicy(credentialId: string, policy: PasswordPolicy | null): Promise<boolean>;
+  /** Saves `shownPassword` in the history, then copies it. Copies nothing when the save fails. */
+  copyNewPassword(credentialId: string, shownPassword: PendingPassword): Promise<boolean>;
+  markAsUpdated(credential: Credential, shownPassword: PendingPassword): Promise<boolean>;
+  openSite(url: string): Promise<void>;
+}
+
+interface Dependencies {
+  auditStore: AuditStore;
+  clipboardStore: ClipboardStore;
+  noticeStore: NoticeStore;
+  vaultStore: VaultStore;
+}
+
+export function createRefreshActions(
+  {
+    clock,
+    cryptoProvider,
+    haptics,
+    urlOpener,
+  }: Pick<Adapters, 'clock' | 'cryptoProvider' | 'haptics' | 'urlOpener'>,
+  { auditStore, clipboardStore, noticeStore, vaultStore }: Dependencies,
+): RefreshActions {
+  const { updateVault, updateVaultWithUndo } = vaultStore.getState();
+  const { getRandomUint32 } = cryptoProvider;
+  let markBlockedUntil = -Infinity;
+
+  return {
+    preparePassword: (credentialId) =>
+      updateVault((vault) => ensurePendingPassword(vault, credentialId, getRandomUint32), { isSilent: true }),
+
+    regeneratePassword: (credentialId) =>
+      updateVault((vault) => regeneratePendingPassword(vault, credentialId, getRandomUint32)),
+
+    setOwnPassword: (credentialId, value) =>
+      updateVault(
+        (vault, { now }) =>
+          recordCandidate(vault, credentialId, { value, optionsKey: null, isCopied: false }, now),
+        {
+          isSilent: true,
+        },
+      ),
+
+    setPasswordPolicy: (credentialId, policy) =>
+      updateVault((vault) => applyPasswordPolicy(vault, credentialId, policy, getRandomUint32)),
+
+    async copyNewPassword(credentialId, shownPassword) {
+      markBlockedUntil = -Infinity;
+      const isSaved = await updateVault((vault, { now }) =>
+        recordCandidate(vault, credentialId, { ...shownPassword, isCopied: true }, now),
+      );
+      return isSaved && clipboardStore.getState().copyText(shownPassword.value);
+    },
+
+    async markAsUpdated({ id, name }, shownPassword) {
+      if (clock.getMonotonicTime() < markBlockedUntil) return false;
+      markBlockedUntil = Infinity;
+      const isSaved = await updateVaultWithUndo(
+        (vault, context) => markAsUpdated(vault, id, shownPassword, context),
+        {
+          message: `${name} updated`,
+          resumedCredentialId: id,
+        },
+      );
+      markBlockedUntil = isSaved ? clock.getMonotonicTime() + DOUBLE_TAP_INTERVAL_MS : -Infinity;
+      if (!isSaved) return false;
+      haptics.playSuccess();
+      void auditStore.getState().checkPassword(shownPassword.value);
+      return true;
+    },
+
+    async openSite(url) {
+      if (await urlOpener.openUrl(url)) return;
+      noticeStore
+        .getState()
+        .showNotice({
+          kind: 'warning',
+          message: 'Couldn’t open the site. Open it in your browser yourself.',
+        });
+    },
+  };
+}
