@@ -1,0 +1,109 @@
+import Papa from 'papaparse';
+
+export interface CsvDialect {
+  separator: string;
+  /** True when one space after a separator belongs to the separator. */
+  isPadded: boolean;
+}
+
+/** The text of one row, without its line ending. */
+export interface CsvRecord {
+  rowNumber: number;
+  text: string;
+  isWellFormed: boolean;
+}
+
+interface SplitOptions {
+  dialect: CsvDialect;
+  columnCount: number;
+  firstRowNumber: number;
+  maxRecordCount: number;
+  /** Tells a row that an unclosed quote has absorbed from a line of a multi-line cell. */
+  isDataRow: (line: string) => boolean;
+}
+
+export const LINE_BREAK_PATTERN = /\r\n?|\n/;
+
+/** These two bound the backtracking stack of the regular expression engine. */
+const MAX_CELL_COUNT = 1000;
+const MAX_ESCAPED_QUOTE_COUNT = 50_000;
+
+/**
+ * Splits `text` into its non-blank records; returns null as soon as there are more than `maxRecordCount`.
+ *
+ * Papa Parse cannot find these boundaries: it accepts one kind of line ending per file, and after a broken
+ * quote it reads the following rows into the same cell. Here a malformed record ends with its first line.
+ */
+export function splitRecords(text: string, options: SplitOptions): CsvRecord[] | null {
+  const { dialect, columnCount, firstRowNumber, maxRecordCount, isDataRow } = options;
+  const patterns = createPatterns(dialect, columnCount);
+  const records: CsvRecord[] = [];
+
+  function readRecord(offset: number, rowNumber: number): CsvRecord {
+    const line = matchAt(patterns.line, text, offset) ?? '';
+    if (!line.includes('"') || patterns.singleLineRecord.test(line)) {
+      return { rowNumber, text: line, isWellFormed: true };
+    }
+    const multiLineText = matchAt(patterns.multiLineRecord, text, offset);
+    if (multiLineText === undefined || multiLineText.split(LINE_BREAK_PATTERN).slice(1).some(isDataRow)) {
+      return { rowNumber, text: line, isWellFormed: false };
+    }
+    return { rowNumber, text: multiLineText, isWellFormed: true };
+  }
+
+  for (let offset = 0, rowNumber = firstRowNumber; offset < text.length; rowNumber += 1) {
+    const record = readRecord(offset, rowNumber);
+    if (!patterns.blankRecord.test(record.text)) records.push(record);
+    if (records.length > maxRecordCount) return null;
+    offset += record.text.length;
+    offset += text.startsWith('\r\n', offset) ? 2 : 1;
+  }
+  return records;
+}
+
+/** Returns the cells of each of `recordTexts`, which must be well formed. */
+export function parseCells(recordTexts: readonly string[], dialect: CsvDialect): string[][] {
+  const { separator, isPadded } = dialect;
+  const paddedCellPattern = new RegExp(`(${getCellSource(separator, '')})[${separator}] ?`, 'gy');
+  const unpaddedTexts = isPadded
+    ? recordTexts.map((text) => text.replace(paddedCellPattern, `$1${separator}`))
+    : recordTexts;
+  const { data } = Papa.parse<string[]>(`${unpaddedTexts.join('\n')}\n`, {
+    delimiter: separator,
+    newline: '\n',
+  });
+  return data.slice(0, recordTexts.length);
+}
+
+function createPatterns(
+  { separator, isPadded }: CsvDialect,
+  columnCount: number,
+): Record<'line' | 'singleLineRecord' | 'multiLineRecord' | 'blankRecord', RegExp> {
+  // The lookahead makes the padding unambiguous; ` ?` would backtrack exponentially.
+  const delimiter = isPadded ? `[${separator}](?: |(?! ))` : `[${separator}]`;
+  const lenientCell = getCellSource(separator, '');
+  // A multi-line record allows no quote in an unquoted cell and no surplus value: both indicate that
+  // an unclosed quote has paired with a quote of a later row.
+  const strictCell = getCellSource(separator, '"');
+  return {
+    line: /[^\r\n]*/y,
+    singleLineRecord: new RegExp(`^${lenientCell}(?:${delimiter}${lenientCell}){0,${MAX_CELL_COUNT}}$`),
+    multiLineRecord: new RegExp(
+      `${strictCell}(?:${delimiter}${strictCell}){0,${columnCount - 1}}[${separator}]*(?=[\\r\\n]|$)`,
+      'y',
+    ),
+    blankRecord: new RegExp(`^[\\s${separator}]*(?:""(?!")[\\s${separator}]*){0,${MAX_CELL_COUNT}}$`),
+  };
+}
+
+/** Returns the pattern source of a quoted, an unquoted or an empty cell. */
+function getCellSource(separator: string, excludedFromUnquoted: string): string {
+  const quotedCell = `"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}" *`;
+  const unquotedCell = `[^"${separator}\\r\\n][^${excludedFromUnquoted}${separator}\\r\\n]*`;
+  return `(?:${quotedCell}|${unquotedCell}|)`;
+}
+
+function matchAt(stickyPattern: RegExp, text: string, offset: number): string | undefined {
+  stickyPattern.lastIndex = offset;
+  return stickyPattern.exec(text)?.[0];
+}

@@ -1,0 +1,11 @@
+import type { ExportRow } from './parsedExport';
+
+/**
+ * Returns the identity of a login: its host (its name when it has none) and its case-insensitive username.
+ * The parts are length-prefixed, so a password can be appended without ambiguity.
+ */
+export function getLoginKey(login: Pick<ExportRow, 'host' | 'name' | 'username'>): string {
+  const site = login.host || ` ${login.name}`;
+  const username = login.username.trim().toLowerCase();
+  return `${site.length},${username.length},${site}${username}`;
+}

@@ -1,0 +1,146 @@
+import type { ChangeContext } from '../changeContext';
+import type { Credential, ExportFormat } from '../credential/credential';
+import { replacePassword } from '../credential/passwordHistory';
+import { completeExportedRefreshes } from './completeExportedRefreshes';
+import { LINE_BREAK_PATTERN } from './csvRecords';
+import { findLoginMatches, type LoginMatch } from './loginMatches';
+import type { ExportRow, ParsedExport } from './parsedExport';
+
+export interface MergeOutcome {
+  kind: 'added' | 'unchanged' | 'completed' | 'stale' | 'updated';
+  rowNumber: number;
+  credentialId: string;
+  name: string;
+  username: string;
+}
+
+interface MergeState {
+  now: string;
+  completedById: ReadonlyMap<string, Credential>;
+  mergedById: Map<string, Credential>;
+  outcomesByRow: Map<ExportRow, MergeOutcome>;
+}
+
+/**
+ * Returns `credentials` merged with the rows of `parsedExport`, and one outcome for each row, in row order.
+ * A credential that does not change retains its object identity; added ones come last.
+ * The merge is idempotent, independent of the row order, and never drops a current or history password.
+ */
+export function mergeCredentials(
+  credentials: readonly Credential[],
+  parsedExport: ParsedExport,
+  context: ChangeContext,
+): { credentials: Credential[]; outcomes: MergeOutcome[] } {
+  const matches = findLoginMatches(credentials, parsedExport.rows);
+  // Refreshes complete first, because they also change the group members that have other login keys.
+  const completedById = completeExportedRefreshes(credentials, matches, context.now);
+  const state: MergeState = {
+    now: context.now,
+    completedById,
+    mergedById: new Map(completedById),
+    outcomesByRow: new Map(),
+  };
+  for (const match of matches) mergeLogin(match, state);
+
+  const mergedCredentials = credentials.map(
+    (credential) => state.mergedById.get(credential.id) ?? credential,
+  );
+  const outcomes: MergeOutcome[] = [];
+  for (const row of parsedExport.rows) {
+    const outcome = state.outcomesByRow.get(row);
+    if (outcome) {
+      outcomes.push(outcome);
+    } else {
+      const credential = createCredential(row, parsedExport.format, context);
+      mergedCredentials.push(credential);
+      outcomes.push(createOutcome('added', row, credential));
+    }
+  }
+  return { credentials: mergedCredentials, outcomes };
+}
+
+/** Records in `state` the outcome of each row of `match` that belongs to a stored credential. */
+function mergeLogin({ credentials, rowsByPassword }: LoginMatch, state: MergeState): void {
+  const { completedById, mergedById, outcomesByRow } = state;
+  const unmatchedCredentials: Credential[] = [];
+
+  for (const storedCredential of credentials) {
+    const credential = completedById.get(storedCredential.id) ?? storedCredential;
+    const currentRow = rowsByPassword.get(credential.password);
+    if (currentRow) {
+      const kind = credential === storedCredential ? 'unchanged' : 'completed';
+      mergedById.set(credential.id, markSavedInBrowser(credential, currentRow));
+      outcomesByRow.set(currentRow, createOutcome(kind, currentRow, credential));
+    }
+
+    const staleRows = credential.history.flatMap((entry) => rowsByPassword.get(entry.password) ?? []);
+    for (const row of staleRows) {
+      if (!outcomesByRow.has(row)) outcomesByRow.set(row, createOutcome('stale', row, credential));
+    }
+    if (!currentRow && staleRows.length === 0) unmatchedCredentials.push(credential);
+  }
+
+  // With several unmatched rows or credentials the pairing is unknown, so the rows are added instead.
+  const credential = getOnlyElement(unmatchedCredentials);
+  if (!credential?.host) return;
+  const row = getOnlyElement([...rowsByPassword.values()].filter((entry) => !outcomesByRow.has(entry)));
+  if (!row) return;
+  mergedById.set(credential.id, updateCredential(credential, row, state.now));
+  outcomesByRow.set(row, createOutcome('updated', row, credential));
+}
+
+function getOnlyElement<Element>(elements: readonly Element[]): Element | undefined {
+  return elements.length === 1 ? elements[0] : undefined;
+}
+
+function markSavedInBrowser(credential: Credential, row: ExportRow): Credential {
+  const note = mergeNotes(credential.note, row.note);
+  if (credential.isSavedInBrowser && note === credential.note) return credential;
+  return { ...credential, note, isSavedInBrowser: true };
+}
+
+function updateCredential(credential: Credential, row: ExportRow, now: string): Credential {
+  const updatedCredential = markSavedInBrowser(replacePassword(credential, row.password, now), row);
+  return { ...updatedCredential, status: 'todo', accountGroupId: null };
+}
+
+/** Returns `storedNote` followed by the lines of `exportedNote` that it lacks. */
+function mergeNotes(storedNote: string, exportedNote: string): string {
+  if (storedNote === '' || storedNote === exportedNote) return exportedNote;
+  const storedLines = new Set(storedNote.split(LINE_BREAK_PATTERN));
+  const newLines = exportedNote
+    .split(LINE_BREAK_PATTERN)
+    .filter((line) => line !== '' && !storedLines.has(line));
+  return [storedNote, ...newLines].join('\n');
+}
+
+function createCredential(row: ExportRow, source: ExportFormat, context: ChangeContext): Credential {
+  return {
+    id: context.createId(),
+    name: row.name,
+    url: row.url,
+    host: row.host,
+    username: row.username,
+    password: row.password,
+    note: row.note,
+    source,
+    importedAt: context.now,
+    updatedAt: context.now,
+    status: 'todo',
+    isKept: false,
+    breachState: 'pending',
+    breachCount: 0,
+    breachCheckedAt: null,
+    patternResult: 'pending',
+    pendingPassword: null,
+    history: [],
+    isSavedInBrowser: true,
+    accountGroupId: null,
+    passwordPolicy: null,
+  };
+}
+
+function createOutcome(kind: MergeOutcome['kind'], row: ExportRow, credential: Credential): MergeOutcome {
+  const { id: credentialId, name, username } = credential;
+  return { kind, rowNumber: row.rowNumber, credentialId, name, username };
+}
