@@ -1,0 +1,62 @@
+// Runs the app's import and local audit on one file and prints the result as JSON. It makes no request.
+// Usage: npm run --silent audit-file -- <path>
+import { randomUUID } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import { describeImportError } from '../src/domain/import/importError';
+import { findFileSizeError } from '../src/domain/import/importLimits';
+import { mergeCredentials } from '../src/domain/import/mergeCredentials';
+import type { ParsedExport, ReadResult } from '../src/domain/import/parsedExport';
+import { readExportFile } from '../src/domain/import/readExportFile';
+import { buildQueue, type QueueItem } from '../src/domain/queue/buildQueue';
+import { loadPatternMatcher } from '../src/services/patternChecker';
+
+async function readExportPath(filePath: string): Promise<ReadResult> {
+  let bytes: Uint8Array;
+  try {
+    const sizeError = findFileSizeError(filePath, (await stat(filePath)).size);
+    if (sizeError) return { kind: 'refused', error: sizeError };
+    bytes = await readFile(filePath);
+  } catch {
+    return { kind: 'refused', error: { kind: 'unreadableFile' } };
+  }
+  return readExportFile(bytes);
+}
+
+async function auditExport(parsedExport: ParsedExport): Promise<object> {
+  const context = { now: new Date().toISOString(), createId: randomUUID };
+  const matchPattern = await loadPatternMatcher();
+  const credentials = mergeCredentials([], parsedExport, context).credentials.map((credential) => ({
+    ...credential,
+    patternResult: matchPattern(credential.password),
+  }));
+  const { format, rowCount, skippedRows } = parsedExport;
+  return { format, rowCount, skippedRows, credentials: buildQueue(credentials).map(formatQueueItem) };
+}
+
+function formatQueueItem({ credential, findings, riskScore }: QueueItem): object {
+  const { name, url, host, username, password, note } = credential;
+  const { weak, short, noSpecial, guessable, reusedCount, entropyBits } = findings;
+  const localFindings = { weak, short, noSpecial, guessable, reusedCount, entropyBits };
+  return { name, url, host, username, password, note, riskScore, findings: localFindings };
+}
+
+/** Returns the exit status. */
+async function runCommand(filePath: string | undefined): Promise<number> {
+  if (filePath === undefined) {
+    console.error('Usage: npm run --silent audit-file -- <path>');
+    return 2;
+  }
+  const result = await readExportPath(filePath);
+  if (result.kind === 'refused') {
+    const { title, message } = describeImportError(result.error);
+    console.log(JSON.stringify({ error: `${title}. ${message}` }));
+    return 1;
+  }
+  console.log(JSON.stringify(await auditExport(result.parsedExport), null, 2));
+  return 0;
+}
+
+// process.exit() would truncate output that a pipe has not yet accepted.
+void runCommand(process.argv[2]).then((exitStatus) => {
+  process.exitCode = exitStatus;
+});
