@@ -1,0 +1,99 @@
+import { getRandomValues } from 'expo-crypto';
+import { createNodeCryptoProvider } from '../../test/fakes/nodeCryptoProvider';
+import { createDeviceCryptoProvider } from './deviceCryptoProvider';
+
+// The preset's mock returns empty values. This one has the native module's contract: a string is base64.
+jest.mock('expo-crypto', () => {
+  const { createHash, randomBytes, webcrypto } = jest.requireActual('node:crypto');
+  const toBytes = (input: string | Uint8Array) =>
+    typeof input === 'string' ? Buffer.from(input, 'base64') : Buffer.from(input);
+  const createParameters = (iv: Buffer, { additionalData }) => ({
+    name: 'AES-GCM',
+    iv,
+    additionalData: toBytes(additionalData),
+  });
+  return {
+    AESKeySize: { AES256: 256 },
+    CryptoDigestAlgorithm: { SHA1: 'SHA-1' },
+    AESEncryptionKey: {
+      generate: async (bitCount) => ({
+        encoded: async (encoding) => randomBytes(bitCount / 8).toString(encoding),
+      }),
+      import: (key, encoding) =>
+        webcrypto.subtle.importKey('raw', Buffer.from(key, encoding), 'AES-GCM', false, [
+          'encrypt',
+          'decrypt',
+        ]),
+    },
+    AESSealedData: { fromCombined: toBytes },
+    async aesEncryptAsync(plaintext, key, options) {
+      const nonce = randomBytes(12);
+      const ciphertext = await webcrypto.subtle.encrypt(
+        createParameters(nonce, options),
+        key,
+        toBytes(plaintext),
+      );
+      return {
+        combined: async (encoding) => Buffer.concat([nonce, Buffer.from(ciphertext)]).toString(encoding),
+      };
+    },
+    async aesDecryptAsync(sealedData, key, options) {
+      const parameters = createParameters(sealedData.subarray(0, 12), options);
+      return new Uint8Array(await webcrypto.subtle.decrypt(parameters, key, sealedData.subarray(12)));
+    },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+    getRandomValues: jest.fn(),
+  };
+});
+
+const PLAINTEXT = '{"password":"pässwörd 🔑"}';
+const ASSOCIATED_DATA = 'format 1';
+
+const deviceProvider = createDeviceCryptoProvider();
+const nodeProvider = createNodeCryptoProvider();
+
+describe('getRandomUint32', () => {
+  it('uses each value once, across batches', () => {
+    let nextValue = 0;
+    jest.mocked(getRandomValues).mockImplementation((array) => array.map(() => nextValue++));
+
+    const values = Array.from({ length: 1_000 }, deviceProvider.getRandomUint32);
+
+    expect(new Set(values).size).toBe(1_000);
+  });
+});
+
+describe('computeSha1', () => {
+  it('returns uppercase hexadecimal', async () => {
+    expect(await deviceProvider.computeSha1('password')).toBe('5BAA61E4C9B93F3F0682250B6CF8331B7EE68FD8');
+  });
+});
+
+describe('generateKey', () => {
+  it('returns 256 bits in base64', async () => {
+    expect(Buffer.from(await deviceProvider.generateKey(), 'base64')).toHaveLength(32);
+  });
+});
+
+describe('encryption', () => {
+  it.each([
+    ['writes', deviceProvider, nodeProvider],
+    ['reads', nodeProvider, deviceProvider],
+  ])('%s the same format as node:crypto', async (_description, encryptor, decryptor) => {
+    const key = await encryptor.generateKey();
+
+    const ciphertext = await encryptor.encrypt(PLAINTEXT, key, ASSOCIATED_DATA);
+
+    expect(await decryptor.decrypt(ciphertext, key, ASSOCIATED_DATA)).toBe(PLAINTEXT);
+  });
+
+  it('rejects different associated data', async () => {
+    const key = await deviceProvider.generateKey();
+
+    const ciphertext = await deviceProvider.encrypt(PLAINTEXT, key, ASSOCIATED_DATA);
+
+    await expect(deviceProvider.decrypt(ciphertext, key, 'format 2')).rejects.toMatchObject({
+      name: 'OperationError',
+    });
+  });
+});

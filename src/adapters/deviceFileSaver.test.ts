@@ -1,0 +1,71 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { createDeviceFileSaver } from './deviceFileSaver';
+
+const fileSaver = createDeviceFileSaver();
+const outputDirectory = new Directory(Paths.document, 'exports');
+
+function readSavedFiles(): Record<string, string> {
+  return Object.fromEntries(
+    outputDirectory.list().map((entry) => [entry.name, new File(entry.uri).textSync()]),
+  );
+}
+
+beforeEach(() => {
+  outputDirectory.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(outputDirectory);
+});
+
+afterEach(() => {
+  outputDirectory.delete();
+  jest.restoreAllMocks();
+});
+
+describe('saveCsvFile', () => {
+  it('reports a completed save', async () => {
+    expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe('saved');
+  });
+
+  it('writes the text in the picked directory', async () => {
+    await fileSaver.saveCsvFile('passwords.csv', 'pässwörd');
+
+    expect(readSavedFiles()).toEqual({ 'passwords.csv': 'pässwörd' });
+  });
+
+  it('numbers the file when its name exists', async () => {
+    await fileSaver.saveCsvFile('passwords.csv', 'first');
+    await fileSaver.saveCsvFile('passwords.csv', 'second');
+    await fileSaver.saveCsvFile('passwords.csv', 'third');
+
+    expect(readSavedFiles()).toEqual({
+      'passwords.csv': 'first',
+      'passwords-2.csv': 'second',
+      'passwords-3.csv': 'third',
+    });
+  });
+
+  it.each([
+    ['ERR_FILE_PICKING_CANCELLED', 'cancelled'],
+    ['ERR_PICKER_CANCELLED', 'cancelled'],
+    ['ERR_PICKING_IN_PROGRESS', 'failed'],
+  ])('maps the picker code %s to %s', async (code, expected) => {
+    jest
+      .mocked(Directory.pickDirectoryAsync)
+      .mockRejectedValue(Object.assign(new Error('Rejected'), { code }));
+
+    expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe(expected);
+  });
+
+  describe('when the write fails', () => {
+    beforeEach(() => jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('No space left')));
+
+    it('reports a failure', async () => {
+      expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe('failed');
+    });
+
+    it('deletes the partial file', async () => {
+      await fileSaver.saveCsvFile('passwords.csv', 'text');
+
+      expect(readSavedFiles()).toEqual({});
+    });
+  });
+});

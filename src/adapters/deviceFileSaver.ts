@@ -1,0 +1,44 @@
+import { Directory, Paths, type File } from 'expo-file-system';
+import type { FileSaver } from '../ports';
+
+/** The directory picker reports a cancellation as a rejection, with one code on iOS and one on Android. */
+const CANCELLATION_CODES: readonly unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+export function createDeviceFileSaver(): FileSaver {
+  return {
+    async saveCsvFile(fileName, text) {
+      try {
+        const directory = await Directory.pickDirectoryAsync();
+        await writeOrDelete(directory.createFile(findUnusedName(directory, fileName), 'text/csv'), text);
+        return 'saved';
+      } catch (error) {
+        return isCancellation(error) ? 'cancelled' : 'failed';
+      }
+    },
+  };
+}
+
+/** `createFile` never overwrites: Android renames the new file, but iOS throws when the name exists. */
+function findUnusedName(directory: Directory, fileName: string): string {
+  const existingNames = new Set(directory.list().map((entry) => entry.name));
+  const { name, ext: extension } = Paths.parse(fileName);
+  let candidateName = fileName;
+  for (let copyNumber = 2; existingNames.has(candidateName); copyNumber += 1) {
+    candidateName = `${name}-${copyNumber}${extension}`;
+  }
+  return candidateName;
+}
+
+/** A partial file would look like a complete export, so a failed write deletes it. */
+async function writeOrDelete(file: File, text: string): Promise<void> {
+  try {
+    await file.write(text);
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+}
+
+function isCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code);
+}
