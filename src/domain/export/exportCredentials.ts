@@ -1,4 +1,4 @@
-import { unparse } from 'papaparse';
+import Papa from 'papaparse';
 import type { Credential } from '../credential/credential';
 import { containsFormula } from './spreadsheetFormula';
 
@@ -25,7 +25,7 @@ export function exportCredentials(credentials: readonly Credential[]): Credentia
     if (buildRow(credential).some(containsFormula)) omittedCredentials.push(credential);
     else exportedCredentials.push(credential);
   }
-  const rowsText = unparse(exportedCredentials.map(buildRow), { quotes: true, newline: LINE_ENDING });
+  const rowsText = Papa.unparse(exportedCredentials.map(buildRow), { quotes: true, newline: LINE_ENDING });
   return { csvText: HEADER + LINE_ENDING + rowsText, exportedCredentials, omittedCredentials };
 }
 
