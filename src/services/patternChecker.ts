@@ -1,6 +1,7 @@
 import type { PatternResult } from '../domain/audit/checkResults';
 import { createPatternMatcher, type PatternMatcher } from '../domain/audit/patternMatcher';
 import type { Adapters } from '../ports';
+import { requireZxcvbnCore, requireZxcvbnLanguage } from './patternCheckerModules';
 
 const TIME_SLICE_MS = 12;
 
@@ -14,10 +15,10 @@ export interface PatternChecker {
   checkPasswords(passwords: readonly string[], options: PatternCheckOptions): Promise<void>;
 }
 
-/** Evaluates zxcvbn and its dictionaries, which takes about 200 ms on Hermes, so the caller keeps the result. */
+/** Evaluates zxcvbn and its dictionaries, which is slow on Hermes, so the caller keeps the result. */
 export async function loadPatternMatcher(): Promise<PatternMatcher> {
-  const { ZxcvbnFactory } = await import('@zxcvbn-ts/core');
-  const { adjacencyGraphs, dictionary } = await import('@zxcvbn-ts/language-common');
+  const { ZxcvbnFactory } = requireZxcvbnCore();
+  const { adjacencyGraphs, dictionary } = requireZxcvbnLanguage();
   const zxcvbn = new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs });
   return createPatternMatcher((password) => zxcvbn.check(password).score, dictionary['passwords-common']);
 }

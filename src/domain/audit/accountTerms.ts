@@ -1,5 +1,5 @@
 import type { Credential } from '../credential/credential';
-import { normalizeSpelling } from './baseWord';
+import { normalizeSpelling, truncateForAnalysis } from './baseWord';
 import { countPassphraseWords } from './entropy';
 import type { GuessableReason } from './findings';
 
@@ -23,18 +23,18 @@ const GENERIC_SITE_TERMS: ReadonlySet<string> = new Set([
 ]);
 
 function listTerms(text: string): string[] {
-  return text.toLowerCase().match(TERM_PATTERN) ?? [];
+  return truncateForAnalysis(text).toLowerCase().match(TERM_PATTERN) ?? [];
 }
 
 /** Returns the words of the part before `@`, and that part as a whole, with and without punctuation. */
 function listUsernameTerms(username: string): string[] {
-  const localPart = username.replace(/^@|@.*$/g, '');
+  const localPart = truncateForAnalysis(username).replace(/^@|@.*$/g, '');
   const wholeTerms = [localPart, localPart.replace(/[._+-]/g, '')].map(normalizeSpelling);
   return [...listTerms(localPart), ...wholeTerms];
 }
 
 function listSiteTerms({ name, host }: Credential): string[] {
-  return listTerms(`${name} ${host}`).filter((term) => !GENERIC_SITE_TERMS.has(term));
+  return listTerms(`${host} ${name}`).filter((term) => !GENERIC_SITE_TERMS.has(term));
 }
 
 /** Returns the reason when the password of `credential` contains its username or its site's name. */
@@ -43,7 +43,7 @@ export function findAccountTermReason(credential: Credential): GuessableReason |
   // The words of a generated passphrase are random, also when one of them equals a name.
   if (countPassphraseWords(password) > 0) return null;
 
-  const normalizedPassword = normalizeSpelling(password);
+  const normalizedPassword = normalizeSpelling(truncateForAnalysis(password));
   const isInPassword = (term: string): boolean =>
     normalizedPassword.includes(term) &&
     (term.length >= MIN_SUBSTRING_LENGTH || listTerms(password).includes(term));

@@ -13,6 +13,15 @@ const LETTER_BY_SUBSTITUTE: Readonly<Record<string, string>> = {
   '!': 'i',
 };
 const MIN_BASE_WORD_LENGTH = 4;
+const MAX_ANALYZED_LENGTH = 64;
+
+/**
+ * Returns the prefix of `text` that the Guessable rules read. A field can be megabytes long, the cost of
+ * zxcvbn grows faster than the length, and a global replace on such text throws on Hermes.
+ */
+export function truncateForAnalysis(text: string): string {
+  return text.slice(0, MAX_ANALYZED_LENGTH);
+}
 
 /** Returns `password` without its leading and trailing digits and symbols; '' when it has no letter. */
 export function extractStem(password: string): string {
@@ -32,6 +41,6 @@ export function normalizeSpelling(text: string): string {
  * it, because short letter sequences collide among thousands of random passwords.
  */
 export function extractBaseWord(password: string): string | null {
-  const stem = extractStem(password);
+  const stem = extractStem(truncateForAnalysis(password));
   return stem.length < MIN_BASE_WORD_LENGTH ? null : normalizeSpelling(stem);
 }

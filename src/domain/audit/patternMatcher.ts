@@ -1,16 +1,30 @@
 import type { Credential } from '../credential/credential';
 import { getPassphraseWords } from '../wordLists/wordLists';
-import { extractStem } from './baseWord';
-import { collectTrigrams, isWordBased } from './decoratedWord';
+import { extractStem, normalizeSpelling, truncateForAnalysis } from './baseWord';
+import { isWordBased } from './decoratedWord';
+import { countPassphraseWords } from './entropy';
 import { assessPasswordStrength } from './passwordStrength';
+import { collectTrigrams, countUnknownTrigrams } from './trigrams';
 
-/** The cost of zxcvbn grows faster than the length, so only this prefix of a password is scored. */
-const MAX_SCORED_LENGTH = 40;
 const MAX_GUESSABLE_SCORE = 2;
-/** These add the spelling of names, which the passphrase words lack. */
+/** These add the spelling of names and keyboard walks, which the passphrase words lack. */
 const TRIGRAM_PASSWORD_COUNT = 5000;
+const MIN_RANDOM_LENGTH = 12;
+const REPETITION_PATTERN = /(.{4}).*\1/;
+/** Matches case changes that a capitalised word or two does not have. */
+const MIXED_CASE_PATTERN = /[a-z][A-Z](?:[A-Z]|.*[a-z][A-Z])|[A-Z][A-Z][a-z]/;
 
 export type PatternMatcher = (password: string) => Exclude<Credential['patternResult'], 'pending'>;
+
+/** True for most generated passwords, which are the ones that zxcvbn is slowest to accept. */
+function isClearlyRandom(password: string, knownTrigrams: ReadonlySet<string>): boolean {
+  if (password.length < MIN_RANDOM_LENGTH || REPETITION_PATTERN.test(password.toLowerCase())) return false;
+  if (countPassphraseWords(password) > 0) return true;
+  return (
+    MIXED_CASE_PATTERN.test(password) &&
+    countUnknownTrigrams(normalizeSpelling(password), knownTrigrams) > password.length / 2
+  );
+}
 
 /** `computeScore` returns the zxcvbn score, from 0 to 4. `rankedPasswords` has the most common first. */
 export function createPatternMatcher(
@@ -21,13 +35,15 @@ export function createPatternMatcher(
     getPassphraseWords().concat(rankedPasswords.slice(0, TRIGRAM_PASSWORD_COUNT)),
   );
 
-  return (password) => {
+  return (fullPassword) => {
     // Guessable is never shown with Weak.
-    if (assessPasswordStrength(password).weak) return 'none';
+    if (assessPasswordStrength(fullPassword).weak) return 'none';
+
+    const password = truncateForAnalysis(fullPassword);
     if (isWordBased(password, knownTrigrams)) {
       return extractStem(password) === password ? 'commonPattern' : 'decoratedWord';
     }
-    const score = computeScore(password.slice(0, MAX_SCORED_LENGTH));
-    return score <= MAX_GUESSABLE_SCORE ? 'commonPattern' : 'none';
+    if (isClearlyRandom(password, knownTrigrams)) return 'none';
+    return computeScore(password) <= MAX_GUESSABLE_SCORE ? 'commonPattern' : 'none';
   };
 }

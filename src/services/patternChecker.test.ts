@@ -1,0 +1,96 @@
+import { createFakeClock } from '../../test/fakes/fakeClock';
+import type { PatternResult } from '../domain/audit/checkResults';
+import type { PatternMatcher } from '../domain/audit/patternMatcher';
+import { createPatternChecker, loadPatternMatcher } from './patternChecker';
+
+describe('loadPatternMatcher', () => {
+  let matchPattern: PatternMatcher;
+
+  beforeAll(async () => {
+    matchPattern = await loadPatternMatcher();
+  });
+
+  it.each([
+    ['Summer2024!!', 'decoratedWord'],
+    ['Password123!', 'decoratedWord'],
+    ['P@ssw0rd2024!', 'decoratedWord'],
+    ['Rutherford1984', 'decoratedWord'],
+    ['#1PENGUINS!!', 'decoratedWord'],
+    ['sharewareshareware12', 'decoratedWord'],
+    ['responsibility', 'commonPattern'],
+    ['eric_cortez', 'commonPattern'],
+    ['1qaz2wsx3edc', 'commonPattern'],
+    ['aB1!aB1!aB1!aB1!', 'commonPattern'],
+    ['abacus-abacus-abacus-abacus', 'commonPattern'],
+    ['tK7$wq2Rm#xH9vLe', 'none'],
+    ['hupvEw-fodne1-qabjyg', 'none'],
+    ['abacus-zebra-cactus-able-ability', 'none'],
+    ['Dog8#4!92$7%1&5', 'none'],
+    ['my aunt repairs nine tubas', 'none'],
+  ])('classifies %s as %s', (password, expected) => {
+    expect(matchPattern(password)).toBe(expected);
+  });
+
+  it('leaves a weak password to the Weak finding', () => {
+    expect(matchPattern('password')).toBe('none');
+  });
+
+  it('reads only the first 64 characters', () => {
+    expect(matchPattern(`${'a'.repeat(64)}tK7$wq2Rm#xH9vLe`)).toBe('commonPattern');
+  });
+});
+
+describe('createPatternChecker', () => {
+  /** Returns the reported passwords and the yields in order. Each result takes `resultDurationMs`. */
+  async function recordRun(passwords: string[], resultDurationMs: number): Promise<string[]> {
+    const events: string[] = [];
+    const clock = { ...createFakeClock(), yieldToEventLoop: async () => void events.push('yield') };
+    await createPatternChecker({ clock }).checkPasswords(passwords, {
+      signal: new AbortController().signal,
+      onResult({ password }) {
+        events.push(password);
+        clock.advance(resultDurationMs);
+      },
+    });
+    return events;
+  }
+
+  it('yields before loading and after each 12 ms of work', async () => {
+    expect(await recordRun(['a', 'b', 'c', 'd', 'e'], 6)).toEqual([
+      'yield',
+      'a',
+      'b',
+      'yield',
+      'c',
+      'd',
+      'yield',
+      'e',
+    ]);
+  });
+
+  it('checks a repeated password once', async () => {
+    expect(await recordRun(['a', 'b', 'a'], 0)).toEqual(['yield', 'a', 'b']);
+  });
+
+  it('does nothing for an empty list', async () => {
+    expect(await recordRun([], 0)).toEqual([]);
+  });
+
+  it('reports no result after the signal aborts', async () => {
+    const controller = new AbortController();
+    const results: PatternResult[] = [];
+
+    await createPatternChecker({ clock: createFakeClock() }).checkPasswords(
+      ['Summer2024!!', 'Winter2024!!'],
+      {
+        signal: controller.signal,
+        onResult(result) {
+          results.push(result);
+          controller.abort();
+        },
+      },
+    );
+
+    expect(results).toEqual([{ password: 'Summer2024!!', result: 'decoratedWord' }]);
+  });
+});
