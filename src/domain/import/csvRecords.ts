@@ -27,6 +27,7 @@ export const LINE_BREAK_PATTERN = /\r\n?|\n/;
 /** These two bound the backtracking stack of the regular expression engine. */
 const MAX_CELL_COUNT = 1000;
 const MAX_ESCAPED_QUOTE_COUNT = 50_000;
+const QUOTED_CELL_PATTERN = new RegExp(`"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}"`, 'g');
 
 /**
  * Splits `text` into its non-blank records; returns null as soon as there are more than `maxRecordCount`.
@@ -45,7 +46,7 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
       return { rowNumber, text: line, isWellFormed: true };
     }
     const multiLineText = matchAt(patterns.multiLineRecord, text, offset);
-    if (multiLineText === undefined || multiLineText.split(LINE_BREAK_PATTERN).slice(1).some(isDataRow)) {
+    if (multiLineText === undefined || listContinuationLines(multiLineText).some(isDataRow)) {
       return { rowNumber, text: line, isWellFormed: false };
     }
     return { rowNumber, text: multiLineText, isWellFormed: true };
@@ -53,7 +54,7 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
 
   for (let offset = 0, rowNumber = firstRowNumber; offset < text.length; rowNumber += 1) {
     const record = readRecord(offset, rowNumber);
-    if (!patterns.blankRecord.test(record.text)) records.push(record);
+    if (record.text !== '' && !patterns.blankRecord.test(record.text)) records.push(record);
     if (records.length > maxRecordCount) return null;
     offset += record.text.length;
     offset += text.startsWith('\r\n', offset) ? 2 : 1;
@@ -68,11 +69,12 @@ export function parseCells(recordTexts: readonly string[], dialect: CsvDialect):
   const unpaddedTexts = isPadded
     ? recordTexts.map((text) => text.replace(paddedCellPattern, `$1${separator}`))
     : recordTexts;
-  const { data } = Papa.parse<string[]>(`${unpaddedTexts.join('\n')}\n`, {
+  // The leading line break keeps Papa Parse from removing a U+FEFF that starts the first cell.
+  const { data } = Papa.parse<string[]>(`\n${unpaddedTexts.join('\n')}\n`, {
     delimiter: separator,
     newline: '\n',
   });
-  return data.slice(0, recordTexts.length);
+  return data.slice(1, recordTexts.length + 1);
 }
 
 function createPatterns(
@@ -98,9 +100,14 @@ function createPatterns(
 
 /** Returns the pattern source of a quoted, an unquoted or an empty cell. */
 function getCellSource(separator: string, excludedFromUnquoted: string): string {
-  const quotedCell = `"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}" *`;
   const unquotedCell = `[^"${separator}\\r\\n][^${excludedFromUnquoted}${separator}\\r\\n]*`;
-  return `(?:${quotedCell}|${unquotedCell}|)`;
+  return `(?:${QUOTED_CELL_PATTERN.source} *|${unquotedCell}|)`;
+}
+
+/** Returns the lines that start inside a quoted cell of `recordText`, each up to the end of that cell. */
+function listContinuationLines(recordText: string): string[] {
+  const quotedCells = recordText.match(QUOTED_CELL_PATTERN) ?? [];
+  return quotedCells.flatMap((cell) => cell.slice(1, -1).split(LINE_BREAK_PATTERN).slice(1));
 }
 
 function matchAt(stickyPattern: RegExp, text: string, offset: number): string | undefined {

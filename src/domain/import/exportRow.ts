@@ -1,4 +1,4 @@
-import { parseSite } from '../site/site';
+import { getSiteHost } from '../site/site';
 import { type ExportHeader, readField } from './exportHeader';
 import type { ExportRow, SkipReason } from './parsedExport';
 
@@ -23,13 +23,13 @@ export function readExportRow(
 
   const url = readField(cells, fieldIndexes.url).trim();
   const isHeader =
-    description.fieldColumns.url.includes(url.toLowerCase()) &&
-    description.fieldColumns.password.includes(password.toLowerCase());
+    description.fieldColumns.password.includes(password.toLowerCase()) &&
+    description.fieldColumns.url.includes(url.toLowerCase());
   if (isHeader) return 'repeatedHeader';
 
   const note = readField(cells, fieldIndexes.note);
   const location = description.hasUrlList ? moveExtraUrlsToNote(url, note) : { url, note };
-  const { host } = parseSite(location.url);
+  const host = getSiteHost(location.url);
   const title = readField(cells, fieldIndexes.name).trim();
   const name = description.hasUsernameInTitle ? removeUsernameSuffix(title, username, host) : title;
   return {
@@ -55,5 +55,5 @@ function removeUsernameSuffix(title: string, username: string, host: string): st
   const suffix = ` (${username})`;
   if (!title.endsWith(suffix)) return title;
   const prefix = title.slice(0, -suffix.length);
-  return prefix === host || parseSite(prefix).kind === 'web' ? prefix : title;
+  return prefix === host || getSiteHost(prefix) !== '' ? prefix : title;
 }

@@ -5,6 +5,7 @@ import type { ExportRow } from './parsedExport';
  * The parts are length-prefixed, so a password can be appended without ambiguity.
  */
 export function getLoginKey(login: Pick<ExportRow, 'host' | 'name' | 'username'>): string {
+  // No host starts with a space, so a name never collides with one.
   const site = login.host || ` ${login.name}`;
   const username = login.username.trim().toLowerCase();
   return `${site.length},${username.length},${site}${username}`;

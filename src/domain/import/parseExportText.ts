@@ -1,4 +1,4 @@
-import { parseSite } from '../site/site';
+import { getSiteHost } from '../site/site';
 import { type CsvRecord, parseCells, splitRecords } from './csvRecords';
 import { type ExportHeader, readField } from './exportHeader';
 import { readExportRow } from './exportRow';
@@ -89,5 +89,5 @@ function resemblesLoginRow(line: string, { dialect, columnNames, fieldIndexes }:
   const cells = line.split(dialect.isPadded ? `${dialect.separator} ` : dialect.separator);
   if (cells.length < columnNames.length - 2) return false;
   const url = readField(cells, fieldIndexes.url);
-  return !url.startsWith(' ') && parseSite(url).host !== '' && readField(cells, fieldIndexes.password) !== '';
+  return !url.startsWith(' ') && getSiteHost(url) !== '' && readField(cells, fieldIndexes.password) !== '';
 }

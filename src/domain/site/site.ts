@@ -14,8 +14,9 @@ interface UrlParts {
 
 // The global URL class is not used: React Native's differs from the standard one that tests would run.
 // As in a browser, a backslash ends the authority and the last @ ends the userinfo.
+// It has no `i` flag, which is slow on Hermes.
 const URL_PATTERN =
-  /^(?:([a-z][a-z\d+.-]*):\/\/(?:[^/\\?#]*@)?|\/\/)?([^/\\?#:@[\]]{1,253}|\[[\da-f:.]{2,45}\])(?::(\d{0,5}))?([/\\?#].*)?$/i;
+  /^(?:([A-Za-z][\w+.-]*):\/\/(?:[^/\\?#]*@)?|\/\/)?([^/\\?#:@[\]]{1,253}|\[[\dA-Fa-f:.]{2,45}\])(?::(\d{0,5}))?([/\\?#].*)?$/;
 const APP_URL_PATTERN = /^android(?:app)?:\/\/(?:[^@]*@)?([a-z][\w.]*)\/?$/i;
 const ASCII_HOST_NAME_PATTERN = /^(?:[\w-]+(?:\.[\w-]+)*|\[.*\])$/;
 /** Excludes the blocks of invisible, bidirectional and full-stop characters, which can disguise a host. */
@@ -23,6 +24,7 @@ const INTERNATIONAL_LETTER_PATTERN = /[\u00c0-\u1fff\u3040-\ud7ff]/g;
 const UNSAFE_CHARACTERS_PATTERN = /[^\w.~:/?#@!$&'()*+,;=%[\]-]+|%(?![\da-f]{2})/gi;
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 
+const MAX_URL_LENGTH = 32_768;
 const MAX_PORT = 65_535;
 const DEFAULT_WEB_PORTS = new Map([
   ['http', 80],
@@ -31,16 +33,22 @@ const DEFAULT_WEB_PORTS = new Map([
 
 /** Classifies a saved URL. Only http and https give an `openUrl`; a missing scheme means https. */
 export function parseSite(url: string): Site {
-  const packageName = APP_URL_PATTERN.exec(url.trim())?.[1];
+  const packageName = findPackageName(url);
   if (packageName) return { kind: 'app', host: packageName.toLowerCase(), packageName };
 
   const parts = splitUrl(url);
-  if (!parts) return { kind: 'other', host: '' };
+  const host = removeWwwPrefix(parts?.authority ?? '');
+  if (!parts || !DEFAULT_WEB_PORTS.has(parts.scheme)) return { kind: 'other', host };
+  return {
+    kind: 'web',
+    host,
+    openUrl: `${parts.scheme}://${parts.authority}${encodeResource(parts.resource)}`,
+  };
+}
 
-  const { scheme, authority, resource } = parts;
-  const host = authority.startsWith('www.') ? authority.slice('www.'.length) : authority;
-  if (!DEFAULT_WEB_PORTS.has(scheme)) return { kind: 'other', host };
-  return { kind: 'web', host, openUrl: `${scheme}://${authority}${encodeResource(resource)}` };
+/** Returns the `host` of `parseSite(url)` without the cost of encoding the URL. */
+export function getSiteHost(url: string): string {
+  return findPackageName(url)?.toLowerCase() ?? removeWwwPrefix(splitUrl(url)?.authority ?? '');
 }
 
 /** Returns the well-known change-password URL of the origin of `url`, or null unless it is a website. */
@@ -50,7 +58,16 @@ export function getChangePasswordUrl(url: string): string | null {
   return `${parts.scheme}://${parts.authority}/.well-known/change-password`;
 }
 
+function findPackageName(url: string): string | undefined {
+  return APP_URL_PATTERN.exec(url.trim())?.[1];
+}
+
+function removeWwwPrefix(authority: string): string {
+  return authority.startsWith('www.') ? authority.slice('www.'.length) : authority;
+}
+
 function splitUrl(url: string): UrlParts | null {
+  if (url.length > MAX_URL_LENGTH) return null;
   const match = URL_PATTERN.exec(url.trim());
   if (!match) return null;
 

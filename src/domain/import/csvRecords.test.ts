@@ -1,0 +1,62 @@
+import { encodeLines, listPasswords, parseChromeRows, parseExport } from '../../../test/fixtures/exportFiles';
+
+describe('broken quoting', () => {
+  const LATER_ROWS = [
+    ['no other quote', 'C,c.example,sam,third,'],
+    ['a later quoted cell', '"C, Inc.",c.example,sam,third,'],
+    ['a later cell that starts with a separator', '",C",c.example,sam,third,'],
+    ['a later stray quote', 'C,c.example,sam,third,5"'],
+  ];
+  const BROKEN_ROWS = ['"A,a.example,sam,first,', 'A,a.example,sam,"first,', 'A,a.example,sam,first,"memo'];
+
+  describe.each(BROKEN_ROWS)('in %j', (brokenRow) => {
+    it.each(LATER_ROWS)('costs only that row, with %s', (_description, lastRow) => {
+      expect(parseChromeRows(brokenRow, 'B,b.example,sam,second,', lastRow)).toMatchObject({
+        rows: [{ password: 'second' }, { password: 'third' }],
+        skippedRows: [{ rowNumber: 2, reason: 'brokenQuoting' }],
+      });
+    });
+  });
+
+  it.each([
+    ['text after a closing quote', 'B,b.example,sam,"sec"ond,'],
+    ['a file that ends inside a quoted cell', 'B,b.example,sam,"sec'],
+  ])('reports %s', (_description, row) => {
+    const { skippedRows } = parseChromeRows('A,a.example,sam,first,', row);
+
+    expect(skippedRows).toEqual([{ rowNumber: 3, reason: 'brokenQuoting' }]);
+  });
+
+  it.each(['one\r\n\r\ntwo', 'Codes:\n11,22,33,44,55', 'See:\nfirst, https://a.example, then, call'])(
+    'does not mistake the multi-line note %j for rows',
+    (note) => {
+      expect(parseChromeRows(`A,a.example,sam,first,"${note}"`).rows).toMatchObject([{ note }]);
+    },
+  );
+});
+
+it('does not mistake the cells after a multi-line note for a row', () => {
+  const bytes = encodeLines('note,password,username,url,name', '"one\ntwo",secret,sam,a.example,A');
+
+  expect(parseExport(bytes).rows).toMatchObject([{ note: 'one\ntwo', password: 'secret' }]);
+});
+
+describe('a space after the separator', () => {
+  it.each([
+    ['belongs to the separator when the header is padded', 'name, url, username, password', 'secret'],
+    ['belongs to the value when the header is not padded', 'name,url,username,password', ' secret'],
+    ['belongs to the value when the header is partly padded', 'name, url,username, password', ' secret'],
+  ])('%s', (_description, header, password) => {
+    expect(listPasswords(parseExport(encodeLines(header, 'A, a.example, sam, secret')))).toEqual([password]);
+  });
+
+  it.each([
+    ['A, a.example, sam,  secret, ', ' secret'],
+    ['A, a.example, sam, secret,', 'secret'],
+    ['A,,, "se, cret", ', 'se, cret'],
+  ])('is removed at most once from %j', (row, password) => {
+    const bytes = encodeLines('name, url, username, password, note', row);
+
+    expect(listPasswords(parseExport(bytes))).toEqual([password]);
+  });
+});

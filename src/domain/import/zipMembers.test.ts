@@ -1,0 +1,81 @@
+import { zipSync } from 'fflate';
+import {
+  encodeLines,
+  getImportError,
+  listPasswords,
+  parseExport,
+  SAFARI_HEADER,
+} from '../../../test/fixtures/exportFiles';
+import { MAX_CSV_BYTE_COUNT, MAX_ZIP_BYTE_COUNT } from './importLimits';
+
+const EXPORT = encodeLines(SAFARI_HEADER, 'Shop,https://shop.example/,sam,secret');
+const OTHER_CSV = encodeLines('date,title', '2027-01-01,Shop');
+const ORIGINAL_SIZE_OFFSET = 24;
+
+/** Returns a ZIP whose directory declares `byteCount` as the inflated size of its first member. */
+function buildZipWithDeclaredSize(members: Record<string, Uint8Array>, byteCount: number): Uint8Array {
+  const zip = Buffer.from(zipSync(members));
+  zip.writeUInt32LE(byteCount, zip.indexOf('PK\x01\x02') + ORIGINAL_SIZE_OFFSET);
+  return new Uint8Array(zip);
+}
+
+describe('a ZIP', () => {
+  it.each([
+    ['a Spanish member name', { 'Exportación de Safari/Contraseñas.csv': EXPORT }],
+    ['another CSV member', { 'Passwords.csv': OTHER_CSV, 'Wachtwoorden.CSV': EXPORT }],
+    ['a __MACOSX copy', { '__MACOSX/._Passwords.csv': EXPORT, 'Passwords.csv': EXPORT }],
+    [
+      'a history past the CSV limit',
+      { 'History.json': new Uint8Array(MAX_CSV_BYTE_COUNT + 1), 'P.csv': EXPORT },
+    ],
+  ])('is read with %s', (_description, members) => {
+    expect(listPasswords(parseExport(zipSync(members, { level: 0 })))).toEqual(['secret']);
+  });
+
+  it.each([
+    ['noExportInZip', { 'Bookmarks.html': EXPORT, 'History.csv': OTHER_CSV }],
+    ['noExportInZip', {}],
+    ['severalExportsInZip', { 'Home.csv': EXPORT, 'Work.csv': EXPORT }],
+    ['spreadsheetFile', { 'xl/workbook.xml': OTHER_CSV }],
+    ['csvTooLarge', { 'Passwords.csv': new Uint8Array(MAX_CSV_BYTE_COUNT + 1) }],
+  ])('is refused as %s (%#)', (kind, members) => {
+    expect(getImportError(zipSync(members))).toEqual({ kind });
+  });
+
+  it('is refused by the declared size of its member, without inflating it', () => {
+    // Inflating this member would give a valid export.
+    const member = new Uint8Array([
+      ...EXPORT,
+      ...encodeLines('', ...Array.from({ length: 9000 }, (_, index) => `,,,${index}`)),
+    ]);
+    const zip = buildZipWithDeclaredSize({ 'Passwords.csv': member }, MAX_CSV_BYTE_COUNT + 1);
+
+    expect(getImportError(zip)).toEqual({ kind: 'csvTooLarge' });
+  });
+
+  it('is refused when its member is longer than declared', () => {
+    const zip = buildZipWithDeclaredSize({ 'Passwords.csv': EXPORT }, EXPORT.length - 2);
+
+    expect(getImportError(zip)).toEqual({ kind: 'unreadableZip' });
+  });
+
+  it('is refused when a byte of a password is damaged', () => {
+    const zip = Buffer.from(zipSync({ 'Passwords.csv': EXPORT }, { level: 0 }));
+    zip.write('X', zip.indexOf('secret'));
+
+    expect(getImportError(new Uint8Array(zip))).toEqual({ kind: 'unreadableZip' });
+  });
+
+  it('is refused when it is truncated', () => {
+    expect(getImportError(zipSync({ 'Passwords.csv': EXPORT }).slice(0, 60))).toEqual({
+      kind: 'unreadableZip',
+    });
+  });
+
+  it('is refused past 50 MB', () => {
+    const zip = new Uint8Array(MAX_ZIP_BYTE_COUNT + 1);
+    zip.set(zipSync({ 'Passwords.csv': EXPORT }));
+
+    expect(getImportError(zip)).toEqual({ kind: 'zipTooLarge' });
+  });
+});
