@@ -5,7 +5,7 @@ import { createDeviceFilePicker } from './deviceFilePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const CONTAINER_URI = 'file:///container';
+const CONTAINER_URI = `${Paths.document.uri}container`;
 const COPY_URI = `${CONTAINER_URI}/tmp/com.example.app-Inbox/Passwords.csv`;
 
 const filePicker = createDeviceFilePicker();

@@ -44,13 +44,11 @@ describe('saveCsvFile', () => {
   });
 
   it.each([
-    ['ERR_FILE_PICKING_CANCELLED', 'cancelled'],
-    ['ERR_PICKER_CANCELLED', 'cancelled'],
-    ['ERR_PICKING_IN_PROGRESS', 'failed'],
-  ])('maps the picker code %s to %s', async (code, expected) => {
-    jest
-      .mocked(Directory.pickDirectoryAsync)
-      .mockRejectedValue(Object.assign(new Error('Rejected'), { code }));
+    ['File picking was cancelled by the user', 'cancelled'],
+    ['Caused by: The file picker was cancelled by the user', 'cancelled'],
+    ['Could not find the current view controller', 'failed'],
+  ])('maps the picker error "%s" to %s', async (message, expected) => {
+    jest.mocked(Directory.pickDirectoryAsync).mockRejectedValue(new Error(message));
 
     expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe(expected);
   });

@@ -1,9 +1,6 @@
 import { Directory, Paths, type File } from 'expo-file-system';
 import type { FileSaver } from '../ports';
 
-/** The directory picker reports a cancellation as a rejection, with one code on iOS and one on Android. */
-const CANCELLATION_CODES: readonly unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
-
 export function createDeviceFileSaver(): FileSaver {
   return {
     async saveCsvFile(fileName, text) {
@@ -39,6 +36,10 @@ async function writeOrDelete(file: File, text: string): Promise<void> {
   }
 }
 
+/**
+ * The picker rejects on cancellation. Its error code derives from a class name, which differs by platform and
+ * which minification can rename on Android, so the message identifies it.
+ */
 function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code);
+  return error instanceof Error && error.message.includes('cancelled by the user');
 }
