@@ -25,6 +25,7 @@ describe('loadPatternMatcher', () => {
     ['tK7$wq2Rm#xH9vLe', 'none'],
     ['hupvEw-fodne1-qabjyg', 'none'],
     ['abacus-zebra-cactus-able-ability', 'none'],
+    ['abacus-zebra-cactus-able-zebra', 'none'],
     ['Dog8#4!92$7%1&5', 'none'],
     ['my aunt repairs nine tubas', 'none'],
   ])('classifies %s as %s', (password, expected) => {

@@ -1,6 +1,6 @@
 import type { Credential } from '../credential/credential';
 import { normalizeSpelling, truncateForAnalysis } from './baseWord';
-import { countPassphraseWords } from './entropy';
+import { splitPassphrase } from './entropy';
 import type { GuessableReason } from './findings';
 
 const TERM_PATTERN = /[a-z\u00C0-\uFFFF]{4,}/g;
@@ -41,7 +41,7 @@ function listSiteTerms({ name, host }: Credential): string[] {
 export function findAccountTermReason(credential: Credential): GuessableReason | null {
   const { password } = credential;
   // The words of a generated passphrase are random, also when one of them equals a name.
-  if (countPassphraseWords(password) > 0) return null;
+  if (splitPassphrase(password).length > 0) return null;
 
   const normalizedPassword = normalizeSpelling(truncateForAnalysis(password));
   const isInPassword = (term: string): boolean =>

@@ -26,14 +26,14 @@ export function hasSpecialCharacter(password: string): boolean {
 }
 
 /**
- * Returns the word count when `password` is two or more bundled words, in any case, joined by one kind of
- * separator, with at most one digit appended to one word. Returns 0 for any other password.
+ * Returns the words when `password` is two or more bundled words, in any case, joined by one kind of
+ * separator, with at most one digit appended to one word. Returns no word for any other password.
  */
-export function countPassphraseWords(password: string): number {
+export function splitPassphrase(password: string): string[] {
   const separator = PASSPHRASE_START_PATTERN.exec(password)?.[1];
-  if (separator === undefined) return 0;
+  if (separator === undefined) return [];
   const words = password.replace(ADDED_DIGIT_PATTERN, '').split(separator);
-  return words.every(isPassphraseWord) ? words.length : 0;
+  return words.every(isPassphraseWord) ? words : [];
 }
 
 function computePoolSize(password: string): number {
@@ -48,7 +48,7 @@ function computePoolSize(password: string): number {
 /** Returns words × log2(list size) for a passphrase and length × log2(pool size) otherwise, rounded down. */
 export function computeEntropyBits(password: string): number {
   if (password === '') return 0;
-  const wordCount = countPassphraseWords(password);
+  const wordCount = splitPassphrase(password).length;
   if (wordCount > 0) return Math.floor(wordCount * Math.log2(getPassphraseWords().length));
   return Math.floor(countCharacters(password) * Math.log2(computePoolSize(password)));
 }

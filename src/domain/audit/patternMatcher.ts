@@ -2,7 +2,7 @@ import type { Credential } from '../credential/credential';
 import { getPassphraseWords } from '../wordLists/wordLists';
 import { extractStem, normalizeSpelling, truncateForAnalysis } from './baseWord';
 import { isWordBased } from './decoratedWord';
-import { countPassphraseWords } from './entropy';
+import { splitPassphrase } from './entropy';
 import { assessPasswordStrength } from './passwordStrength';
 import { collectTrigrams, countUnknownTrigrams } from './trigrams';
 
@@ -16,10 +16,14 @@ const MIXED_CASE_PATTERN = /[a-z][A-Z](?:[A-Z]|.*[a-z][A-Z])|[A-Z][A-Z][a-z]/;
 
 export type PatternMatcher = (password: string) => Exclude<Credential['patternResult'], 'pending'>;
 
+/** One repeated word occurs by chance in generated passphrases; half of them repeated does not. */
+function isMostlyRepeated(words: readonly string[]): boolean {
+  return new Set(words.map((word) => word.toLowerCase())).size <= words.length / 2;
+}
+
 /** True for most generated passwords, which are the ones that zxcvbn is slowest to accept. */
 function isClearlyRandom(password: string, knownTrigrams: ReadonlySet<string>): boolean {
   if (password.length < MIN_RANDOM_LENGTH || REPETITION_PATTERN.test(password.toLowerCase())) return false;
-  if (countPassphraseWords(password) > 0) return true;
   return (
     MIXED_CASE_PATTERN.test(password) &&
     countUnknownTrigrams(normalizeSpelling(password), knownTrigrams) > password.length / 2
@@ -38,6 +42,9 @@ export function createPatternMatcher(
   return (fullPassword) => {
     // Guessable is never shown with Weak.
     if (assessPasswordStrength(fullPassword).weak) return 'none';
+
+    const words = splitPassphrase(fullPassword);
+    if (words.length > 0) return isMostlyRepeated(words) ? 'commonPattern' : 'none';
 
     const password = truncateForAnalysis(fullPassword);
     if (isWordBased(password, knownTrigrams)) {

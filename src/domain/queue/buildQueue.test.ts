@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildCredential } from '../../../test/fixtures/buildCredential';
 import type { Credential } from '../credential/credential';
 import { buildQueue } from './buildQueue';
