@@ -59,6 +59,8 @@ module.exports = defineConfig([
       // tsc resolves every import, including package subpaths that this rule cannot.
       'import/no-unresolved': 'off',
       'no-empty': 'error',
+      // React Navigation's route types are registered by extending one of its interfaces.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       'import/order': [
         'error',
         { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },

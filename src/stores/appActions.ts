@@ -42,12 +42,10 @@ export function createAppActions(
     try {
       await screenPrivacy.enableProtection();
     } catch {
-      noticeStore
-        .getState()
-        .showNotice({
-          kind: 'warning',
-          message: 'This phone may show the app’s content in the app switcher.',
-        });
+      noticeStore.getState().showNotice({
+        kind: 'warning',
+        message: 'This phone may show the app’s content in the app switcher.',
+      });
     }
   }
 

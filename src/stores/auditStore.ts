@@ -10,12 +10,13 @@ import type { VaultStore } from './vaultStore';
 export type AuditPhase = 'idle' | 'running' | 'finished' | 'offline' | 'serviceError' | 'cancelled';
 
 /** The counts are logins, not distinct passwords. */
-export interface AuditProgress {
+interface AuditProgress {
   checkedCount: number;
   totalCount: number;
   /** Includes the results that are not saved yet. */
   breachedCount: number;
-  elapsedMs: number;
+  /** Extrapolated from the rate so far; null before the first result. */
+  remainingMs: number | null;
 }
 
 interface AuditState {
@@ -38,7 +39,7 @@ interface AuditState {
 
 export type AuditStore = StoreApi<AuditState>;
 
-const NO_PROGRESS: AuditProgress = { checkedCount: 0, totalCount: 0, breachedCount: 0, elapsedMs: 0 };
+const NO_PROGRESS: AuditProgress = { checkedCount: 0, totalCount: 0, breachedCount: 0, remainingMs: null };
 
 /** The keys retain the order of `credentials`. */
 function countLoginsByPassword(credentials: readonly Credential[]): Map<string, number> {
@@ -77,28 +78,32 @@ export function createAuditStore(
       const isInScope = ({ breachState }: Credential): boolean =>
         scope === 'all' || breachState !== 'checked';
       const loginCounts = countLoginsByPassword(credentials.filter(isInScope));
-      const settledCredentials = credentials.filter(({ password }) => !loginCounts.has(password));
+      const settledCredentials = credentials.filter((credential) => !isInScope(credential));
       const progress: AuditProgress = {
         checkedCount: settledCredentials.length,
         totalCount: credentials.length,
         breachedCount: settledCredentials.filter(({ breachCount }) => breachCount > 0).length,
-        elapsedMs: 0,
+        remainingMs: null,
       };
       set({ phase: 'running', progress });
 
       const startTime = clock.getMonotonicTime();
+      let resultCount = 0;
       function recordResult(result: BreachResult): void {
         resultBuffer.addBreachResult(result);
         if (result.kind !== 'checked') return;
         const loginCount = loginCounts.get(result.password) ?? 0;
-        set(({ progress: { checkedCount, totalCount, breachedCount } }) => ({
+        const { checkedCount, breachedCount } = get().progress;
+        resultCount += 1;
+        const averageMs = (clock.getMonotonicTime() - startTime) / resultCount;
+        set({
           progress: {
-            checkedCount: Math.min(totalCount, checkedCount + loginCount),
-            totalCount,
+            checkedCount: checkedCount + loginCount,
+            totalCount: credentials.length,
             breachedCount: breachedCount + (result.count > 0 ? loginCount : 0),
-            elapsedMs: clock.getMonotonicTime() - startTime,
+            remainingMs: averageMs * (loginCounts.size - resultCount),
           },
-        }));
+        });
       }
 
       const patternCheck = get().checkPendingPatterns();

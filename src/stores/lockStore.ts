@@ -73,12 +73,10 @@ export function createLockStore(
           hasScreenLock: result === 'succeeded',
         });
         if (result === 'unavailable') {
-          noticeStore
-            .getState()
-            .showNotice({
-              kind: 'warning',
-              message: 'App lock is off because this phone has no screen lock.',
-            });
+          noticeStore.getState().showNotice({
+            kind: 'warning',
+            message: 'App lock is off because this phone has no screen lock.',
+          });
         }
       },
 

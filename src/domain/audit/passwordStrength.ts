@@ -3,7 +3,7 @@ import { computeEntropyBits, countCharacters, hasSpecialCharacter } from './entr
 import type { Findings } from './findings';
 
 const MIN_LENGTH = 12;
-const MIN_ENTROPY_BITS = 50;
+export const MIN_ENTROPY_BITS = 50;
 const ALL_DIGITS_PATTERN = /^[0-9]+$/;
 
 export type PasswordStrength = Pick<Findings, 'weak' | 'short' | 'noSpecial' | 'entropyBits'>;

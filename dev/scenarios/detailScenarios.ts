@@ -1,0 +1,84 @@
+import { copyNewPassword, openDetail, openEntry } from './commonSteps';
+import type { Driver, Scenario } from './scenario';
+import { changeEntry, getSampleVault, groupStreamlyEntries, refreshEntries } from './vaultVariants';
+
+function inNorthbankDetail(buttonNames: readonly string[], expectedText: Scenario['expectedText']): Scenario {
+  return {
+    buildVault: getSampleVault,
+    async runSteps(driver) {
+      await openDetail(driver, 'Northbank');
+      for (const buttonName of buttonNames) await driver.pressButton(buttonName);
+    },
+    expectedText,
+  };
+}
+
+function afterEditing(buttonName: string, expectedText: Scenario['expectedText']): Scenario {
+  return {
+    buildVault: getSampleVault,
+    async runSteps(driver) {
+      await openDetail(driver, 'Northbank');
+      await driver.pressButton('Edit');
+      await driver.typeText('Website', 'north bank');
+      await driver.pressButton(buttonName);
+    },
+    expectedText,
+  };
+}
+
+async function openHistory(driver: Driver): Promise<void> {
+  await copyNewPassword(driver, 'Northbank');
+  await driver.pressButton('The site rejected it');
+  await driver.pressButton('Copy & Open site');
+  await driver.waitForText('Did the site accept it?');
+  await driver.pressButton('Mark as Updated');
+  await driver.waitForText('Undo');
+  await driver.pressButton('Back to queue');
+  await driver.pressButton('Northbank,');
+  await driver.pressButton('Password history');
+  await driver.pressButton('Show password');
+}
+
+export const DETAIL_SCENARIOS: Record<string, Scenario> = {
+  'detail-masked': inNorthbankDetail([], '••••••••'),
+  'detail-revealed': inNorthbankDetail(['Show password'], /in known leaks/),
+  'detail-editing': inNorthbankDetail(['Edit'], 'Edit login'),
+  'detail-invalid-url': afterEditing('Save', /Enter a web address/),
+  'detail-discard-confirmation': afterEditing('Back', 'Discard your changes?'),
+  'detail-shared-password': {
+    buildVault: (vault) => changeEntry(groupStreamlyEntries(vault), 'FitLoop', { password: 'popcorn-Fri9' }),
+    async runSteps(driver) {
+      await openDetail(driver, 'Streamly');
+      await driver.scrollToText(/^Same password/);
+    },
+    expectedText: /^Same account/,
+  },
+  'detail-history': { buildVault: getSampleVault, runSteps: openHistory, expectedText: /^Tried today/ },
+  'detail-history-empty': inNorthbankDetail(['Password history'], 'No other passwords'),
+  'detail-restore-confirmation': {
+    buildVault: getSampleVault,
+    async runSteps(driver) {
+      await openHistory(driver);
+      await driver.pressButton('Restore');
+    },
+    expectedText: 'Restore this password?',
+  },
+  'detail-done': {
+    buildVault: (vault) => refreshEntries(vault, ['Northbank']),
+    runSteps: (driver) => openEntry(driver, 'Northbank'),
+    expectedText: 'Move back to To do',
+  },
+  'detail-kept': {
+    buildVault: (vault) => changeEntry(vault, 'Garage keypad', { status: 'done', isKept: true }),
+    runSteps: (driver) => openEntry(driver, 'Garage keypad'),
+    expectedText: /^Kept · /,
+  },
+  'detail-delete-confirmation': {
+    buildVault: (vault) => refreshEntries(vault, ['Northbank']),
+    async runSteps(driver) {
+      await openEntry(driver, 'Northbank');
+      await driver.pressButton('Delete from this app');
+    },
+    expectedText: '1 new password exists only in this app',
+  },
+};

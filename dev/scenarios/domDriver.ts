@@ -1,0 +1,76 @@
+import { configure, fireEvent, screen, waitFor } from '@testing-library/dom';
+import type { FakeAdapters } from '../../test/fakes/createFakeDevice';
+import { fetchSampleExport } from './sampleVault';
+import type { ControlQuery, Driver } from './scenario';
+
+const POINTER_INTERVAL_MS = 20;
+const SWIPE_OFFSETS = [20, 50, 90, 130, 170];
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Covered screens and inactive tabs stay in the document. */
+const HIDDEN_TEXT_SELECTOR = 'script, style, #preview-panel *, [aria-hidden="true"] *';
+
+/** Returns the last match, which is the one in an open sheet when there is one. */
+function findControl(...[role, name]: ControlQuery): Promise<HTMLElement> {
+  return waitFor(() => {
+    const control = screen
+      .getAllByRole(role, { name: (accessibleName) => accessibleName.startsWith(name) })
+      .at(-1);
+    if (!control || control.ariaDisabled === 'true') throw new Error(`The ${role} "${name}" is disabled`);
+    return control;
+  });
+}
+
+async function findText(text: string | RegExp): Promise<HTMLElement | undefined> {
+  return (await screen.findAllByText(text, { ignore: HIDDEN_TEXT_SELECTOR })).at(0);
+}
+
+/** Presses at the centre of `element`, moves left by each of `offsets`, and releases. */
+async function dragPointer(element: HTMLElement, offsets: readonly number[]): Promise<void> {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  async function dispatchPointerEvent(type: string, offset: number): Promise<void> {
+    const position = { clientX: x + width / 2 - offset, clientY: y + height / 2 };
+    const buttons = type === 'pointerup' ? 0 : 1;
+    element.dispatchEvent(
+      new PointerEvent(type, {
+        ...position,
+        buttons,
+        bubbles: true,
+        pointerId: 1,
+        pointerType: 'mouse',
+        isPrimary: true,
+      }),
+    );
+    await new Promise((resolve) => setTimeout(resolve, POINTER_INTERVAL_MS));
+  }
+  await dispatchPointerEvent('pointerdown', 0);
+  for (const offset of offsets) await dispatchPointerEvent('pointermove', offset);
+  await dispatchPointerEvent('pointerup', offsets.at(-1) ?? 0);
+}
+
+async function pressControl(...query: ControlQuery): Promise<void> {
+  const control = await findControl(...query);
+  // Gesture Handler's controls respond to pointer events, and React Native's to a click.
+  await dragPointer(control, []);
+  control.click();
+}
+
+export function createDomDriver({ filePicker }: FakeAdapters): Driver {
+  return {
+    pressControl,
+    pressButton: (name) => pressControl('button', name),
+    typeText: async (label, value) =>
+      void fireEvent.change(await findControl('textbox', label), { target: { value } }),
+    async swipeRow(name) {
+      const row = await findControl('button', name);
+      row.scrollIntoView({ block: 'center' });
+      await dragPointer(row, SWIPE_OFFSETS);
+    },
+    waitForText: async (text) => void (await findText(text)),
+    scrollToText: async (text) => (await findText(text))?.scrollIntoView({ block: 'center' }),
+    async selectFile({ content, ...file }) {
+      filePicker.setNextFile({ ...file, content: content ?? (await fetchSampleExport(file.name)) });
+    },
+  };
+}

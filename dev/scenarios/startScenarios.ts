@@ -1,0 +1,61 @@
+import { waitForever } from './commonSteps';
+import type { Scenario } from './scenario';
+import { getSampleVault } from './vaultVariants';
+
+const UNREADABLE_DATA: Scenario = {
+  buildVault: getSampleVault,
+  configureDevice: ({ keyStore }) => void keyStore.deleteKey(),
+  expectedText: 'Your saved data won’t open',
+};
+
+function showExportSteps(source: string, device: string, expectedText: string): Scenario {
+  return {
+    async runSteps(driver) {
+      await driver.pressControl('radio', source);
+      await driver.pressControl('radio', device);
+    },
+    expectedText,
+  };
+}
+
+export const START_SCENARIOS: Record<string, Scenario> = {
+  'start-loading': {
+    configureDevice: ({ storage }) => void (storage.getAllKeys = storage.getItem = waitForever),
+    expectedText: 'Password Refresh Coach',
+  },
+  'start-locked': {
+    buildVault: getSampleVault,
+    configureDevice: ({ authenticator }) => authenticator.setResult('cancelled'),
+    runSteps: async (driver, { authenticator }) => {
+      await driver.waitForText('Locked');
+      authenticator.setResult('succeeded');
+    },
+    expectedText: 'Locked',
+  },
+  'start-authentication-failed': {
+    buildVault: getSampleVault,
+    configureDevice: ({ authenticator }) => authenticator.setResult('failed'),
+    expectedText: 'Still locked',
+  },
+  'start-lock-removed': {
+    buildVault: getSampleVault,
+    configureDevice: ({ authenticator }) => authenticator.setHasScreenLock(false),
+    expectedText: /App lock is off/,
+  },
+  'start-unreadable-data': UNREADABLE_DATA,
+  'start-erase-confirmation': {
+    ...UNREADABLE_DATA,
+    runSteps: (driver) => driver.pressButton('Erase'),
+    expectedText: 'Erase the saved data?',
+  },
+  'start-unexpected-error': {
+    configureDevice: ({ authenticator }) =>
+      void (authenticator.hasScreenLock = () => Promise.reject(new Error('Injected start-up failure'))),
+    expectedText: 'Something went wrong',
+  },
+  'welcome-safari-phone': { expectedText: 'Save to Downloads' },
+  'welcome-safari-computer': showExportSteps('Safari', 'On a computer', 'AirDrop'),
+  'welcome-chrome-phone': showExportSteps('Chrome', 'On your phone', 'Export passwords'),
+  'welcome-chrome-computer': showExportSteps('Chrome', 'On a computer', 'Settings › Download file'),
+  'welcome-other': { runSteps: (driver) => driver.pressControl('radio', 'Other'), expectedText: 'Firefox' },
+};

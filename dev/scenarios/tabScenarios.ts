@@ -1,0 +1,117 @@
+import type { GeneratorSettings } from '../../src/domain/generator/generatorSettings';
+import { copyNewPassword, openEntry, openTab, releaseResponses } from './commonSteps';
+import type { Scenario } from './scenario';
+import {
+  buildFinishedVault,
+  buildPartWayVault,
+  changeEntry,
+  changeGeneratorSettings,
+  getSampleVault,
+} from './vaultVariants';
+
+/** Opens the tab, then presses each of `buttonNames`. */
+function inTab(
+  tabName: string,
+  buildVault: Scenario['buildVault'],
+  buttonNames: readonly string[],
+  expectedText: Scenario['expectedText'],
+): Scenario {
+  return {
+    buildVault,
+    async runSteps(driver) {
+      await openTab(driver, tabName);
+      for (const buttonName of buttonNames) await driver.pressButton(buttonName);
+    },
+    expectedText,
+  };
+}
+
+function showGenerator(
+  settings: Partial<GeneratorSettings>,
+  expectedText: Scenario['expectedText'],
+): Scenario {
+  return inTab('Generator', (vault) => changeGeneratorSettings(vault, settings), [], expectedText);
+}
+
+const HISTORY_STEPS = [
+  'Copy',
+  'Regenerate',
+  'Copy',
+  'Regenerate',
+  'Copy',
+  'Copied passwords',
+  'Show password',
+];
+
+export const TAB_SCENARIOS: Record<string, Scenario> = {
+  'generator-password': showGenerator({}, '131 bits'),
+  'generator-64-characters': showGenerator({ length: 64, symbolSet: 'all' }, '420 bits'),
+  'generator-passphrase': showGenerator({ mode: 'passphrase' }, '64 bits'),
+  'generator-weak': showGenerator({ length: 8, upper: false, symbols: false }, 'Weak'),
+  'generator-last-toggle': showGenerator({ upper: false, digits: false, symbols: false }, /has to stay on/),
+  'generator-copied': inTab('Generator', undefined, ['Copy'], 'Clears in 60 s'),
+  'generator-history': inTab('Generator', undefined, HISTORY_STEPS, /^Copied today/),
+  'generator-history-empty': inTab('Generator', undefined, ['Copied passwords'], 'Nothing copied yet'),
+  'generator-history-clear-confirmation': inTab(
+    'Generator',
+    undefined,
+    [...HISTORY_STEPS, 'Clear history'],
+    'Clear 3 passwords?',
+  ),
+  'progress-empty': inTab('Progress', undefined, [], 'Nothing to track yet'),
+  'progress-zero': inTab('Progress', getSampleVault, [], '0%'),
+  'progress-part-way': inTab('Progress', buildPartWayVault, [], '4-day streak'),
+  'progress-celebration': {
+    buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
+    async runSteps(driver) {
+      await copyNewPassword(driver, 'Northbank');
+      await driver.pressButton('Mark as Updated');
+    },
+    expectedText: /^All clear\./,
+  },
+  'progress-end-with-skipped': {
+    buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
+    async runSteps(driver) {
+      await openEntry(driver, 'Northbank');
+      await driver.pressButton('Skip for now');
+    },
+    expectedText: 'End of the queue',
+  },
+  'progress-all-clear': inTab('Progress', buildFinishedVault, [], 'All clear'),
+  'settings-default': inTab('Settings', buildPartWayVault, [], /^Last run today/),
+  'settings-lock-unavailable': {
+    ...inTab('Settings', undefined, [], 'App lock is off'),
+    platform: 'android',
+    configureDevice: ({ authenticator }) => authenticator.setHasScreenLock(false),
+  },
+  'settings-re-running': {
+    buildVault: buildPartWayVault,
+    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
+    async runSteps(driver, device) {
+      await openTab(driver, 'Settings');
+      await driver.pressButton('Re-run breach check');
+      await releaseResponses(device, 12);
+    },
+    expectedText: 'Checking for breaches',
+  },
+  'settings-privacy-and-credits': inTab('Settings', undefined, ['Privacy and credits'], 'Pwned Passwords'),
+  'settings-save-passwords': inTab(
+    'Settings',
+    (vault) => changeEntry(buildPartWayVault(vault), 'Daily Lantern', { password: '=8Jq$w2Rm#xH9vLe' }),
+    ['Save updated'],
+    'The file is not encrypted',
+  ),
+  'settings-save-passwords-saved': inTab(
+    'Settings',
+    buildPartWayVault,
+    ['Save updated', 'Choose a folder'],
+    'File saved',
+  ),
+  'settings-save-passwords-empty': inTab('Settings', undefined, ['Save updated'], 'No file to save'),
+  'settings-typed-confirmation': inTab(
+    'Settings',
+    buildPartWayVault,
+    ['Delete all data'],
+    'Type DELETE to confirm',
+  ),
+};

@@ -1,0 +1,27 @@
+import path from 'node:path';
+import { test } from '@playwright/test';
+import { SCENARIOS } from '../dev/scenarios/scenarios';
+import { openScenario, setColorScheme } from './openScenario';
+
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+
+const PHONES = [
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+];
+
+for (const name of Object.keys(SCENARIOS)) {
+  for (const { viewport, insets } of PHONES) {
+    test(`${name} at ${viewport.width}`, async ({ page, context }) => {
+      await page.setViewportSize(viewport);
+      const session = await context.newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await openScenario(page, name);
+
+      const filePrefix = path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}`);
+      await page.screenshot({ path: `${filePrefix}-light.png` });
+      await setColorScheme(page, 'dark');
+      await page.screenshot({ path: `${filePrefix}-dark.png` });
+    });
+  }
+}

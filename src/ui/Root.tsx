@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useNoticeAnnouncements } from './components/NoticeBar';
+import { useIsContentHidden, useStores, useVaultState } from './hooks/useStores';
+import { Navigator } from './navigation/Navigator';
+import { useAuditAnnouncements } from './screens/audit/useAuditAnnouncements';
+import { LoadingScreen } from './screens/start/LoadingScreen';
+import { LockScreen } from './screens/start/LockScreen';
+import { UnreadableDataScreen } from './screens/start/UnreadableDataScreen';
+
+/** Shows the navigator once the data is loaded, and hides it while the app is locked or in the background. */
+export function Root(): ReactElement {
+  const loadState = useVaultState((state) => state.loadState);
+  const lockStatus = useStore(useStores().lockStore, (state) => state.lockStatus);
+  const isContentHidden = useIsContentHidden();
+  useNoticeAnnouncements();
+  useAuditAnnouncements();
+  useEffect(() => {
+    if (lockStatus === 'locked') Keyboard.dismiss();
+  }, [lockStatus]);
+
+  if (loadState !== 'loading' && loadState !== 'loaded') return <UnreadableDataScreen reason={loadState} />;
+  if (lockStatus === 'undetermined') return <LoadingScreen />;
+  return (
+    <>
+      {/* Stays mounted, so that the user returns to the same step after unlocking. */}
+      <View aria-hidden={isContentHidden} style={[styles.content, isContentHidden && styles.hidden]}>
+        <Navigator />
+      </View>
+      {isContentHidden && (
+        <View style={StyleSheet.absoluteFill}>
+          {lockStatus === 'locked' ? <LockScreen /> : <LoadingScreen />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useColors, type ColorName } from '../theme/colors';
+import { LARGE_BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  filled: { background: 'accent', foreground: 'onAccent' },
+  tonal: { background: 'accentTint', foreground: 'accent' },
+  neutral: { background: 'inset', foreground: 'text' },
+  raised: { background: 'card', foreground: 'text' },
+  text: { background: 'transparent', foreground: 'accent' },
+  destructive: { background: 'danger', foreground: 'card' },
+  destructiveText: { background: 'transparent', foreground: 'danger' },
+  hero: { background: 'heroHighlight', foreground: 'onHeroHighlight' },
+} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  /** Replaces `label` for a screen reader, where the label relies on its surroundings. */
+  accessibilityLabel?: string;
+  isLarge?: boolean;
+  /** Shares the width of a `Row` with its siblings. */
+  isFlexible?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  accessibilityLabel,
+  isLarge,
+  isFlexible,
+  isDisabled,
+  isBusy,
+}: Props): ReactElement {
+  const colors = useColors();
+  const { background, foreground } = VARIANTS[variant];
+  return (
+    <Touchable
+      onPress={onPress}
+      isDisabled={isDisabled || isBusy}
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isLarge && styles.large,
+        isFlexible && styles.flexible,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isBusy && <Icon name={icon} color={foreground} size={isLarge ? 20 : 17} />}
+      <Text variant={isLarge ? 'headline' : 'bodyStrong'} color={foreground} isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.capsule,
+  },
+  large: { minHeight: LARGE_BUTTON_HEIGHT },
+  flexible: { flexGrow: 1 },
+});

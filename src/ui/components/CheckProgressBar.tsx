@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { formatNumber } from '../../domain/formatCount';
+import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useStores } from '../hooks/useStores';
+import { useColors } from '../theme/colors';
+import { RADIUS } from '../theme/tokens';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+function formatRemainingTime(remainingMs: number): string {
+  const seconds = Math.max(1, Math.round(remainingMs / 1000));
+  return seconds < 90 ? `About ${seconds} s left` : `About ${Math.round(seconds / 60)} min left`;
+}
+
+/** Subscribes by itself, so that a response re-renders this bar and not its screen. */
+export function CheckProgressBar(): ReactElement {
+  const colors = useColors();
+  const { phase, progress } = useStore(useStores().auditStore);
+  const { checkedCount, totalCount, remainingMs } = progress;
+  const percent = useAnimatedNumber((100 * checkedCount) / Math.max(1, totalCount));
+  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  return (
+    <Column gap="sm">
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Breach check"
+        aria-valuemin={0}
+        aria-valuemax={totalCount}
+        aria-valuenow={checkedCount}
+        style={[styles.bar, { backgroundColor: colors.divider }]}
+      >
+        <Animated.View style={[styles.bar, { backgroundColor: colors.accent }, fillStyle]} />
+      </View>
+      <Row isSpread isWrapping>
+        <Text variant="bodyStrong" isCounter>
+          {formatNumber(checkedCount)} of {formatNumber(totalCount)} checked
+        </Text>
+        {phase === 'running' && remainingMs !== null && (
+          <Text color="textMuted" isCounter>
+            {formatRemainingTime(remainingMs)}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: RADIUS.capsule } });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatNumber } from '../../domain/formatCount';
+import { computePercent } from '../../domain/progress/progress';
+import type { QueueSummary } from '../../domain/queue/summarizeQueue';
+import { ProgressRing } from './ProgressRing';
+import { Text } from './Text';
+
+/** The ring has a fixed diameter, so its text grows only this much; the label carries the same values. */
+const MAX_FONT_SCALE = 1.15;
+
+export function CompletionRing({
+  summary: { doneCount, totalCount },
+  isLarge,
+}: {
+  summary: QueueSummary;
+  isLarge?: boolean;
+}): ReactElement {
+  const percent = computePercent(doneCount, totalCount);
+  const counts = `${formatNumber(doneCount)} of ${formatNumber(totalCount)}`;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`${counts} done`}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
+      <ProgressRing fraction={percent / 100} size={isLarge ? 128 : 54} strokeWidth={isLarge ? 12 : 5}>
+        <Text
+          variant={isLarge ? 'largeTitle' : 'footnoteStrong'}
+          color="onHero"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {percent}%
+        </Text>
+        {isLarge && (
+          <Text
+            variant="footnote"
+            color="onHeroMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={1}
+          >
+            {counts}
+          </Text>
+        )}
+      </ProgressRing>
+    </View>
+  );
+}

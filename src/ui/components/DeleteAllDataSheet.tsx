@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { formatCount } from '../../domain/formatCount';
+import { useStores, useVaultState } from '../hooks/useStores';
+import { Callout } from './Callout';
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { TextField } from './TextField';
+import { UnsavedPasswordsWarning } from './UnsavedPasswordsWarning';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+interface Props {
+  title: string;
+  confirmLabel: string;
+  onDeleted: () => void;
+  onCancel: () => void;
+}
+
+export function DeleteAllDataSheet({ onDeleted, ...sheetProps }: Props): ReactElement {
+  const { appActions } = useStores();
+  const { credentials, generatorHistory } = useVaultState(({ vault }) => vault);
+  const [typedText, setTypedText] = useState('');
+  const [deletionState, setDeletionState] = useState<'idle' | 'running' | 'failed'>('idle');
+
+  async function deleteAllData(): Promise<void> {
+    setDeletionState('running');
+    if (await appActions.deleteAllData()) onDeleted();
+    else setDeletionState('failed');
+  }
+
+  return (
+    <ConfirmationSheet
+      {...sheetProps}
+      message="Every login, its history and your progress leave this phone for good. Your browser keeps its own passwords."
+      isDestructive
+      isConfirmDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD || deletionState === 'running'}
+      onConfirm={() => void deleteAllData()}
+    >
+      <UnsavedPasswordsWarning credentials={credentials} />
+      {generatorHistory.length > 0 && (
+        <Callout
+          tone="warning"
+          icon="history"
+          message={`This includes ${formatCount(generatorHistory.length, 'password')} that you copied from the Generator.`}
+        />
+      )}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        error={deletionState === 'failed' ? 'Couldn’t delete everything. Try again.' : null}
+      />
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { QueueItem } from '../../domain/queue/buildQueue';
+import { Badge } from './Badge';
+import { listBadges } from './findingAppearance';
+import { Row } from './Stack';
+
+export function FindingBadges({ item }: { item: QueueItem }): ReactElement {
+  return (
+    <Row gap="xs" isWrapping>
+      {listBadges(item).map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import type { IconName } from './icons';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  action?: { icon: IconName; label: string; onPress: () => void };
+}
+
+/** A header stays on screen, so its title must leave room for the content. */
+const MAX_FONT_SCALE = 1.4;
+
+function HeaderAction({ action }: Pick<Props, 'action'>): ReactElement {
+  return action ? <IconButton {...action} background="card" /> : <View style={styles.placeholder} />;
+}
+
+export function TabHeader({ title, action }: Props): ReactElement {
+  return (
+    <Row isSpread style={styles.header}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.tabTitle}
+      >
+        {title}
+      </Text>
+      <HeaderAction action={action} />
+    </Row>
+  );
+}
+
+export function StackHeader({ title, action }: Partial<Props>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row isSpread style={styles.header}>
+      <IconButton icon="back" label="Back" background="card" onPress={() => navigation.goBack()} />
+      {title !== undefined && (
+        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
+      )}
+      <HeaderAction action={action} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  tabTitle: { marginLeft: SPACING.xs },
+  placeholder: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { formatCount } from '../../domain/formatCount';
+import { useStores } from '../hooks/useStores';
+import { ListRow } from './ListRow';
+
+export function KeepHealthyRow({ healthyCount }: { healthyCount: number }): ReactElement {
+  const { credentialActions } = useStores();
+  return (
+    <ListRow
+      icon="healthy"
+      title={`Keep ${formatCount(healthyCount, 'healthy password')}`}
+      titleColor="accent"
+      subtitle="Nothing wrong found. Tap to count as done."
+      onPress={() => void credentialActions.keepHealthyCredentials()}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Credential } from '../../domain/credential/credential';
+import { useMonogramColors } from '../theme/colors';
+import { Text } from './Text';
+
+interface Props {
+  credential: Pick<Credential, 'name' | 'host'>;
+  size?: number;
+}
+
+export function Monogram({ credential: { name, host }, size = 44 }: Props): ReactElement {
+  const { foreground, background } = useMonogramColors(host || name);
+  const [initial = '?'] = name.trim().replace(/^www\./, '');
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.monogram,
+        { width: size, height: size, borderRadius: size * 0.3, backgroundColor: background },
+      ]}
+    >
+      <Text variant={size > 44 ? 'title' : 'headline'} allowFontScaling={false} style={{ color: foreground }}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ monogram: { alignItems: 'center', justifyContent: 'center' } });

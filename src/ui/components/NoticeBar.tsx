@@ -1,0 +1,91 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import type { Notice } from '../../stores/noticeStore';
+import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useStores } from '../hooks/useStores';
+import { useColors } from '../theme/colors';
+import { LARGE_BUTTON_HEIGHT, MOTION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function NoticeContent({ notice }: { notice: Notice }): ReactElement {
+  const navigation = useNavigation();
+  const { noticeStore } = useStores();
+  const opacity = useAnimatedNumber(1, 0, MOTION_MS.fast);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isWarning = notice.kind === 'warning';
+
+  async function undoChange(): Promise<void> {
+    const isUndone = await notice.undo?.();
+    if (isUndone && notice.resumedCredentialId) {
+      navigation.navigate('Refresh', { credentialId: notice.resumedCredentialId }, { pop: true });
+    }
+  }
+
+  return (
+    <Animated.View style={[styles.bar, { backgroundColor: useColors().hero }, fadeStyle]}>
+      <Icon
+        name={isWarning ? 'alert' : 'check'}
+        color={isWarning ? 'heroWarning' : 'heroHighlight'}
+        size={18}
+      />
+      <Text color="onHero" numberOfLines={isWarning ? undefined : 3} style={styles.message}>
+        {notice.message}
+      </Text>
+      {notice.undo ? (
+        <Touchable onPress={() => void undoChange()} style={styles.undoButton}>
+          <Text variant="bodyStrong" color="heroHighlight">
+            Undo
+          </Text>
+        </Touchable>
+      ) : (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          color="onHeroMuted"
+          onPress={noticeStore.getState().dismissNotice}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+/** Takes its own space below a screen's content, so that it never covers a control. */
+export function NoticeBar(): ReactElement | null {
+  const isFocused = useIsFocused();
+  const notice = useStore(useStores().noticeStore, (state) => state.notice);
+  return isFocused && notice ? <NoticeContent notice={notice} /> : null;
+}
+
+/** Announces each notice once, however many screens go on to show it. */
+export function useNoticeAnnouncements(): void {
+  const { noticeStore } = useStores();
+  useEffect(
+    () =>
+      noticeStore.subscribe(({ notice }) => {
+        if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
+      }),
+    [noticeStore],
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: LARGE_BUTTON_HEIGHT,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  undoButton: { paddingHorizontal: SPACING.md },
+});

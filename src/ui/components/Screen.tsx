@@ -1,0 +1,88 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../theme/colors';
+import { SPACING } from '../theme/tokens';
+import { NoticeBar } from './NoticeBar';
+
+interface FrameProps {
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Safe areas and keyboard avoidance. Needs no navigator, so the start-up screens use it too. */
+export function ScreenFrame({ header, footer, children }: PropsWithChildren<FrameProps>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const padding = {
+    paddingTop: Math.max(insets.top, SPACING.sm),
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: useColors().background }]}
+    >
+      <View style={[styles.fill, padding]}>
+        {header}
+        {children}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen of the navigator. Its child is a `ScrollContent` or a list. */
+export function Screen({ children, ...frameProps }: PropsWithChildren<FrameProps>): ReactElement {
+  return (
+    <ScreenFrame {...frameProps}>
+      <View style={styles.fill}>{children}</View>
+      <NoticeBar />
+    </ScreenFrame>
+  );
+}
+
+interface ScrollContentProps {
+  isCentered?: boolean;
+  ref?: Ref<ScrollViewInstance>;
+}
+
+export function ScrollContent({
+  isCentered,
+  ref,
+  children,
+}: PropsWithChildren<ScrollContentProps>): ReactElement {
+  return (
+    <ScrollView
+      {...SCROLL_PROPS}
+      ref={ref}
+      contentContainerStyle={[styles.content, styles.spaced, isCentered && styles.centered]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  spaced: { gap: SPACING.md },
+  centered: { justifyContent: 'center' },
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});
+
+/** The margins and keyboard behaviour of every scrolling area. `tabIndex` lets a hardware keyboard scroll it. */
+export const SCROLL_PROPS = {
+  contentContainerStyle: styles.content,
+  keyboardShouldPersistTaps: 'handled',
+  tabIndex: 0,
+} as const;

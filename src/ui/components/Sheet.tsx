@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useIsContentHidden } from '../hooks/useStores';
+import { useColors } from '../theme/colors';
+import { MOTION_MS, SPACING } from '../theme/tokens';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+const ENTRY_OFFSET = 48;
+
+interface Props {
+  title: string;
+  message?: string;
+  /** Called for the Android back button, the escape gesture and a tap outside. */
+  onClose: () => void;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ title, message, onClose, children }: PropsWithChildren<Props>): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  // A modal is drawn above the lock screen, so it has to hide with the rest of the content.
+  const isContentHidden = useIsContentHidden();
+  const offset = useAnimatedNumber(0, ENTRY_OFFSET, MOTION_MS.standard);
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: 1 - offset.get() / ENTRY_OFFSET,
+    transform: [{ translateY: offset.get() }],
+  }));
+  return (
+    <Modal
+      visible={!isContentHidden}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.lg }]}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { backgroundColor: colors.card }, entryStyle]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
+          >
+            <Column gap="sm">
+              <Text role="heading" variant="title" numberOfLines={4}>
+                {title}
+              </Text>
+              {message !== undefined && <Text color="textMuted">{message}</Text>}
+            </Column>
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: 'hidden' },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import type { Credential } from '../../domain/credential/credential';
+import { hasUnsavedPassword } from '../../domain/credential/passwordHistory';
+import { formatCount } from '../../domain/formatCount';
+import { Callout } from './Callout';
+
+/** Says how many refreshed or copied passwords of `credentials` a deletion would destroy. */
+export function UnsavedPasswordsWarning({
+  credentials,
+}: {
+  credentials: readonly Credential[];
+}): ReactElement | null {
+  const unsavedCount = credentials.filter(hasUnsavedPassword).length;
+  if (unsavedCount === 0) return null;
+  return (
+    <Callout
+      tone="danger"
+      icon="alert"
+      title={`${formatCount(unsavedCount, 'new password exists', 'new passwords exist')} only in this app`}
+      message="Unless your browser saved what you refreshed or copied, deleting it could lock you out."
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { listFindingKinds, type FindingKind, type Findings } from '../../domain/audit/findings';
+import type { Credential } from '../../domain/credential/credential';
+import { formatCompactNumber } from '../../domain/formatCount';
+import type { QueueItem } from '../../domain/queue/buildQueue';
+import { isChecked, isHealthy } from '../../domain/queue/queueItemState';
+import type { Tone } from '../theme/colors';
+import type { BadgeProps } from './Badge';
+import type { IconName } from './icons';
+
+export const FINDING_APPEARANCE: Record<FindingKind, { label: string; icon: IconName; tone: Tone }> = {
+  breached: { label: 'Breached', icon: 'breach', tone: 'danger' },
+  reused: { label: 'Reused', icon: 'reuse', tone: 'warning' },
+  weak: { label: 'Weak', icon: 'weak', tone: 'warning' },
+  guessable: { label: 'Guessable', icon: 'idea', tone: 'warning' },
+  short: { label: 'Short', icon: 'short', tone: 'neutral' },
+  noSpecial: { label: 'No special', icon: 'noSpecial', tone: 'neutral' },
+};
+
+export function getFindingLabel(kind: FindingKind, { breachCount, reusedCount }: Findings): string {
+  const { label } = FINDING_APPEARANCE[kind];
+  if (kind === 'breached') return `${label} ×${formatCompactNumber(breachCount)}`;
+  if (kind === 'reused') return `${label} ×${formatCompactNumber(reusedCount)}`;
+  return label;
+}
+
+export function listBadges(item: QueueItem): BadgeProps[] {
+  if (isHealthy(item)) return [{ label: 'Healthy', tone: 'accent' }];
+  const badges = listFindingKinds(item.findings).map((kind) => ({
+    label: getFindingLabel(kind, item.findings),
+    tone: FINDING_APPEARANCE[kind].tone,
+  }));
+  return isChecked(item) ? badges : [...badges, { label: 'Not checked yet', tone: 'neutral' }];
+}
+
+const STATUS_LABELS: Record<Credential['status'], string> = {
+  todo: 'To do',
+  skipped: 'Skipped',
+  done: 'Done',
+};
+
+export function getStatusLabel({ status, isKept }: Credential): string {
+  return isKept ? 'Kept' : STATUS_LABELS[status];
+}

@@ -1,0 +1,30 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { QueueItem } from '../../domain/queue/buildQueue';
+import type { Stores } from '../../stores/createStores';
+import type { VaultState } from '../../stores/vaultStore';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+export function useStores(): Stores {
+  const stores = useContext(StoresContext);
+  if (!stores) throw new Error('useStores requires a StoresContext provider');
+  return stores;
+}
+
+export function useVaultState<Selection>(selector: (state: VaultState) => Selection): Selection {
+  return useStore(useStores().vaultStore, selector);
+}
+
+/** Returns undefined once the entry is deleted. */
+export function useQueueItem(credentialId: string): QueueItem | undefined {
+  return useVaultState(({ queue }) => queue.find(({ credential }) => credential.id === credentialId));
+}
+
+/** True while the lock screen or the background cover hides the app's content. */
+export function useIsContentHidden(): boolean {
+  return useStore(
+    useStores().lockStore,
+    ({ lockStatus, isInBackground }) => lockStatus === 'locked' || isInBackground,
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { listFindingKinds } from '../../../domain/audit/findings';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { isChecked, isHealthy } from '../../../domain/queue/queueItemState';
+import { ListCard, SectionLabel } from '../../components/Card';
+import { FINDING_APPEARANCE, getFindingLabel } from '../../components/findingAppearance';
+import { ListRow } from '../../components/ListRow';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { describeFinding } from './findingDescriptions';
+
+export function FindingsCard({ item }: { item: QueueItem }): ReactElement {
+  const formatTime = useTimeFormatter();
+  const { breachCheckedAt } = item.credential;
+  return (
+    <>
+      <SectionLabel>
+        {breachCheckedAt ? `Findings · checked ${formatTime(breachCheckedAt)}` : 'Findings'}
+      </SectionLabel>
+      <ListCard>
+        {listFindingKinds(item.findings).map((kind) => (
+          <ListRow
+            key={kind}
+            icon={FINDING_APPEARANCE[kind].icon}
+            tone={FINDING_APPEARANCE[kind].tone}
+            title={getFindingLabel(kind, item.findings)}
+            subtitle={describeFinding(kind, item.findings)}
+          />
+        ))}
+        {isHealthy(item) && (
+          <ListRow
+            icon="healthy"
+            title="Healthy"
+            subtitle="Strong, used only here, and not in any known leak."
+          />
+        )}
+        {!isChecked(item) && (
+          <ListRow
+            icon="pending"
+            tone="neutral"
+            title="Not checked yet"
+            subtitle="The breach check hasn’t finished for this password."
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ClipboardCountdown, ClipboardLimitNote } from '../../components/ClipboardCountdown';
+import { TabHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { PasswordText } from '../../components/PasswordText';
+import { Screen } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
+import { StrengthMeter } from '../../components/StrengthMeter';
+import { Text } from '../../components/Text';
+import { useStores } from '../../hooks/useStores';
+import { LARGE_BUTTON_HEIGHT } from '../../theme/tokens';
+import { GeneratorForm } from './GeneratorForm';
+
+export function GeneratorScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { clipboardStore, generatorStore } = useStores();
+  const { password, copiedAt, copyPassword, regeneratePassword } = useStore(generatorStore);
+  const isOnClipboard = useStore(clipboardStore, ({ deadline }) => deadline?.copiedAt === copiedAt);
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Generator"
+          action={{
+            icon: 'history',
+            label: 'Copied passwords',
+            onPress: () => navigation.navigate('GeneratorHistory'),
+          }}
+        />
+      }
+    >
+      <GeneratorForm>
+        <Card>
+          <PasswordText password={password} />
+          <StrengthMeter password={password} />
+          <Row>
+            <Column isFlexible>
+              <Button
+                label={isOnClipboard ? 'Copied' : 'Copy'}
+                icon={isOnClipboard ? 'check' : 'copy'}
+                isLarge
+                onPress={() => void copyPassword()}
+              />
+            </Column>
+            <IconButton
+              icon="refresh"
+              label="Regenerate"
+              background="accentTint"
+              size={LARGE_BUTTON_HEIGHT}
+              onPress={regeneratePassword}
+            />
+          </Row>
+          {isOnClipboard && (
+            <>
+              <Row isSpread isWrapping>
+                <Text variant="footnote" color="textMuted">
+                  Saved in your history
+                </Text>
+                <ClipboardCountdown />
+              </Row>
+              <ClipboardLimitNote />
+            </>
+          )}
+        </Card>
+      </GeneratorForm>
+    </Screen>
+  );
+}

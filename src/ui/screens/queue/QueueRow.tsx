@@ -1,0 +1,117 @@
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Credential } from '../../../domain/credential/credential';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { ListCardSegment, type ListPosition } from '../../components/Card';
+import { getUsernameLabel } from '../../components/credentialLabels';
+import { getStatusLabel, listBadges } from '../../components/findingAppearance';
+import { FindingBadges } from '../../components/FindingBadges';
+import { Monogram } from '../../components/Monogram';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useColors } from '../../theme/colors';
+import { SPACING } from '../../theme/tokens';
+import { SWIPE_ACTION_WIDTH, SwipeAction } from './SwipeAction';
+
+export type RowAction = 'open' | 'skip' | 'delete';
+
+interface Props extends ListPosition {
+  item: QueueItem;
+  onAction: (action: RowAction, credential: Credential) => void;
+}
+
+const SKIP_ACTION = { name: 'skip', label: 'Skip', icon: 'skip', tone: 'warning' } as const;
+const DELETE_ACTION = { name: 'delete', label: 'Delete', icon: 'delete', tone: 'danger' } as const;
+
+function RowContent({ item }: { item: QueueItem }): ReactElement {
+  const { credential } = item;
+  return (
+    <>
+      <Monogram credential={credential} />
+      <Column isFlexible gap="xs">
+        <Column>
+          <Row isSpread>
+            <Text variant="headline" numberOfLines={2}>
+              {credential.name}
+            </Text>
+            <Text
+              variant="footnote"
+              color={credential.status === 'done' ? 'accent' : 'textMuted'}
+              style={styles.status}
+            >
+              {getStatusLabel(credential)}
+            </Text>
+          </Row>
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            {getUsernameLabel(credential)}
+          </Text>
+        </Column>
+        <FindingBadges item={item} />
+      </Column>
+    </>
+  );
+}
+
+export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: Props): ReactElement {
+  const { credential } = item;
+  const colors = useColors();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // Closed actions are not mounted, which also keeps them out of the accessibility tree.
+  const [areActionsExposed, setAreActionsExposed] = useState(false);
+  const actions = credential.status === 'todo' ? [SKIP_ACTION, DELETE_ACTION] : [DELETE_ACTION];
+  const badgeLabels = listBadges(item).map(({ label }) => label);
+
+  function runAction(action: RowAction): void {
+    swipeable.current?.close();
+    onAction(action, credential);
+  }
+
+  const renderActions = (): ReactElement => (
+    <View style={[styles.actions, { width: actions.length * SWIPE_ACTION_WIDTH }]}>
+      {areActionsExposed &&
+        actions.map(({ name, ...appearance }) => (
+          <SwipeAction key={name} {...appearance} onPress={() => runAction(name)} />
+        ))}
+    </View>
+  );
+
+  return (
+    <ListCardSegment {...position}>
+      <Swipeable
+        ref={swipeable}
+        overshootRight={false}
+        renderRightActions={renderActions}
+        onSwipeableOpenStartDrag={() => setAreActionsExposed(true)}
+        onSwipeableClose={() => setAreActionsExposed(false)}
+      >
+        {/* React Native's own Pressable would also fire at the end of a swipe. */}
+        <Pressable
+          role="button"
+          aria-label={[
+            credential.name,
+            getUsernameLabel(credential),
+            ...badgeLabels,
+            getStatusLabel(credential),
+          ].join(', ')}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            runAction(actions.find(({ name }) => name === nativeEvent.actionName)?.name ?? 'open')
+          }
+          testID="queue-row"
+          onPress={() => runAction('open')}
+          style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.inset : colors.card }]}
+        >
+          <RowContent item={item} />
+        </Pressable>
+      </Swipeable>
+    </ListCardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  status: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 2 },
+  actions: { flexDirection: 'row' },
+});

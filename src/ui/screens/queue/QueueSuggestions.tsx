@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { findPrimaryEmailCredential } from '../../../domain/accounts/primaryEmail';
+import { formatCount, formatNumber } from '../../../domain/formatCount';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { findInterruptedItem } from '../../../domain/refresh/nextItem';
+import { ListCard } from '../../components/Card';
+import { KeepHealthyRow } from '../../components/KeepHealthyRow';
+import { ListRow } from '../../components/ListRow';
+import { SavePasswordsRow, useUnsavedCount } from '../../components/SavePasswordsRow';
+import { useVaultState } from '../../hooks/useStores';
+import { useAccountSuggestions } from './useAccountSuggestions';
+
+/** The shortcuts above the list, most urgent first. */
+export const QueueSuggestions = memo(function QueueSuggestions(): ReactElement {
+  const navigation = useNavigation();
+  const queue = useVaultState((state) => state.queue);
+  const { healthyOpenCount, toRefreshCount } = useVaultState((state) => state.summary);
+  const interruptedItem = useMemo(() => findInterruptedItem(queue), [queue]);
+  const primaryEmail = useMemo(() => findPrimaryEmailCredential(queue), [queue]);
+  const groupCount = useAccountSuggestions().length;
+  const unsavedCount = useUnsavedCount();
+
+  const openRefresh = ({ credential }: QueueItem): void =>
+    navigation.navigate('Refresh', { credentialId: credential.id });
+
+  return (
+    <ListCard>
+      {interruptedItem && (
+        <ListRow
+          icon="resume"
+          title={`Continue with ${interruptedItem.credential.name}`}
+          subtitle="You copied a new password. Did the site take it?"
+          hasChevron
+          onPress={() => openRefresh(interruptedItem)}
+        />
+      )}
+      {primaryEmail && primaryEmail.item !== interruptedItem && (
+        <ListRow
+          icon="inbox"
+          tone="warning"
+          title={`Start here: ${primaryEmail.item.credential.name}`}
+          subtitle={`This inbox can reset ${formatNumber(primaryEmail.loginCount)} of your logins.`}
+          hasChevron
+          onPress={() => openRefresh(primaryEmail.item)}
+        />
+      )}
+      {groupCount > 0 && (
+        <ListRow
+          icon="link"
+          title={`${formatCount(groupCount, 'account')} saved more than once`}
+          subtitle="Group the copies and refresh once."
+          hasChevron
+          onPress={() => navigation.navigate('AccountGroups')}
+        />
+      )}
+      {healthyOpenCount > 0 && <KeepHealthyRow healthyCount={healthyOpenCount} />}
+      {toRefreshCount === 0 && unsavedCount > 0 && <SavePasswordsRow unsavedCount={unsavedCount} />}
+    </ListCard>
+  );
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Stack';
+import { PRIVATE_INPUT_PROPS } from '../../components/TextField';
+import { useColors } from '../../theme/colors';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+
+const LABEL = 'Search sites and usernames';
+
+export function SearchField({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}): ReactElement {
+  const colors = useColors();
+  return (
+    <Row style={[styles.field, { backgroundColor: colors.inset }]}>
+      <Icon name="search" color="textMuted" size={18} />
+      <TextInput
+        {...PRIVATE_INPUT_PROPS}
+        aria-label={LABEL}
+        placeholder={LABEL}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accentSoft}
+        cursorColor={colors.accent}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onChange}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {query !== '' && (
+        <IconButton icon="close" label="Clear search" color="textMuted" onPress={() => onChange('')} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingLeft: SPACING.lg, borderRadius: RADIUS.capsule },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

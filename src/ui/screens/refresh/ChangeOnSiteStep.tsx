@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Credential, PendingPassword } from '../../../domain/credential/credential';
+import { getChangePasswordUrl, parseSite, type Site } from '../../../domain/site/site';
+import { Button } from '../../components/Button';
+import { ClipboardCountdown, ClipboardLimitNote } from '../../components/ClipboardCountdown';
+import { Link } from '../../components/Link';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useStores } from '../../hooks/useStores';
+import { StepCard } from './StepCard';
+
+function describeDestination(site: Site, name: string): { title: string; instruction?: string } {
+  switch (site.kind) {
+    case 'web':
+      return { title: `Change it on ${site.host}` };
+    case 'app':
+      return {
+        title: `Change it in the ${name} app`,
+        instruction: 'Copy the new password, then open that app and paste it in your account settings.',
+      };
+    case 'other':
+      return {
+        title: 'No website saved',
+        instruction: 'Add one, or copy the new password and change it wherever you use this login.',
+      };
+  }
+}
+
+export function ChangeOnSiteStep({
+  credential,
+  newPassword,
+}: {
+  credential: Credential;
+  newPassword: PendingPassword;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { clipboardStore, refreshActions } = useStores();
+  const { copyText } = clipboardStore.getState();
+  const { id, name, url, username, password } = credential;
+  const site = parseSite(url);
+  const changePasswordUrl = getChangePasswordUrl(url);
+  const { title, instruction } = describeDestination(site, name);
+  const { isCopied } = newPassword;
+
+  const copyNewPassword = (): void => void refreshActions.copyNewPassword(id, newPassword);
+  async function copyAndOpen(openUrl: string): Promise<void> {
+    if (await refreshActions.copyNewPassword(id, newPassword)) await refreshActions.openSite(openUrl);
+  }
+
+  const primaryButton =
+    site.kind === 'web' ? (
+      <Button label="Copy & Open site" icon="open" isLarge onPress={() => void copyAndOpen(site.openUrl)} />
+    ) : (
+      <Button label="Copy new password" icon="copy" isLarge onPress={copyNewPassword} />
+    );
+  const repeatButtons = (
+    <Row isWrapping>
+      <Button label="Copy again" variant="neutral" icon="copy" isFlexible onPress={copyNewPassword} />
+      {site.kind === 'web' && (
+        <Button
+          label="Open site"
+          variant="neutral"
+          icon="open"
+          isFlexible
+          onPress={() => void refreshActions.openSite(site.openUrl)}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <StepCard
+      number={2}
+      state={isCopied ? 'complete' : 'active'}
+      title={isCopied ? 'Copied' : title}
+      trailing={isCopied && <ClipboardCountdown />}
+    >
+      {!isCopied && instruction !== undefined && <Text color="textMuted">{instruction}</Text>}
+      <ClipboardLimitNote />
+      <Column gap="sm">
+        {isCopied ? repeatButtons : primaryButton}
+        <Row isWrapping>
+          {username !== '' && (
+            <Button
+              label="Username"
+              accessibilityLabel="Copy username"
+              variant="neutral"
+              icon="copy"
+              isFlexible
+              onPress={() => void copyText(username, 'Username copied')}
+            />
+          )}
+          <Button
+            label="Current password"
+            accessibilityLabel="Copy current password"
+            variant="neutral"
+            icon="copy"
+            isFlexible
+            onPress={() => void copyText(password, 'Current password copied')}
+          />
+        </Row>
+      </Column>
+      {changePasswordUrl !== null && (
+        <Link
+          label="Try the site’s change-password page"
+          onPress={() => void copyAndOpen(changePasswordUrl)}
+        />
+      )}
+      {site.kind === 'other' && (
+        <Link label="Add a website" onPress={() => navigation.navigate('Edit', { credentialId: id })} />
+      )}
+    </StepCard>
+  );
+}

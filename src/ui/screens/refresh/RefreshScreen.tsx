@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { findNextItem } from '../../../domain/refresh/nextItem';
+import { Button } from '../../components/Button';
+import { StackHeader } from '../../components/Headers';
+import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { useQueueItem, useStores } from '../../hooks/useStores';
+import type { StackScreenProps } from '../../navigation/routes';
+import { RefreshContent } from './RefreshContent';
+import { useRefreshPosition } from './useRefreshPosition';
+
+export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>): ReactElement {
+  const { credentialId } = route.params;
+  const { credentialActions, vaultStore } = useStores();
+  const item = useQueueItem(credentialId);
+  const position = useRefreshPosition(credentialId);
+  if (!item) return <Screen />;
+  const { credential } = item;
+
+  function showNextItem(): void {
+    // The user may have left while the save was running.
+    if (!navigation.isFocused()) return;
+    const nextItem = findNextItem(vaultStore.getState().queue, credentialId);
+    if (nextItem) navigation.setParams({ credentialId: nextItem.credential.id });
+    else navigation.popTo('Tabs', { screen: 'Progress', params: { hasFinishedQueue: true } });
+  }
+
+  async function skipCredential(): Promise<void> {
+    if (await credentialActions.skipCredential(credential)) showNextItem();
+  }
+
+  const footer = (
+    <Row gap="xs" isWrapping>
+      {credential.status !== 'done' && (
+        <Button label="Skip for now" variant="text" isFlexible onPress={() => void skipCredential()} />
+      )}
+      <Button
+        label="Back to queue"
+        variant="text"
+        isFlexible
+        onPress={() => navigation.popTo('Tabs', { screen: 'Queue' })}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={position}
+          action={{
+            icon: 'info',
+            label: 'Details',
+            onPress: () => navigation.navigate('Detail', { credentialId }),
+          }}
+        />
+      }
+      footer={footer}
+    >
+      <RefreshContent key={credentialId} item={item} onFinished={showNextItem} />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import type { Credential, PendingPassword } from '../../../domain/credential/credential';
+import { getNextPolicy } from '../../../domain/generator/passwordPolicy';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { StatusMessage } from '../../components/StatusMessage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStores } from '../../hooks/useStores';
+import { ChangeOnSiteStep } from './ChangeOnSiteStep';
+import { ConfirmStep } from './ConfirmStep';
+import { NewPasswordStep } from './NewPasswordStep';
+import { OwnPasswordSheet } from './OwnPasswordSheet';
+import { SiteRulesSheet } from './SiteRulesSheet';
+import { usePendingPassword } from './usePendingPassword';
+
+const SAVE_FAILURE_TITLE = 'Couldn’t save a new password';
+
+interface Props {
+  credential: Credential;
+  onMarked: () => void;
+  /** Called when a replacement for a copied password appears in the first step. */
+  onRestarted: () => void;
+}
+
+export function RefreshSteps({ credential, onMarked, onRestarted }: Props): ReactElement | null {
+  const { refreshActions } = useStores();
+  const [openSheet, setOpenSheet] = useState<'ownPassword' | 'siteRules' | null>(null);
+  // Marking removes the pending password. This keeps it on screen, and a new one from being made, meanwhile.
+  const [markedPassword, setMarkedPassword] = useState<PendingPassword | null>(null);
+  const { hasSaveFailed, retrySave } = usePendingPassword(credential, markedPassword !== null);
+  useAnnouncement(hasSaveFailed ? SAVE_FAILURE_TITLE : null);
+  const newPassword = markedPassword ?? credential.pendingPassword;
+
+  async function markAsUpdated(shownPassword: PendingPassword): Promise<void> {
+    if (markedPassword) return;
+    setMarkedPassword(shownPassword);
+    if (await refreshActions.markAsUpdated(credential, shownPassword)) onMarked();
+    else setMarkedPassword(null);
+  }
+
+  function offerNextCandidate(): void {
+    const nextPolicy = getNextPolicy(credential.passwordPolicy);
+    if (nextPolicy) void refreshActions.setPasswordPolicy(credential.id, nextPolicy).then(onRestarted);
+    else setOpenSheet('siteRules');
+  }
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+    onRestarted();
+  }
+
+  if (!newPassword) {
+    return hasSaveFailed ? (
+      <Card>
+        <StatusMessage
+          icon="alert"
+          tone="warning"
+          title={SAVE_FAILURE_TITLE}
+          message="A password is shown only once it’s safely stored. Free up some space and try again."
+        >
+          <Button label="Try again" icon="refresh" onPress={retrySave} />
+        </StatusMessage>
+      </Card>
+    ) : null;
+  }
+
+  const openOwnPasswordSheet = (): void => setOpenSheet('ownPassword');
+  return (
+    <>
+      <NewPasswordStep
+        credential={credential}
+        newPassword={newPassword}
+        onUseOwn={openOwnPasswordSheet}
+        onEditRules={() => setOpenSheet('siteRules')}
+      />
+      <ChangeOnSiteStep credential={credential} newPassword={newPassword} />
+      <ConfirmStep
+        newPassword={newPassword}
+        onMark={() => void markAsUpdated(newPassword)}
+        onRejected={offerNextCandidate}
+        onUseOwn={openOwnPasswordSheet}
+      />
+      {openSheet === 'ownPassword' && <OwnPasswordSheet credential={credential} onClose={closeSheet} />}
+      {openSheet === 'siteRules' && <SiteRulesSheet credential={credential} onClose={closeSheet} />}
+    </>
+  );
+}

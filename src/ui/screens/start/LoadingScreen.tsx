@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ScreenFrame, ScrollContent } from '../../components/Screen';
+import { StatusMessage } from '../../components/StatusMessage';
+
+/** Also the cover that the app switcher shows. */
+export function LoadingScreen(): ReactElement {
+  return (
+    <ScreenFrame>
+      <ScrollContent isCentered>
+        <StatusMessage
+          icon="healthy"
+          title="Password Refresh Coach"
+          message="Your passwords stay on this phone."
+          isLarge
+        />
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
