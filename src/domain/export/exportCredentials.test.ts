@@ -110,8 +110,7 @@ describe('importing the exported file', () => {
     expect(reimportCredentials([credential])).toEqual([{ ...credential, isSavedInBrowser: true }]);
   });
 
-  // The importer removes the username suffix from the title, which identifies an entry that has no host.
-  it.failing("marks a title in Safari's style without a URL as saved", () => {
+  it("marks a title in Safari's style without a URL as saved", () => {
     const credential = buildRefreshed({ name: 'northbank.example (sam.k)', url: '', host: '' });
 
     expect(reimportCredentials([credential])).toEqual([{ ...credential, isSavedInBrowser: true }]);

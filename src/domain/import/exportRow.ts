@@ -53,7 +53,8 @@ function moveExtraUrlsToNote(urlList: string, note: string): Pick<ExportRow, 'ur
 /** Returns `example.com` for the default title `example.com (username)`, and any other title intact. */
 function removeUsernameSuffix(title: string, username: string, host: string): string {
   const suffix = ` (${username})`;
-  if (!title.endsWith(suffix)) return title;
+  // Without a host the title identifies the login, so it must stay as it was exported.
+  if (host === '' || !title.endsWith(suffix)) return title;
   const prefix = title.slice(0, -suffix.length);
   return prefix === host || getSiteHost(prefix) !== '' ? prefix : title;
 }
