@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Longer than the slowest transition, so that what is measured or captured has stopped moving. */
-const ANIMATION_TIMEOUT_MS = 600;
+const ANIMATION_TIMEOUT_MS = 450;
+
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 export async function openScenario(page: Page, name: string) {
   await page.goto(`/?scenario=${name}&paused`);
@@ -14,5 +16,5 @@ export async function openScenario(page: Page, name: string) {
 /** Switches the theme of the open page, as the system's setting does. */
 export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS / 2);
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 }

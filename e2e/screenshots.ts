@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { test } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios/scenarios';
-import { openScenario, setColorScheme } from './openScenario';
+import { COLOR_SCHEMES, openScenario, setColorScheme } from './openScenario';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 
@@ -11,17 +11,19 @@ const PHONES = [
 ];
 
 for (const name of Object.keys(SCENARIOS)) {
-  for (const { viewport, insets } of PHONES) {
-    test(`${name} at ${viewport.width}`, async ({ page, context }) => {
-      await page.setViewportSize(viewport);
-      const session = await context.newCDPSession(page);
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await openScenario(page, name);
+  test(name, async ({ page, context }) => {
+    const session = await context.newCDPSession(page);
+    await openScenario(page, name);
 
-      const filePrefix = path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}`);
-      await page.screenshot({ path: `${filePrefix}-light.png` });
-      await setColorScheme(page, 'dark');
-      await page.screenshot({ path: `${filePrefix}-dark.png` });
-    });
-  }
+    for (const { viewport, insets } of PHONES) {
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await page.setViewportSize(viewport);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await setColorScheme(page, colorScheme);
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`),
+        });
+      }
+    }
+  });
 }

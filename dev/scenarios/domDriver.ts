@@ -26,8 +26,16 @@ async function findText(text: string | RegExp): Promise<HTMLElement | undefined>
   return (await screen.findAllByText(text, { ignore: HIDDEN_TEXT_SELECTOR })).at(0);
 }
 
+/** Resolves once a layout transition has stopped moving `element`. */
+async function waitUntilStill(element: HTMLElement): Promise<void> {
+  const { y } = element.getBoundingClientRect();
+  await new Promise((resolve) => setTimeout(resolve, 3 * POINTER_INTERVAL_MS));
+  if (element.getBoundingClientRect().y !== y) await waitUntilStill(element);
+}
+
 /** Presses at the centre of `element`, moves left by each of `offsets`, and releases. */
 async function dragPointer(element: HTMLElement, offsets: readonly number[]): Promise<void> {
+  await waitUntilStill(element);
   const { x, y, width, height } = element.getBoundingClientRect();
   async function dispatchPointerEvent(type: string, offset: number): Promise<void> {
     const position = { clientX: x + width / 2 - offset, clientY: y + height / 2 };

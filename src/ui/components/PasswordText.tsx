@@ -49,4 +49,4 @@ export function PasswordText({ password, variant = 'password', isMasked }: Props
   );
 }
 
-const styles = StyleSheet.create({ password: { flexDirection: 'row', flexWrap: 'wrap', direction: 'ltr' } });
+const styles = StyleSheet.create({ password: { flexDirection: 'row', flexWrap: 'wrap' } });

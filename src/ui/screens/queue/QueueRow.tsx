@@ -86,10 +86,10 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
         onSwipeableOpenStartDrag={() => setAreActionsExposed(true)}
         onSwipeableClose={() => setAreActionsExposed(false)}
       >
-        {/* React Native's own Pressable would also fire at the end of a swipe. */}
+        {/* React Native's own Pressable would also fire at the end of a swipe. This one has no `aria-` props. */}
         <Pressable
-          role="button"
-          aria-label={[
+          accessibilityRole="button"
+          accessibilityLabel={[
             credential.name,
             getUsernameLabel(credential),
             ...badgeLabels,

@@ -12,7 +12,7 @@ const TRANSFER_STEP = 'Move the file to this phone by cable or a direct transfer
 const BROWSER_STEPS: Record<Exclude<Source, 'other'>, Record<Device, string[]>> = {
   safari: {
     phone: [
-      'Open *Settings › Apps › Safari* (iOS 18.2 or later)',
+      'Open *Settings › Apps › Safari* (iOS 18.2+)',
       'Tap *Export* and choose *Passwords*',
       'Tap *Save to Downloads*, then come back and pick the ZIP',
     ],
