@@ -12,7 +12,7 @@ export interface AppActions {
   startApp(): Promise<void>;
   /** Returns the function that unsubscribes. */
   subscribeToLifecycle(): () => void;
-  /** Resolves to false when any stored data may remain. */
+  /** Resolves to false when stored data, a temporary file or a copied password may remain. */
   deleteAllData(): Promise<boolean>;
 }
 
@@ -62,6 +62,21 @@ export function createAppActions(
     }
   }
 
+  async function eraseAllData(): Promise<boolean> {
+    auditStore.getState().resetAudit();
+    importStore.getState().discardImport();
+    noticeStore.getState().dismissNotice();
+    const isClipboardCleared = await clipboardStore.getState().clearCopiedText();
+    const areFilesDeleted = await importStore.getState().deleteTemporaryFiles();
+    const isErased = await vaultStore.getState().eraseVault();
+    generatorStore.getState().resetGenerator();
+    // A failed erase reloads the data, which can succeed where the load at launch did not.
+    const isFirstLoad =
+      vaultStore.getState().loadState === 'loaded' && lockStore.getState().lockStatus === 'undetermined';
+    if (isErased || isFirstLoad) await lockStore.getState().lockAtLaunch();
+    return isErased && isClipboardCleared && areFilesDeleted;
+  }
+
   return {
     async startApp() {
       await Promise.all([
@@ -81,17 +96,7 @@ export function createAppActions(
 
     subscribeToLifecycle: () => appLifecycle.subscribe((event) => void handleLifecycleEvent(event)),
 
-    async deleteAllData() {
-      // Everything that could start a save stops first: a save after the erase would create a new key.
-      auditStore.getState().resetAudit();
-      importStore.getState().discardImport();
-      noticeStore.getState().dismissNotice();
-      await clipboardStore.getState().clearCopiedText();
-      await importStore.getState().deleteTemporaryFiles();
-      const isErased = await vaultStore.getState().eraseVault();
-      generatorStore.getState().resetGenerator();
-      if (isErased) await lockStore.getState().lockAtLaunch();
-      return isErased;
-    },
+    // A save that followed the erase would create a new key.
+    deleteAllData: () => vaultStore.getState().suspendSaves(eraseAllData),
   };
 }

@@ -74,7 +74,11 @@ export function createClipboardStore(
 
     async function expireCopy(deadline: ClipboardDeadline): Promise<void> {
       if (get().deadline !== deadline) return;
-      if (clipboard.hasSystemExpiry) return setDeadline(null);
+      if (clipboard.hasSystemExpiry) {
+        // The system expiry is a wall-clock time, so moving the clock back postpones it.
+        await (clock.getTime() < deadline.copiedAt ? clearClipboard() : setDeadline(null));
+        return;
+      }
       const text = await clipboard.readText();
       // '' also means that the app has no focus, so the deadline stays for the next `enforceDeadline`.
       if (text === '') return;
@@ -108,7 +112,7 @@ export function createClipboardStore(
         }),
 
       restoreDeadline() {
-        set({ deadline: vaultStore.getState().vault.clipboardDeadline });
+        set({ deadline: get().deadline ?? vaultStore.getState().vault.clipboardDeadline });
         return get().enforceDeadline();
       },
 

@@ -104,6 +104,7 @@ export function createImportStore(
         if (step.kind !== 'preview' || saveState === 'saving') return false;
         set({ saveState: 'saving' });
         await clock.yieldToEventLoop();
+        if (get().step !== step) return false;
         const { hasScreenLock } = lockStore.getState();
         const isSaved = await vaultStore.getState().updateVault(
           (vault, context) => ({
@@ -113,7 +114,7 @@ export function createImportStore(
           { isSilent: true },
         );
         if (!isSaved) {
-          set({ saveState: 'failed' });
+          if (get().step === step) set({ saveState: 'failed' });
           return false;
         }
         // An earlier Undo refers to entries that the import may have replaced.

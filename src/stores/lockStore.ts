@@ -35,12 +35,23 @@ export function createLockStore(
   noticeStore: NoticeStore,
 ): LockStore {
   let systemUiCount = 0;
-  let backgroundPeriod: { start: ClockReading; timeoutMs: number } | null = null;
+  /** The app locks on its return when any of these has elapsed. Empty in the foreground. */
+  let backgroundTimeouts: { start: ClockReading; timeoutMs: number }[] = [];
 
   const readClock = (): ClockReading => ({ time: clock.getTime(), monotonicTime: clock.getMonotonicTime() });
   const isLockEnabled = (): boolean => vaultStore.getState().vault.isLockEnabled === true;
 
+  function startBackgroundTimeout(): void {
+    const timeoutMs = systemUiCount > 0 ? SYSTEM_UI_LOCK_TIMEOUT_MS : LOCK_TIMEOUT_MS;
+    backgroundTimeouts.push({ start: readClock(), timeoutMs });
+  }
+
   return createStore<LockState>((set, get) => {
+    // Unreadable data hides the lock setting, so a later successful load must not find the app unlocked.
+    vaultStore.subscribe(({ loadState }) => {
+      if (loadState !== 'loaded') set({ lockStatus: 'undetermined' });
+    });
+
     function authenticate(promptMessage: string): Promise<AuthenticationResult> {
       return get().runWithSystemUi(() => authenticator.authenticate(promptMessage));
     }
@@ -101,23 +112,21 @@ export function createLockStore(
           return await task();
         } finally {
           systemUiCount -= 1;
+          // Leaving the app dismisses a prompt, and the longer timeout ends with it.
+          if (get().isInBackground) startBackgroundTimeout();
         }
       },
 
       handleBackground() {
-        backgroundPeriod ??= {
-          start: readClock(),
-          timeoutMs: systemUiCount > 0 ? SYSTEM_UI_LOCK_TIMEOUT_MS : LOCK_TIMEOUT_MS,
-        };
+        startBackgroundTimeout();
         set({ isInBackground: true });
       },
 
       async handleForeground() {
         const mustLock =
-          backgroundPeriod !== null &&
           isLockEnabled() &&
-          hasTimeoutElapsed(backgroundPeriod.start, readClock(), backgroundPeriod.timeoutMs);
-        backgroundPeriod = null;
+          backgroundTimeouts.some(({ start, timeoutMs }) => hasTimeoutElapsed(start, readClock(), timeoutMs));
+        backgroundTimeouts = [];
         // One synchronous update, so that no frame shows content between the cover and the lock.
         set({ isInBackground: false, lockStatus: mustLock ? 'locked' : get().lockStatus });
         await refreshScreenLockState();

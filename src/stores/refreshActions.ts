@@ -6,6 +6,7 @@ import {
   recordCandidate,
   regeneratePendingPassword,
 } from '../domain/refresh/pendingPassword';
+import { findCredential } from '../domain/vault/vaultChanges';
 import type { Adapters } from '../ports';
 import type { AuditStore } from './auditStore';
 import type { ClipboardStore } from './clipboardStore';
@@ -50,9 +51,14 @@ export function createRefreshActions(
   const { getRandomUint32 } = cryptoProvider;
   let markBlockedUntil = -Infinity;
 
+  const hasCredential = (credentialId: string): boolean =>
+    findCredential(vaultStore.getState().vault, credentialId) !== undefined;
+
   return {
     preparePassword: (credentialId) =>
-      updateVault((vault) => ensurePendingPassword(vault, credentialId, getRandomUint32), { isSilent: true }),
+      updateVault((vault, { now }) => ensurePendingPassword(vault, credentialId, getRandomUint32, now), {
+        isSilent: true,
+      }),
 
     regeneratePassword: (credentialId) =>
       updateVault((vault) => regeneratePendingPassword(vault, credentialId, getRandomUint32)),
@@ -74,7 +80,9 @@ export function createRefreshActions(
       const isSaved = await updateVault((vault, { now }) =>
         recordCandidate(vault, credentialId, { ...shownPassword, isCopied: true }, now),
       );
-      return isSaved && clipboardStore.getState().copyText(shownPassword.value);
+      return (
+        isSaved && hasCredential(credentialId) && clipboardStore.getState().copyText(shownPassword.value)
+      );
     },
 
     async markAsUpdated({ id, name }, shownPassword) {
@@ -88,7 +96,7 @@ export function createRefreshActions(
         },
       );
       markBlockedUntil = isSaved ? clock.getMonotonicTime() + DOUBLE_TAP_INTERVAL_MS : -Infinity;
-      if (!isSaved) return false;
+      if (!isSaved || !hasCredential(id)) return false;
       haptics.playSuccess();
       void auditStore.getState().checkPassword(shownPassword.value);
       return true;

@@ -5,7 +5,7 @@ import { buildQueue, type QueueItem } from '../domain/queue/buildQueue';
 import { reopenNewlyAtRisk } from '../domain/queue/reopenCredentials';
 import { summarizeQueue, type QueueSummary } from '../domain/queue/summarizeQueue';
 import { EMPTY_VAULT, type Vault } from '../domain/vault/vault';
-import type { UndoableChange, VaultChange } from '../domain/vault/vaultChanges';
+import { dissolveDivergedGroups, type UndoableChange, type VaultChange } from '../domain/vault/vaultChanges';
 import type { Adapters } from '../ports';
 import { createVaultRepository, type UnreadableReason } from '../services/storage/vaultRepository';
 import type { Notice, NoticeStore } from './noticeStore';
@@ -36,11 +36,16 @@ export interface VaultState extends VaultSnapshot {
     change: (vault: Vault, context: ChangeContext) => Vault,
     options?: SaveOptions,
   ): Promise<boolean>;
-  /** As `updateVault`, then shows `notice` with Undo. */
+  /** As `updateVault`, then shows `notice` with Undo unless `change` returned the same vault. */
   updateVaultWithUndo(
     change: (vault: Vault, context: ChangeContext) => UndoableChange,
     notice: Pick<Notice, 'message' | 'resumedCredentialId'>,
   ): Promise<boolean>;
+  /**
+   * Runs `task` with saves suspended. Every update that ends meanwhile resolves to false, including one that
+   * was already being stored, so that its caller does not go on to copy, check or offer Undo.
+   */
+  suspendSaves<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Deletes the stored data and its key. Resolves to false when any of it may remain. */
   eraseVault(): Promise<boolean>;
 }
@@ -71,6 +76,7 @@ export function createVaultStore(
   const { showNotice } = noticeStore.getState();
   const repository = createVaultRepository(adapters);
   const runSerially = pLimit(1);
+  let suspensionCount = 0;
 
   return createStore<VaultState>((set, get) => {
     async function readStoredVault(): Promise<void> {
@@ -88,7 +94,7 @@ export function createVaultStore(
       updateVault: (change, { isSilent = false, isUndo = false } = {}) =>
         runSerially(async () => {
           const previous = get();
-          if (previous.loadState !== 'loaded') return false;
+          if (previous.loadState !== 'loaded' || suspensionCount > 0) return false;
           const now = new Date(clock.getTime()).toISOString();
           const vault = change(previous.vault, { now, createId: cryptoProvider.createId });
           if (vault === previous.vault) return true;
@@ -102,24 +108,28 @@ export function createVaultStore(
               message: 'Couldn’t save, so nothing changed. Free up some space and try again.',
             });
           }
-          return isSaved;
+          return isSaved && suspensionCount === 0;
         }),
 
       async updateVaultWithUndo(change, notice) {
         const { updateVault } = get();
         let undoChange: VaultChange = (vault) => vault;
+        let hasChanged = false;
         const isSaved = await updateVault((vault, context) => {
           const result = change(vault, context);
-          undoChange = result.undo;
+          undoChange = (laterVault) => dissolveDivergedGroups(result.undo(laterVault));
+          hasChanged = result.vault !== vault;
           return result.vault;
         });
-        if (!isSaved) return false;
+        // A repeated tap changes nothing, and must not replace the Undo of the first one.
+        if (!isSaved || !hasChanged) return isSaved;
 
         async function undo(): Promise<boolean> {
-          // Dismissed first, so that a second tap cannot apply the undo twice.
+          // An undo is valid only while its notice shows, so a second tap cannot apply it twice.
+          if (noticeStore.getState().notice?.undo !== undo) return false;
           noticeStore.getState().dismissNotice();
           const isUndone = await updateVault(undoChange, { isUndo: true, isSilent: true });
-          if (!isUndone)
+          if (!isUndone && suspensionCount === 0)
             showNotice({
               ...notice,
               kind: 'warning',
@@ -130,6 +140,15 @@ export function createVaultStore(
         }
         showNotice({ ...notice, kind: 'confirmation', undo });
         return true;
+      },
+
+      async suspendSaves(task) {
+        suspensionCount += 1;
+        try {
+          return await task();
+        } finally {
+          suspensionCount -= 1;
+        }
       },
 
       eraseVault: () =>

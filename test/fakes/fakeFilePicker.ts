@@ -16,6 +16,8 @@ export interface FakeFilePicker extends FilePicker {
   cancelNextPick(): void;
   failNextPick(): void;
   getPickCount(): number;
+  /** Returns the number of `readBytes` calls. */
+  getReadCount(): number;
   /** Returns the names of the picker's copies that have not been deleted. */
   getTemporaryFileNames(): string[];
   /** Fails `deleteTemporaryFiles` until `restore`. */
@@ -27,6 +29,7 @@ export function createFakeFilePicker(): FakeFilePicker {
   const temporaryFiles = new Set<FakeFile>();
   let nextSelection: FakeFile | 'cancelled' | 'failed' = 'cancelled';
   let pickCount = 0;
+  let readCount = 0;
   let canDelete = true;
 
   function copyFile(file: FakeFile): PickResult {
@@ -39,6 +42,7 @@ export function createFakeFilePicker(): FakeFilePicker {
         name: copy.name,
         byteCount: copy.byteCount ?? bytes.length,
         async readBytes() {
+          readCount += 1;
           if (copy.isUnreadable || !temporaryFiles.has(copy)) throw new Error(`Cannot read ${copy.name}`);
           return bytes;
         },
@@ -67,6 +71,7 @@ export function createFakeFilePicker(): FakeFilePicker {
       nextSelection = 'failed';
     },
     getPickCount: () => pickCount,
+    getReadCount: () => readCount,
     getTemporaryFileNames: () => Array.from(temporaryFiles, (file) => file.name),
     failDeletion() {
       canDelete = false;

@@ -5,6 +5,7 @@ import {
   changeCredentials,
   createEvent,
   findAccount,
+  leaveUnchanged,
   logEvent,
   type UndoableChange,
 } from '../vault/vaultChanges';
@@ -38,6 +39,7 @@ export function editCredential(
 /** Removes one credential and its history. Its events stay. */
 export function deleteCredential(vault: Vault, credentialId: string, context: ChangeContext): UndoableChange {
   const deletedCredentials = vault.credentials.filter(({ id }) => id === credentialId);
+  if (deletedCredentials.length === 0) return leaveUnchanged(vault);
   const change: UndoableChange = {
     vault: { ...vault, credentials: vault.credentials.filter(({ id }) => id !== credentialId) },
     undo: (laterVault) => ({

@@ -1,10 +1,18 @@
-import type { Credential, HistoryEntry } from './credential';
+import type { Credential, HistoryEntry, PendingPassword } from './credential';
+
+/** Returns the current password of `credential`, then those of its history. */
+export function listPasswords({ password, history }: Credential): string[] {
+  return [password, ...history.map((entry) => entry.password)];
+}
+
+/** True when `pendingPassword` was copied or entered, so the site may have it. */
+export function isCandidate(pendingPassword: PendingPassword | null): boolean {
+  return pendingPassword !== null && (pendingPassword.isCopied || pendingPassword.optionsKey === null);
+}
 
 /** Returns `credential` with `password` recorded as a value that the site may have. */
 export function addCandidate(credential: Credential, password: string, now: string): Credential {
-  const isKnown =
-    password === credential.password || credential.history.some((entry) => entry.password === password);
-  if (isKnown) return credential;
+  if (listPasswords(credential).includes(password)) return credential;
   return { ...credential, history: [{ password, kind: 'candidate', at: now }, ...credential.history] };
 }
 
@@ -48,5 +56,9 @@ export function completeRefresh(credential: Credential, password: string, now: s
 
 /** True when a refreshed or copied password of `credential` exists only in this app. */
 export function hasUnsavedPassword(credential: Credential): boolean {
-  return !credential.isSavedInBrowser || credential.history.some((entry) => entry.kind === 'candidate');
+  return (
+    !credential.isSavedInBrowser ||
+    isCandidate(credential.pendingPassword) ||
+    credential.history.some((entry) => entry.kind === 'candidate')
+  );
 }

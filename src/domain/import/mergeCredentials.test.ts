@@ -14,6 +14,11 @@ function buildHistory(password: string, kind: HistoryEntry['kind']): HistoryEntr
   return [{ password, kind, at: NOW }];
 }
 
+function buildGroup(overrides: Partial<Credential> = {}): Credential[] {
+  const fields = { password: 'old', accountGroupId: 'group', ...overrides };
+  return [buildCredential(fields), buildCredential({ ...fields, host: 'app.example' })];
+}
+
 describe('a row with a new login', () => {
   it('becomes an unchecked to-do credential', () => {
     expect(mergeRows([], { password: 'new' }).credentials).toMatchObject([
@@ -134,11 +139,22 @@ describe('a row with an unknown password', () => {
   });
 
   it('returns the updated credential to the queue, outside its account group', () => {
-    const credential = buildCredential({ status: 'done', isKept: true, accountGroupId: 'group' });
+    const group = buildGroup({ status: 'done', isKept: true });
 
-    expect(mergeRows([credential], { password: 'new' }).credentials).toMatchObject([
+    expect(mergeRows(group, { password: 'new' }).credentials).toMatchObject([
       { status: 'todo', isKept: false, accountGroupId: null, isSavedInBrowser: true, breachState: 'pending' },
+      group[1],
     ]);
+  });
+
+  it('retains an account group whose members all receive that password', () => {
+    const { credentials } = mergeRows(
+      buildGroup(),
+      { password: 'new' },
+      { host: 'app.example', password: 'new' },
+    );
+
+    expect(credentials.map(({ accountGroupId }) => accountGroupId)).toEqual(['group', 'group']);
   });
 
   it.each([
@@ -152,5 +168,44 @@ describe('a row with an unknown password', () => {
     ['there is no host', [buildCredential({ host: '' })], [{ host: '' }], ['added']],
   ])('is added when %s', (_description, credentials, rows, expectedKinds) => {
     expect(mergeRows(credentials, ...rows).kinds).toEqual(expectedKinds);
+  });
+});
+
+describe('a row of a credential that was edited after its import', () => {
+  const editedFields = { password: 'current', updatedAt: '2027-01-11T12:00:00.000Z' };
+
+  it.each([
+    ['the URL was changed', { host: 'old.example' }],
+    ['a URL was added', { host: '' }],
+    ['a username was added', { username: '' }],
+  ])('changes nothing when %s', (_description, row) => {
+    const credential = buildCredential(editedFields);
+
+    expect(mergeRows([credential], { ...row, password: 'current' })).toMatchObject({
+      kinds: ['unchanged'],
+      credentials: [credential],
+    });
+  });
+
+  it('is stale when the password was refreshed too', () => {
+    const credential = buildCredential({ ...editedFields, history: buildHistory('old', 'previous') });
+
+    expect(mergeRows([credential], { host: 'old.example', password: 'old' }).kinds).toEqual(['stale']);
+  });
+
+  it.each([
+    ['username', { username: 'alex' }],
+    ['name and host', { name: 'Southbank', host: 'southbank.example' }],
+    ['host and password', { host: 'old.example', password: 'other' }],
+  ])('is added when it has another %s', (_description, row) => {
+    const credential = buildCredential(editedFields);
+
+    expect(mergeRows([credential], { password: 'current', ...row }).kinds).toEqual(['added']);
+  });
+
+  it('is added when the export also has the edited login', () => {
+    const rows = [{ password: 'current' }, { host: 'old.example', password: 'current' }];
+
+    expect(mergeRows([buildCredential(editedFields)], ...rows).kinds).toEqual(['unchanged', 'added']);
   });
 });

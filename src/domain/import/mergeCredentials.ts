@@ -1,9 +1,11 @@
 import type { ChangeContext } from '../changeContext';
 import type { Credential, ExportFormat } from '../credential/credential';
+import { findDivergedGroupIds } from '../credential/divergedGroups';
 import { replacePassword } from '../credential/passwordHistory';
 import { completeExportedRefreshes } from './completeExportedRefreshes';
 import { LINE_BREAK_PATTERN } from './csvRecords';
 import { findLoginMatches, type LoginMatch } from './loginMatches';
+import { redirectEditedRows } from './mergeEditedLogins';
 import type { ExportRow, ParsedExport } from './parsedExport';
 
 export interface MergeOutcome {
@@ -19,6 +21,7 @@ interface MergeState {
   completedById: ReadonlyMap<string, Credential>;
   mergedById: Map<string, Credential>;
   outcomesByRow: Map<ExportRow, MergeOutcome>;
+  updatedIds: Set<string>;
 }
 
 /**
@@ -31,7 +34,8 @@ export function mergeCredentials(
   parsedExport: ParsedExport,
   context: ChangeContext,
 ): { credentials: Credential[]; outcomes: MergeOutcome[] } {
-  const matches = findLoginMatches(credentials, parsedExport.rows);
+  const rows = redirectEditedRows(credentials, parsedExport.rows);
+  const matches = findLoginMatches(credentials, rows);
   // Refreshes complete first, because they also change the group members that have other login keys.
   const completedById = completeExportedRefreshes(credentials, matches, context.now);
   const state: MergeState = {
@@ -39,14 +43,16 @@ export function mergeCredentials(
     completedById,
     mergedById: new Map(completedById),
     outcomesByRow: new Map(),
+    updatedIds: new Set(),
   };
   for (const match of matches) mergeLogin(match, state);
 
-  const mergedCredentials = credentials.map(
-    (credential) => state.mergedById.get(credential.id) ?? credential,
+  const mergedCredentials = separateDivergedMembers(
+    credentials.map((credential) => state.mergedById.get(credential.id) ?? credential),
+    state.updatedIds,
   );
   const outcomes: MergeOutcome[] = [];
-  for (const row of parsedExport.rows) {
+  for (const row of rows) {
     const outcome = state.outcomesByRow.get(row);
     if (outcome) {
       outcomes.push(outcome);
@@ -86,7 +92,19 @@ function mergeLogin({ credentials, rowsByPassword }: LoginMatch, state: MergeSta
   const row = getOnlyElement([...rowsByPassword.values()].filter((entry) => !outcomesByRow.has(entry)));
   if (!row) return;
   mergedById.set(credential.id, updateCredential(credential, row, state.now));
+  state.updatedIds.add(credential.id);
   outcomesByRow.set(row, createOutcome('updated', row, credential));
+}
+
+/** An updated credential leaves its account group, unless the whole group received the same password. */
+function separateDivergedMembers(credentials: Credential[], updatedIds: ReadonlySet<string>): Credential[] {
+  if (updatedIds.size === 0) return credentials;
+  const divergedGroupIds = findDivergedGroupIds(credentials);
+  return credentials.map((credential) => {
+    const { id, accountGroupId } = credential;
+    const isDiverged = updatedIds.has(id) && accountGroupId !== null && divergedGroupIds.has(accountGroupId);
+    return isDiverged ? { ...credential, accountGroupId: null } : credential;
+  });
 }
 
 function getOnlyElement<Element>(elements: readonly Element[]): Element | undefined {
@@ -101,7 +119,7 @@ function markSavedInBrowser(credential: Credential, row: ExportRow): Credential 
 
 function updateCredential(credential: Credential, row: ExportRow, now: string): Credential {
   const updatedCredential = markSavedInBrowser(replacePassword(credential, row.password, now), row);
-  return { ...updatedCredential, status: 'todo', accountGroupId: null };
+  return { ...updatedCredential, status: 'todo' };
 }
 
 /** Returns `storedNote` followed by the lines of `exportedNote` that it lacks. */

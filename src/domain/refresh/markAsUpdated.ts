@@ -6,6 +6,8 @@ import {
   changeCredentials,
   createEvent,
   findAccount,
+  findCredential,
+  leaveUnchanged,
   logEvent,
   type UndoableChange,
 } from '../vault/vaultChanges';
@@ -13,8 +15,18 @@ import { recordCandidate } from './pendingPassword';
 
 /** Returns `snapshot` with the edits of `current` and with every password that `current` has gained. */
 function revertToSnapshot(current: Credential, snapshot: Credential, now: string): Credential {
-  const { url, host, username, note } = current;
-  let reverted: Credential = { ...snapshot, url, host, username, note };
+  const { url, host, username, note, accountGroupId, passwordPolicy } = current;
+  const updatedAt = current.updatedAt === now ? snapshot.updatedAt : current.updatedAt;
+  let reverted: Credential = {
+    ...snapshot,
+    url,
+    host,
+    username,
+    note,
+    accountGroupId,
+    passwordPolicy,
+    updatedAt,
+  };
   for (const { password } of current.history) reverted = addCandidate(reverted, password, now);
   return reverted;
 }
@@ -30,6 +42,10 @@ export function markAsUpdated(
   context: ChangeContext,
 ): UndoableChange {
   const { now } = context;
+  const credential = findCredential(vault, credentialId);
+  if (!credential || (credential.status === 'done' && credential.password === shownPassword.value)) {
+    return leaveUnchanged(vault);
+  }
   const recordedVault = recordCandidate(vault, credentialId, { ...shownPassword, isCopied: true }, now);
   const snapshots = findAccount(recordedVault, credentialId);
 
@@ -45,5 +61,5 @@ export function markAsUpdated(
           : current;
       }),
   };
-  return snapshots.length === 0 ? change : logEvent(change, createEvent(credentialId, 'updated', context));
+  return logEvent(change, createEvent(credentialId, 'updated', context));
 }

@@ -1,5 +1,5 @@
 import type { Credential, PasswordPolicy, PendingPassword } from '../credential/credential';
-import { addCandidate } from '../credential/passwordHistory';
+import { addCandidate, isCandidate } from '../credential/passwordHistory';
 import { generateForSite, getOptionsKey } from '../generator/generatePassword';
 import type { Vault } from '../vault/vault';
 import { changeCredentials, findAccount, findCredential } from '../vault/vaultChanges';
@@ -29,18 +29,25 @@ export function needsPendingPassword(
   settings: Vault['generatorSettings'],
 ): boolean {
   if (!pendingPassword) return true;
-  if (pendingPassword.isCopied || pendingPassword.optionsKey === null) return false;
+  if (isCandidate(pendingPassword)) return false;
   return pendingPassword.optionsKey !== getOptionsKey(settings, passwordPolicy);
 }
 
+/** Gives the credential a valid pending password: one that its group already copied, or else a new one. */
 export function ensurePendingPassword(
   vault: Vault,
   credentialId: string,
   getRandomUint32: () => number,
+  now: string,
 ): Vault {
   const credential = findCredential(vault, credentialId);
   if (!credential || !needsPendingPassword(credential, vault.generatorSettings)) return vault;
-  return regeneratePendingPassword(vault, credentialId, getRandomUint32);
+  const groupCandidate = findAccount(vault, credentialId)
+    .map(({ pendingPassword }) => pendingPassword)
+    .find(isCandidate);
+  return groupCandidate
+    ? recordCandidate(vault, credentialId, groupCandidate, now)
+    : regeneratePendingPassword(vault, credentialId, getRandomUint32);
 }
 
 /** Sets `pendingPassword` on the account and adds it to each history, because the site may now have it. */
@@ -50,7 +57,11 @@ export function recordCandidate(
   pendingPassword: PendingPassword,
   now: string,
 ): Vault {
-  return changeCredentials(vault, findAccount(vault, credentialId), (member) =>
+  // A copy that is saved just after Mark as Updated must not start another refresh.
+  const members = findAccount(vault, credentialId).filter(
+    ({ password }) => password !== pendingPassword.value,
+  );
+  return changeCredentials(vault, members, (member) =>
     addCandidate({ ...member, pendingPassword }, pendingPassword.value, now),
   );
 }

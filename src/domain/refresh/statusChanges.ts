@@ -5,6 +5,7 @@ import {
   changeCredentials,
   createEvent,
   findAccount,
+  leaveUnchanged,
   logEvent,
   type UndoableChange,
 } from '../vault/vaultChanges';
@@ -25,16 +26,21 @@ function changeStatus(vault: Vault, targets: readonly Credential[], fields: Stat
   };
 }
 
+/** Skips the to-do members of the account. A done one stays done. */
 export function skipAccount(vault: Vault, credentialId: string, context: ChangeContext): UndoableChange {
-  const change = changeStatus(vault, findAccount(vault, credentialId), { status: 'skipped', isKept: false });
+  const targets = findAccount(vault, credentialId).filter(({ status }) => status === 'todo');
+  if (targets.length === 0) return leaveUnchanged(vault);
+  const change = changeStatus(vault, targets, { status: 'skipped', isKept: false });
   return logEvent(change, createEvent(credentialId, 'skipped', context));
 }
 
-/** Sets `targets` to done with their passwords unchanged. Logs no event, so the streak is unaffected. */
+/** Sets the open `targets` to done with their passwords unchanged. Logs no event, so the streak is unaffected. */
 export function keepCredentials(vault: Vault, targets: readonly Credential[]): UndoableChange {
-  return changeStatus(vault, targets, { status: 'done', isKept: true });
+  const openTargets = targets.filter(({ status }) => status !== 'done');
+  return changeStatus(vault, openTargets, { status: 'done', isKept: true });
 }
 
 export function reopenAccount(vault: Vault, credentialId: string): UndoableChange {
-  return changeStatus(vault, findAccount(vault, credentialId), { status: 'todo', isKept: false });
+  const targets = findAccount(vault, credentialId).filter(({ status }) => status !== 'todo');
+  return changeStatus(vault, targets, { status: 'todo', isKept: false });
 }

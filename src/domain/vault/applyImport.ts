@@ -1,7 +1,7 @@
 import type { ChangeContext } from '../changeContext';
 import type { Credential } from '../credential/credential';
 import { hasUnsavedPassword } from '../credential/passwordHistory';
-import { mergeCredentials } from '../import/mergeCredentials';
+import { mergeCredentials, type MergeOutcome } from '../import/mergeCredentials';
 import type { ParsedExport } from '../import/parsedExport';
 import type { Vault } from './vault';
 import { createEvent } from './vaultChanges';
@@ -20,6 +20,22 @@ function selectRetainedCredentials(credentials: Credential[], mode: ImportMode):
   }
 }
 
+/** Returns one credential id for each account whose refresh `outcomes` complete. */
+function listCompletedAccounts(
+  credentials: readonly Credential[],
+  outcomes: readonly MergeOutcome[],
+): string[] {
+  const completedIds = new Set(
+    outcomes.filter(({ kind }) => kind === 'completed').map(({ credentialId }) => credentialId),
+  );
+  const credentialIdsByAccount = new Map(
+    credentials
+      .filter(({ id }) => completedIds.has(id))
+      .map(({ id, accountGroupId }) => [accountGroupId ?? id, id]),
+  );
+  return [...credentialIdsByAccount.values()];
+}
+
 /** Returns `vault` with the rows of `parsedExport`, and an event for each refresh that they complete. */
 export function applyImport(
   vault: Vault,
@@ -32,8 +48,8 @@ export function applyImport(
     parsedExport,
     context,
   );
-  const completionEvents = outcomes
-    .filter(({ kind }) => kind === 'completed')
-    .map(({ credentialId }) => createEvent(credentialId, 'updated', context));
+  const completionEvents = listCompletedAccounts(credentials, outcomes).map((credentialId) =>
+    createEvent(credentialId, 'updated', context),
+  );
   return { ...vault, credentials, events: [...vault.events, ...completionEvents] };
 }

@@ -1,6 +1,7 @@
 import { findAccountMembers } from '../accounts/accountGroups';
 import type { ChangeContext } from '../changeContext';
 import type { Credential } from '../credential/credential';
+import { findDivergedGroupIds } from '../credential/divergedGroups';
 import { formatLocalDate, type RefreshEvent } from '../progress/refreshEvent';
 import type { Vault } from './vault';
 
@@ -10,6 +11,10 @@ export type VaultChange = (vault: Vault) => Vault;
 export interface UndoableChange {
   vault: Vault;
   undo: VaultChange;
+}
+
+export function leaveUnchanged(vault: Vault): UndoableChange {
+  return { vault, undo: (laterVault) => laterVault };
 }
 
 export function findCredential(vault: Vault, credentialId: string): Credential | undefined {
@@ -36,6 +41,15 @@ export function changeCredentials(
       targetIds.has(credential.id) ? change(credential) : credential,
     ),
   };
+}
+
+/** Dissolves each account group whose members have different passwords, which an undo can cause. */
+export function dissolveDivergedGroups(vault: Vault): Vault {
+  const divergedGroupIds = findDivergedGroupIds(vault.credentials);
+  const members = vault.credentials.filter(
+    ({ accountGroupId }) => accountGroupId !== null && divergedGroupIds.has(accountGroupId),
+  );
+  return changeCredentials(vault, members, (member) => ({ ...member, accountGroupId: null }));
 }
 
 export function createEvent(
