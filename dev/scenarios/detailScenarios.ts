@@ -46,12 +46,13 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'detail-invalid-url': afterEditing('Save', /Enter a web address/),
   'detail-discard-confirmation': afterEditing('Back', 'Discard your changes?'),
   'detail-shared-password': {
-    buildVault: (vault) => changeEntry(groupStreamlyEntries(vault), 'FitLoop', { password: 'popcorn-Fri9' }),
+    buildVault: (vault) =>
+      changeEntry(groupStreamlyEntries(vault), 'FitLoop', { password: 'popcorn-Fri9', breachCount: 3 }),
     async runSteps(driver) {
       await openDetail(driver, 'Streamly');
       await driver.scrollToText(/^Same password/);
     },
-    expectedText: /^Same account/,
+    expectedText: /Same account$/,
   },
   'detail-history': { buildVault: getSampleVault, runSteps: openHistory, expectedText: /^Tried today/ },
   'detail-history-empty': inNorthbankDetail(['Password history'], 'No other passwords'),

@@ -69,7 +69,7 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     (driver) => driver.waitForText('Merge'),
     '2 out of date in your browser',
   ),
-  'import-duplicate-rows': importAgain((driver) => driver.pressButton('22 duplicates'), 'Row 2'),
+  'import-duplicate-rows': importAgain((driver) => driver.pressButton('22 duplicates'), /^Row 2 · /),
   'import-stale-rows': importAgain(
     (driver) => driver.pressButton('2 out of date'),
     /Merge keeps the newer ones/,

@@ -48,11 +48,7 @@ function afterCopying(
 
 export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-new': showEntry(ENTRY_NAME, 'Copy & Open site'),
-  'refresh-copied': afterCopying(async (driver, { clock }) => {
-    clock.advance(17_000);
-    await driver.waitForText('Clears in 59 s');
-    clock.advance(1_000);
-  }, 'Clears in 42 s'),
+  'refresh-copied': afterCopying(async (_driver, { clock }) => clock.advance(18_000), 'Clears in 42 s'),
   'refresh-copied-android': { ...afterCopying(undefined, /when you come back here/), platform: 'android' },
   'refresh-countdown-ended': afterCopying(
     async (_driver, { clock }) => clock.advance(61_000),

@@ -107,7 +107,11 @@ export function addAppLogin(vault: Vault): Vault {
 
 export function groupStreamlyEntries(vault: Vault): Vault {
   const members = vault.credentials.filter(({ host }) => host.includes('streamly'));
-  return changeCredentials(vault, members, (credential) => ({ ...credential, accountGroupId: 'streamly' }));
+  return changeCredentials(vault, members, (credential) => ({
+    ...credential,
+    breachCount: 3,
+    accountGroupId: 'streamly',
+  }));
 }
 
 export function addLongNames(vault: Vault): Vault {

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.capsule,
   },
   large: { minHeight: LARGE_BUTTON_HEIGHT },
-  flexible: { flexGrow: 1 },
+  flexible: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

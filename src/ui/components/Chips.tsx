@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../domain/formatCount';
 import { useColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -21,7 +21,15 @@ interface Props<Value> {
 export function Chips<Value>({ label, options, selectedValue, onSelect }: Props<Value>): ReactElement {
   const colors = useColors();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.group}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         return (
@@ -44,13 +52,14 @@ export function Chips<Value>({ label, options, selectedValue, onSelect }: Props<
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  // The touch area extends beyond the drawn chip; the margin takes that back out of the layout.
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -SPACING.xs },
+  // Scrolls to the screen's edges, and takes the touch area beyond the drawn chip back out of the layout.
+  group: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
+  content: { gap: 6, paddingHorizontal: SPACING.lg },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../../domain/clipboard/clipboardTimeout';
 import { useStores } from '../hooks/useStores';
@@ -6,24 +6,36 @@ import { Badge } from './Badge';
 import { ProgressRing } from './ProgressRing';
 import { Text } from './Text';
 
-const TICK_INTERVAL_MS = 1_000;
+const TICK_INTERVAL_MS = 250;
+
+function useRemainingSeconds(copiedAt: number): number {
+  const { clock } = useStores();
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      let cancelTimer = clock.startTimer(handleTick, TICK_INTERVAL_MS);
+      function handleTick(): void {
+        cancelTimer = clock.startTimer(handleTick, TICK_INTERVAL_MS);
+        onTick();
+      }
+      return () => cancelTimer();
+    },
+    [clock],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    Math.ceil(getRemainingClipboardTime(copiedAt, clock.getTime()) / 1000),
+  );
+}
 
 function Countdown({ copiedAt }: { copiedAt: number }): ReactElement {
-  const { clock } = useStores();
-  const [time, setTime] = useState(() => clock.getTime());
-  const remainingMs = getRemainingClipboardTime(copiedAt, time);
-  useEffect(() => {
-    if (remainingMs > 0) return clock.startTimer(() => setTime(clock.getTime()), TICK_INTERVAL_MS);
-  }, [clock, remainingMs]);
-
-  if (remainingMs === 0) return <Badge tone="neutral" icon="pending" label="Copy expired" />;
+  const remainingSeconds = useRemainingSeconds(copiedAt);
+  if (remainingSeconds === 0) return <Badge tone="neutral" icon="pending" label="Copy expired" />;
   return (
     <Badge
       tone="accent"
-      label={`Clears in ${Math.ceil(remainingMs / 1000)} s`}
+      label={`Clears in ${remainingSeconds} s`}
       leading={
         <ProgressRing
-          fraction={remainingMs / CLIPBOARD_TIMEOUT_MS}
+          fraction={(remainingSeconds * 1000) / CLIPBOARD_TIMEOUT_MS}
           size={14}
           strokeWidth={3}
           color="accent"
@@ -37,7 +49,7 @@ function Countdown({ copiedAt }: { copiedAt: number }): ReactElement {
 export function ClipboardCountdown(): ReactElement {
   const copiedAt = useStore(useStores().clipboardStore, ({ deadline }) => deadline?.copiedAt);
   if (copiedAt === undefined) return <Badge tone="neutral" icon="clipboardClear" label="Clipboard cleared" />;
-  return <Countdown key={copiedAt} copiedAt={copiedAt} />;
+  return <Countdown copiedAt={copiedAt} />;
 }
 
 /** States the limit of a platform that cannot clear the clipboard from the background. */

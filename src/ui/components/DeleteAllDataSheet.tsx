@@ -30,7 +30,7 @@ export function DeleteAllDataSheet({ onDeleted, ...sheetProps }: Props): ReactEl
   return (
     <ConfirmationSheet
       {...sheetProps}
-      message="Every login, its history and your progress leave this phone for good. Your browser keeps its own passwords."
+      message="This erases every login, its history and your progress from this app, for good. Your browser keeps its own passwords."
       isDestructive
       isConfirmDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD || deletionState === 'running'}
       onConfirm={() => void deleteAllData()}

@@ -4,12 +4,14 @@ import type { Credential } from '../../domain/credential/credential';
 import { useMonogramColors } from '../theme/colors';
 import { Text } from './Text';
 
+export const MONOGRAM_SIZE = 44;
+
 interface Props {
   credential: Pick<Credential, 'name' | 'host'>;
   size?: number;
 }
 
-export function Monogram({ credential: { name, host }, size = 44 }: Props): ReactElement {
+export function Monogram({ credential: { name, host }, size = MONOGRAM_SIZE }: Props): ReactElement {
   const { foreground, background } = useMonogramColors(host || name);
   const [initial = '?'] = name.trim().replace(/^www\./, '');
   return (
@@ -20,7 +22,11 @@ export function Monogram({ credential: { name, host }, size = 44 }: Props): Reac
         { width: size, height: size, borderRadius: size * 0.3, backgroundColor: background },
       ]}
     >
-      <Text variant={size > 44 ? 'title' : 'headline'} allowFontScaling={false} style={{ color: foreground }}>
+      <Text
+        variant={size > MONOGRAM_SIZE ? 'title' : 'headline'}
+        allowFontScaling={false}
+        style={{ color: foreground }}
+      >
         {initial.toUpperCase()}
       </Text>
     </View>

@@ -1,6 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
@@ -16,6 +23,7 @@ interface FrameProps {
 export function ScreenFrame({ header, footer, children }: PropsWithChildren<FrameProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasBottomInset = !hasTabBar && insets.bottom > 0;
   const padding = {
     paddingTop: Math.max(insets.top, SPACING.sm),
     paddingBottom: hasTabBar ? 0 : insets.bottom,
@@ -30,7 +38,7 @@ export function ScreenFrame({ header, footer, children }: PropsWithChildren<Fram
       <View style={[styles.fill, padding]}>
         {header}
         {children}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && <View style={[styles.footer, hasBottomInset && styles.footerAboveInset]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -46,24 +54,21 @@ export function Screen({ children, ...frameProps }: PropsWithChildren<FrameProps
   );
 }
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onContentSizeChange'> {
   isCentered?: boolean;
   ref?: Ref<ScrollViewInstance>;
 }
 
 export function ScrollContent({
   isCentered,
-  ref,
-  children,
+  ...scrollProps
 }: PropsWithChildren<ScrollContentProps>): ReactElement {
   return (
     <ScrollView
       {...SCROLL_PROPS}
-      ref={ref}
+      {...scrollProps}
       contentContainerStyle={[styles.content, styles.spaced, isCentered && styles.centered]}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   spaced: { gap: SPACING.md },
   centered: { justifyContent: 'center' },
+  footerAboveInset: { paddingBottom: SPACING.xs },
   footer: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

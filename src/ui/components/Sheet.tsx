@@ -42,7 +42,12 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.lg }]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { backgroundColor: colors.card }, entryStyle]}
@@ -67,6 +72,7 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: 'hidden' },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
 });

@@ -41,7 +41,7 @@ export function StatusMessage({
           style={[styles.circle, { width: discSize, height: discSize, backgroundColor: colors[foreground] }]}
         >
           {isBusy ? (
-            <ActivityIndicator aria-hidden color={colors.card} />
+            <ActivityIndicator aria-hidden size="large" color={colors.card} />
           ) : (
             <Icon name={icon} color="card" size={discSize * 0.45} />
           )}
@@ -51,7 +51,7 @@ export function StatusMessage({
         <Text role="heading" variant={hasLargeEmblem ? 'largeTitle' : 'title'} isCentered>
           {title}
         </Text>
-        <Text color="textMuted" isCentered>
+        <Text color="textMuted" isCentered style={styles.body}>
           {message}
         </Text>
       </Column>
@@ -62,5 +62,6 @@ export function StatusMessage({
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg },
+  body: { maxWidth: 300, alignSelf: 'center' },
   circle: { borderRadius: RADIUS.capsule, alignItems: 'center', justifyContent: 'center' },
 });

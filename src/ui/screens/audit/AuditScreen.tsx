@@ -24,13 +24,14 @@ function FindingCountRow({
   title,
 }: {
   kind: FindingKind;
-  count: number;
+  /** Null when it is not known. */
+  count: number | null;
   title?: string;
 }): ReactElement {
   const { label, icon, tone } = FINDING_APPEARANCE[kind];
   const trailing = (
     <Text variant="title" isCounter>
-      {formatNumber(count)}
+      {count === null ? '–' : formatNumber(count)}
     </Text>
   );
   return <ListRow icon={icon} tone={tone} title={title ?? label} trailing={trailing} />;
@@ -40,7 +41,9 @@ export function AuditScreen({ navigation }: StackScreenProps<'Audit'>): ReactEle
   const { auditStore, clock } = useStores();
   const { cancelAudit, runAudit } = auditStore.getState();
   const phase = useStore(auditStore, (state) => state.phase);
-  const breachedCount = useStore(auditStore, ({ progress }) => progress.breachedCount);
+  const breachedCount = useStore(auditStore, ({ progress }) =>
+    progress.checkedCount > 0 ? progress.breachedCount : null,
+  );
   const findingCounts = useVaultState(({ summary }) => summary.openFindingCounts);
 
   const showQueue = useCallback(() => navigation.popTo('Tabs', { screen: 'Queue' }), [navigation]);

@@ -21,6 +21,6 @@ export const AUDIT_MESSAGES: Record<AuditPhase, StatusMessageProps> = {
     icon: 'pause',
     tone: 'neutral',
     title: 'Check stopped',
-    message: 'The results so far are saved. You can finish any time.',
+    message: 'The results so far are saved. Finish the check whenever you like.',
   },
 };

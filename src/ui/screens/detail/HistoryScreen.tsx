@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { CredentialHeading } from '../../components/CredentialHeading';
+import { getUsernameLabel } from '../../components/credentialLabels';
 import { PasswordRow } from '../../components/FieldRow';
 import { StackHeader } from '../../components/Headers';
 import { Screen, ScrollContent } from '../../components/Screen';
@@ -34,7 +35,14 @@ export function HistoryScreen({ route }: StackScreenProps<'History'>): ReactElem
   return (
     <Screen header={<StackHeader title="Password history" />}>
       <ScrollContent>
-        <CredentialHeading credential={credential} subtitle="Locked out? One of these may work." />
+        <CredentialHeading
+          credential={credential}
+          subtitle={
+            credential.history.length > 0
+              ? 'Locked out? One of these may work.'
+              : getUsernameLabel(credential)
+          }
+        />
         <Card style={styles.entry}>
           <PasswordRow key={credential.password} label="Current password" password={credential.password} />
         </Card>

@@ -36,7 +36,7 @@ export function SharedPasswordCard({ credential }: { credential: Credential }): 
             key={other.id}
             leading={<Monogram credential={other} size={36} />}
             title={getAddressLabel(other)}
-            subtitle={`${members.has(other) ? 'Same account' : 'Different account'} · ${getUsernameLabel(other)}`}
+            subtitle={`${getUsernameLabel(other)}\n${members.has(other) ? 'Same account' : 'Different account'}`}
             isChecked={members.has(other)}
             onPress={() => toggleMembership(other)}
           />

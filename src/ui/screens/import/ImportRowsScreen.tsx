@@ -5,7 +5,6 @@ import { CardList } from '../../components/CardList';
 import { StackHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useStores } from '../../hooks/useStores';
 import type { ImportRowGroup, StackScreenProps } from '../../navigation/routes';
 import { getGroupTitle, groupImportRows, type DescribedRow } from './importRowGroups';
@@ -21,12 +20,12 @@ const EXPLANATIONS: Record<ImportRowGroup, string> = {
 
 function ImportRow({ row: { rowNumber, name, description } }: { row: DescribedRow }): ReactElement {
   const rowLabel = `Row ${rowNumber}`;
-  const trailing = name !== undefined && (
-    <Text variant="footnote" color="textMuted" isCounter>
-      {rowLabel}
-    </Text>
+  return (
+    <ListRow
+      title={name ?? rowLabel}
+      subtitle={name === undefined ? description : `${rowLabel} · ${description}`}
+    />
   );
-  return <ListRow title={name ?? rowLabel} subtitle={description} trailing={trailing} />;
 }
 
 export function ImportRowsScreen({ route }: StackScreenProps<'ImportRows'>): ReactElement {

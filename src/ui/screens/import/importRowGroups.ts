@@ -15,18 +15,18 @@ export interface DescribedRow {
 const MAX_LISTED_ROW_NUMBERS = 4;
 
 const OUTCOME_DESCRIPTIONS: Record<MergeOutcome['kind'], string> = {
-  added: 'new',
-  unchanged: 'already here, no change',
-  updated: 'takes the password from this file',
-  completed: 'has your new password, so it’s done',
-  stale: 'keeps its newer password',
+  added: 'New',
+  unchanged: 'Already here, no change',
+  updated: 'Takes the password from this file',
+  completed: 'Has your new password, so it’s done',
+  stale: 'Keeps its newer password',
 };
 
 function describeMatch({ rowNumber, name, username, kind }: MergeOutcome): DescribedRow {
   return {
     rowNumber,
     name,
-    description: `${getUsernameLabel({ username })} · ${OUTCOME_DESCRIPTIONS[kind]}`,
+    description: `${getUsernameLabel({ username })}\n${OUTCOME_DESCRIPTIONS[kind]}`,
   };
 }
 

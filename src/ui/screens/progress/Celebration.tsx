@@ -47,7 +47,7 @@ export function Celebration({ summary }: { summary: QueueSummary }): ReactElemen
   return (
     <Card background="hero" style={styles.celebration}>
       <HeroRings centerX="50%" centerY="28%" />
-      <Column isCentered>
+      <Column isCentered style={styles.ring}>
         {summary.skippedCount === 0 && <Confetti />}
         <CompletionRing summary={summary} isLarge />
       </Column>
@@ -68,6 +68,7 @@ export function Celebration({ summary }: { summary: QueueSummary }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  ring: { marginBottom: SPACING.sm },
   celebration: { gap: SPACING.xl, paddingTop: SPACING.xxl, overflow: 'hidden' },
   total: { flexGrow: 1, flexBasis: 110, padding: SPACING.sm, borderRadius: RADIUS.tile },
 });

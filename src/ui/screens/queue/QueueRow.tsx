@@ -8,7 +8,7 @@ import { ListCardSegment, type ListPosition } from '../../components/Card';
 import { getUsernameLabel } from '../../components/credentialLabels';
 import { getStatusLabel, listBadges } from '../../components/findingAppearance';
 import { FindingBadges } from '../../components/FindingBadges';
-import { Monogram } from '../../components/Monogram';
+import { Monogram, MONOGRAM_SIZE } from '../../components/Monogram';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useColors } from '../../theme/colors';
@@ -28,29 +28,26 @@ const DELETE_ACTION = { name: 'delete', label: 'Delete', icon: 'delete', tone: '
 function RowContent({ item }: { item: QueueItem }): ReactElement {
   const { credential } = item;
   return (
-    <>
-      <Monogram credential={credential} />
-      <Column isFlexible gap="xs">
-        <Column>
-          <Row isSpread>
-            <Text variant="headline" numberOfLines={2}>
-              {credential.name}
-            </Text>
-            <Text
-              variant="footnote"
-              color={credential.status === 'done' ? 'accent' : 'textMuted'}
-              style={styles.status}
-            >
-              {getStatusLabel(credential)}
-            </Text>
-          </Row>
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {getUsernameLabel(credential)}
+    <Column gap="xs">
+      <Column>
+        <Row isSpread>
+          <Text variant="headline" numberOfLines={credential.name.includes(' ') ? 2 : 1} style={styles.name}>
+            {credential.name}
           </Text>
-        </Column>
-        <FindingBadges item={item} />
+          <Text
+            variant="footnote"
+            color={credential.status === 'done' ? 'accent' : 'textMuted'}
+            style={styles.status}
+          >
+            {getStatusLabel(credential)}
+          </Text>
+        </Row>
+        <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          {getUsernameLabel(credential)}
+        </Text>
       </Column>
-    </>
+      <FindingBadges item={item} />
+    </Column>
   );
 }
 
@@ -91,9 +88,9 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
           accessibilityRole="button"
           accessibilityLabel={[
             credential.name,
+            getStatusLabel(credential),
             getUsernameLabel(credential),
             ...badgeLabels,
-            getStatusLabel(credential),
           ].join(', ')}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
@@ -105,13 +102,23 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
         >
           <RowContent item={item} />
         </Pressable>
+        {/* Outside the control, so that the control's label is exactly its visible text. */}
+        <View style={styles.monogram}>
+          <Monogram credential={credential} />
+        </View>
       </Swipeable>
     </ListCardSegment>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: {
+    paddingLeft: SPACING.lg + MONOGRAM_SIZE + SPACING.md,
+    paddingRight: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  monogram: { position: 'absolute', left: SPACING.lg, top: SPACING.md, pointerEvents: 'none' },
+  name: { flex: 1 },
   status: { flexShrink: 0, alignSelf: 'flex-start', paddingTop: 2 },
   actions: { flexDirection: 'row' },
 });

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { computeEntropyBits } from '../../../domain/audit/entropy';
 import type { Credential, PasswordPolicy, PendingPassword } from '../../../domain/credential/credential';
 import { getStrength } from '../../../domain/generator/strength';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
+import { IconButton } from '../../components/IconButton';
 import { Link } from '../../components/Link';
 import { PasswordText } from '../../components/PasswordText';
 import { Row } from '../../components/Stack';
 import { StrengthMeter } from '../../components/StrengthMeter';
 import { Text } from '../../components/Text';
 import { useStores } from '../../hooks/useStores';
+import { SPACING } from '../../theme/tokens';
 import { StepCard } from './StepCard';
 
 interface Props {
@@ -21,7 +24,7 @@ interface Props {
 }
 
 function describePolicy({ maxLength, symbols }: PasswordPolicy): string {
-  return `Made to fit this site: ${maxLength} characters, ${symbols === '' ? 'only letters and digits' : `with letters, digits and ${symbols}`}`;
+  return `Made to fit this site: ${maxLength} characters, with ${symbols === '' ? 'no symbols' : `only “${symbols}” for symbols`}.`;
 }
 
 export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules }: Props): ReactElement {
@@ -40,10 +43,14 @@ export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules
   ) : (
     <Link label="Generator settings" onPress={() => navigation.navigate('GeneratorSettings')} />
   );
+  const regeneratePassword = (): void => void refreshActions.regeneratePassword(credential.id);
   const savedLabel = (
-    <Text variant="footnote" color="textMuted">
-      Saved in this app
-    </Text>
+    <Row gap="xs" style={isCopied && styles.savedLabelWithButton}>
+      <Text variant="footnote" color="textMuted">
+        Saved in this app
+      </Text>
+      {isCopied && <IconButton icon="refresh" label="Regenerate" onPress={regeneratePassword} />}
+    </Row>
   );
 
   return (
@@ -71,7 +78,7 @@ export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules
               variant="tonal"
               icon="refresh"
               isFlexible
-              onPress={() => void refreshActions.regeneratePassword(credential.id)}
+              onPress={regeneratePassword}
             />
             <Button label="Use my own" variant="tonal" icon="edit" isFlexible onPress={onUseOwn} />
           </Row>
@@ -86,3 +93,8 @@ export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules
     </StepCard>
   );
 }
+
+// The button's touch area extends into the card's padding.
+const styles = StyleSheet.create({
+  savedLabelWithButton: { marginVertical: -SPACING.sm, marginRight: -SPACING.md },
+});

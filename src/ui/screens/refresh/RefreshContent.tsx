@@ -27,7 +27,11 @@ export function RefreshContent({
   const scrollView = useRef<ScrollViewInstance>(null);
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const canKeep = credential.status !== 'done' && !credential.pendingPassword?.isCopied;
+  const isCopied = credential.pendingPassword?.isCopied === true;
+  const canKeep = credential.status !== 'done' && !isCopied;
+  // After a copy the last step must be in view on return from the site; a replacement starts at the first.
+  const scrollToActiveStep = (): void =>
+    isCopied ? scrollView.current?.scrollToEnd() : scrollView.current?.scrollTo({ y: 0 });
 
   async function keepPassword(): Promise<void> {
     if (await credentialActions.keepCredential(credential)) onFinished();
@@ -35,18 +39,16 @@ export function RefreshContent({
 
   return (
     <Animated.View style={[styles.content, fadeStyle]}>
-      <ScrollContent ref={scrollView}>
+      <ScrollContent ref={scrollView} onContentSizeChange={scrollToActiveStep}>
         <CredentialHeading credential={credential} subtitle={getUsernameLabel(credential)} />
-        <View style={styles.badges}>
-          <FindingBadges item={item} />
-        </View>
+        {!isCopied && (
+          <View style={styles.badges}>
+            <FindingBadges item={item} />
+          </View>
+        )}
         {canKeep && isHealthy(item) && <HealthyNote onKept={onFinished} />}
         <SameAccountNote credential={credential} />
-        <RefreshSteps
-          credential={credential}
-          onMarked={onFinished}
-          onRestarted={() => scrollView.current?.scrollTo({ y: 0 })}
-        />
+        <RefreshSteps credential={credential} onMarked={onFinished} />
         {canKeep && (
           <Button
             label="Keep the current password"

@@ -18,11 +18,9 @@ const SAVE_FAILURE_TITLE = 'Couldn’t save a new password';
 interface Props {
   credential: Credential;
   onMarked: () => void;
-  /** Called when a replacement for a copied password appears in the first step. */
-  onRestarted: () => void;
 }
 
-export function RefreshSteps({ credential, onMarked, onRestarted }: Props): ReactElement | null {
+export function RefreshSteps({ credential, onMarked }: Props): ReactElement | null {
   const { refreshActions } = useStores();
   const [openSheet, setOpenSheet] = useState<'ownPassword' | 'siteRules' | null>(null);
   // Marking removes the pending password. This keeps it on screen, and a new one from being made, meanwhile.
@@ -40,13 +38,8 @@ export function RefreshSteps({ credential, onMarked, onRestarted }: Props): Reac
 
   function offerNextCandidate(): void {
     const nextPolicy = getNextPolicy(credential.passwordPolicy);
-    if (nextPolicy) void refreshActions.setPasswordPolicy(credential.id, nextPolicy).then(onRestarted);
+    if (nextPolicy) void refreshActions.setPasswordPolicy(credential.id, nextPolicy);
     else setOpenSheet('siteRules');
-  }
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-    onRestarted();
   }
 
   if (!newPassword) {
@@ -64,6 +57,7 @@ export function RefreshSteps({ credential, onMarked, onRestarted }: Props): Reac
     ) : null;
   }
 
+  const closeSheet = (): void => setOpenSheet(null);
   const openOwnPasswordSheet = (): void => setOpenSheet('ownPassword');
   return (
     <>

@@ -17,7 +17,7 @@ import { useStores, useVaultState } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const BROWSER_STEPS = [
-  '*Chrome:* Google Password Manager › Settings › Import passwords. *Safari:* Settings › Apps › Safari › Import.',
+  '*Chrome:* Google Password Manager › Settings › Import passwords\n*Safari:* Settings › Apps › Safari › Import',
   'Check that the new passwords arrived. A browser may keep the one it already has.',
   '*Delete the file.* Your next import here shows which ones your browser has.',
 ];

@@ -16,9 +16,7 @@ import { BreachCheckRow } from './BreachCheckRow';
 import { PrivacyCard } from './PrivacyCard';
 
 const LOCK_DESCRIPTION =
-  Platform.OS === 'android'
-    ? 'Ask for your fingerprint or screen lock'
-    : 'Ask for Face ID, Touch ID or your passcode';
+  Platform.OS === 'android' ? 'Ask for your fingerprint or screen lock' : 'Ask for Face ID or your passcode';
 
 function AppLockRow(): ReactElement {
   const { hasScreenLock, setLockEnabled } = useStore(useStores().lockStore);

@@ -1,0 +1,65 @@
+import { expect, test } from '@playwright/test';
+import {
+  CHROME_SAMPLE_PATH,
+  chooseFile,
+  getButton,
+  getText,
+  importChromeSample,
+  refreshOpenEntry,
+} from './userSteps';
+
+test('two refreshed entries are in Progress after a reload', async ({ page }) => {
+  await importChromeSample(page);
+  await getButton(page, 'Start').click();
+  await refreshOpenEntry(page);
+  await refreshOpenEntry(page);
+
+  await page.reload();
+  await page.getByRole('tab', { name: 'Progress' }).click();
+
+  await expect(getText(page, '2 refreshed · 0 kept')).toBeVisible();
+});
+
+test('Copy & Open site opens the saved URL', async ({ page }) => {
+  await importChromeSample(page);
+  await getButton(page, 'Start').click();
+
+  await getButton(page, 'Copy & Open site').click();
+
+  await expect(page.locator('#opened-url')).toHaveText('https://mail.fastpost.example/signin');
+});
+
+test('the preview follows the offline switch of the browser', async ({ page, context }) => {
+  await page.goto('/');
+  await chooseFile(page, 'Import CSV', CHROME_SAMPLE_PATH);
+  await context.setOffline(true);
+
+  await getButton(page, 'Import and check').click();
+
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+});
+
+test('an import and its audit contact no other host', async ({ page, baseURL }) => {
+  const origins = new Set<string>();
+  page.on('request', (request) => origins.add(new URL(request.url()).origin));
+
+  await importChromeSample(page);
+
+  expect([...origins]).toEqual([baseURL]);
+});
+
+test('the page loads the dev entry point and not the phone’s', async ({ page }) => {
+  await page.goto('/');
+
+  const scriptPaths = await page
+    .locator('script[src]')
+    .evaluateAll((scripts) => scripts.map((script) => script.getAttribute('src')));
+
+  expect(scriptPaths).toEqual(['/dev/index.bundle?platform=web&dev=true']);
+});
+
+test('the page says that breach results are stand-in data', async ({ page }) => {
+  await page.goto('/');
+
+  await expect(page.getByText('breach results are stand-in data')).toBeVisible();
+});
