@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { StrengthMeter } from '../../components/StrengthMeter';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { LARGE_BUTTON_HEIGHT } from '../../theme/tokens';
 import { GeneratorForm } from './GeneratorForm';
@@ -20,6 +21,7 @@ export function GeneratorScreen(): ReactElement {
   const { clipboardStore, generatorStore } = useStores();
   const { password, copiedAt, copyPassword, regeneratePassword } = useStore(generatorStore);
   const isOnClipboard = useStore(clipboardStore, ({ deadline }) => deadline?.copiedAt === copiedAt);
+  useAnnouncement(isOnClipboard ? 'Password copied' : null);
   return (
     <Screen
       header={

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { Credential, PendingPassword } from '../../../domain/credential/credential';
 import { getChangePasswordUrl, parseSite, type Site } from '../../../domain/site/site';
 import { Button } from '../../components/Button';
@@ -43,20 +44,32 @@ export function ChangeOnSiteStep({
   const { title, instruction } = describeDestination(site, name);
   const { isCopied } = newPassword;
 
-  const copyNewPassword = (): void => void refreshActions.copyNewPassword(id, newPassword);
-  async function copyAndOpen(openUrl: string): Promise<void> {
-    if (await refreshActions.copyNewPassword(id, newPassword)) await refreshActions.openSite(openUrl);
+  async function copyNewPassword(openUrl?: string): Promise<void> {
+    if (!(await refreshActions.copyNewPassword(id, newPassword))) return;
+    AccessibilityInfo.announceForAccessibility('New password copied');
+    if (openUrl) await refreshActions.openSite(openUrl);
   }
 
   const primaryButton =
     site.kind === 'web' ? (
-      <Button label="Copy & Open site" icon="open" isLarge onPress={() => void copyAndOpen(site.openUrl)} />
+      <Button
+        label="Copy & Open site"
+        icon="open"
+        isLarge
+        onPress={() => void copyNewPassword(site.openUrl)}
+      />
     ) : (
-      <Button label="Copy new password" icon="copy" isLarge onPress={copyNewPassword} />
+      <Button label="Copy new password" icon="copy" isLarge onPress={() => void copyNewPassword()} />
     );
   const repeatButtons = (
     <Row isWrapping>
-      <Button label="Copy again" variant="neutral" icon="copy" isFlexible onPress={copyNewPassword} />
+      <Button
+        label="Copy again"
+        variant="neutral"
+        icon="copy"
+        isFlexible
+        onPress={() => void copyNewPassword()}
+      />
       {site.kind === 'web' && (
         <Button
           label="Open site"
@@ -104,7 +117,7 @@ export function ChangeOnSiteStep({
       {changePasswordUrl !== null && (
         <Link
           label="Try the site’s change-password page"
-          onPress={() => void copyAndOpen(changePasswordUrl)}
+          onPress={() => void copyNewPassword(changePasswordUrl)}
         />
       )}
       {site.kind === 'other' && (
