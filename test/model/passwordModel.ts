@@ -1,0 +1,85 @@
+import type { Credential } from '../../src/domain/credential/credential';
+
+/** What the user may expect of the app. It observes the stores and shares no rule with them. */
+export interface PasswordModel {
+  /** Records that the user copied, entered or confirmed `password` for the entry with `credentialId`. */
+  expectPassword(credentialId: string, password: string): void;
+  recordImportedPasswords(passwords: readonly string[]): void;
+  /** Lets the entries that satisfy `isRemovable` disappear, until `revokeRemovals`. */
+  allowRemoval(isRemovable: (credential: Credential) => boolean): void;
+  revokeRemovals(): void;
+  /** True when the current password of `credential` came from no file, or a refresh of it is unfinished. */
+  existsOnlyInApp(credential: Credential): boolean;
+  /** Compares `credentials` with the expectations, then adds their current passwords to them. */
+  observeCredentials(credentials: readonly Credential[]): void;
+  reportViolation(message: string): void;
+  getViolations(): string[];
+}
+
+export function listRetrievablePasswords({ password, history }: Credential): string[] {
+  return [password, ...history.map((entry) => entry.password)];
+}
+
+function findInconsistency(credential: Credential, credentials: readonly Credential[]): string | undefined {
+  const { id, password, accountGroupId, pendingPassword } = credential;
+  const passwords = listRetrievablePasswords(credential);
+  if (credentials.filter((entry) => entry.id === id).length > 1) return 'is stored twice';
+  if (new Set(passwords).size < passwords.length) return 'holds a password twice';
+  if (pendingPassword?.value === password) return 'has its current password pending';
+  const members = credentials.filter((entry) => accountGroupId && entry.accountGroupId === accountGroupId);
+  return members.some((member) => member.password !== password) ? 'differs from its group' : undefined;
+}
+
+export function createPasswordModel(): PasswordModel {
+  // A deleted entry stays in this map, so that its undo has to bring every password back.
+  const expectedPasswordsById = new Map<string, Set<string>>();
+  const importedPasswords = new Set<string>();
+  const violations: string[] = [];
+  let removalRules: ((credential: Credential) => boolean)[] = [];
+  let previousCredentials: readonly Credential[] = [];
+
+  function expectPassword(credentialId: string, password: string): void {
+    expectedPasswordsById.set(credentialId, new Set(expectedPasswordsById.get(credentialId)).add(password));
+  }
+
+  function checkCredential(credential: Credential, credentials: readonly Credential[]): void {
+    const passwords = listRetrievablePasswords(credential);
+    for (const password of expectedPasswordsById.get(credential.id) ?? []) {
+      if (!passwords.includes(password)) violations.push(`${credential.name} lost the password ${password}`);
+    }
+    const inconsistency = findInconsistency(credential, credentials);
+    if (inconsistency) violations.push(`${credential.name} ${inconsistency}`);
+  }
+
+  return {
+    expectPassword,
+    recordImportedPasswords: (passwords) => passwords.forEach((password) => importedPasswords.add(password)),
+    allowRemoval(isRemovable) {
+      removalRules.push(isRemovable);
+    },
+    revokeRemovals() {
+      removalRules = [];
+    },
+    existsOnlyInApp: ({ password, pendingPassword, history }) =>
+      !importedPasswords.has(password) ||
+      pendingPassword?.isCopied === true ||
+      history.some(({ kind }) => kind === 'candidate'),
+    observeCredentials(credentials) {
+      for (const previous of previousCredentials) {
+        const isRemoved = !credentials.some(({ id }) => id === previous.id);
+        if (isRemoved && !removalRules.some((isRemovable) => isRemovable(previous))) {
+          violations.push(`${previous.name} was removed without the user's request`);
+        }
+      }
+      for (const credential of credentials) {
+        checkCredential(credential, credentials);
+        expectPassword(credential.id, credential.password);
+      }
+      previousCredentials = credentials;
+    },
+    reportViolation(message) {
+      violations.push(message);
+    },
+    getViolations: () => violations,
+  };
+}

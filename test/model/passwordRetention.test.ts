@@ -1,0 +1,24 @@
+import * as fc from 'fast-check';
+import { runSequence } from './runSequence';
+import { sequenceArbitrary } from './sequence';
+
+jest.mock(
+  '@zxcvbn-ts/language-common',
+  () => jest.requireActual('../stores/smallDictionary').smallDictionary,
+);
+
+const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 100);
+const SEED = Number(process.env.MODEL_SEED ?? 1);
+const TIMEOUT_PER_SEQUENCE_MS = 2_000;
+
+it(
+  `loses no password and publishes only stored state in ${SEQUENCE_COUNT} random sequences`,
+  async () => {
+    const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+      expect(await runSequence(sequence)).toEqual([]);
+    });
+
+    await fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT });
+  },
+  SEQUENCE_COUNT * TIMEOUT_PER_SEQUENCE_MS,
+);

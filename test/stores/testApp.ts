@@ -1,0 +1,143 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Credential, PendingPassword } from '../../src/domain/credential/credential';
+import type { ImportMode } from '../../src/domain/vault/applyImport';
+import type { Vault } from '../../src/domain/vault/vault';
+import { createStores, type Stores } from '../../src/stores/createStores';
+import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
+import type { FakePlatform } from '../fakes/fakePlatform';
+import { CHROME_HEADER, formatCsv } from '../fixtures/exportFiles';
+
+/** The real stores of one process, on the fakes of one device. */
+export interface TestApp extends Stores {
+  adapters: FakeAdapters;
+}
+
+export interface Login {
+  name: string;
+  url: string;
+  username: string;
+  password: string;
+  note?: string;
+}
+
+export const PLATFORMS: FakePlatform[] = ['ios', 'android'];
+
+/** The fakes complete in microtasks, so one task later only timers and held responses remain. */
+export const waitUntilIdle = (): Promise<void> => setImmediate();
+
+export async function waitForMicrotasks(microtaskCount: number): Promise<void> {
+  for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+}
+
+export function createApp(adapters: FakeAdapters): TestApp {
+  const stores = createStores(adapters);
+  stores.appActions.subscribeToLifecycle();
+  return { ...stores, adapters };
+}
+
+export async function launchApp(adapters: FakeAdapters): Promise<TestApp> {
+  const app = createApp(adapters);
+  await app.appActions.startApp();
+  await waitUntilIdle();
+  return app;
+}
+
+export function restartApp({ adapters }: TestApp): Promise<TestApp> {
+  adapters.restart();
+  return launchApp(adapters);
+}
+
+/** Launches the app on a new device and imports `logins`, if any. */
+export async function setUpApp(logins: Login[] = [], platform: FakePlatform = 'android'): Promise<TestApp> {
+  const app = await launchApp(createFakeAdapters({ platform }));
+  if (logins.length > 0) await importLogins(app, logins);
+  return app;
+}
+
+export function buildLogin(name: string, password: string): Login {
+  return { name, url: `https://${name.toLowerCase()}.example/`, username: 'sam.k', password };
+}
+
+export function formatLogins(logins: Login[]): string {
+  const rows = logins.map(({ name, url, username, password, note = '' }) => [
+    name,
+    url,
+    username,
+    password,
+    note,
+  ]);
+  return formatCsv([CHROME_HEADER.split(','), ...rows]);
+}
+
+export function chooseCsv({ adapters, importStore }: TestApp, content: string): Promise<void> {
+  adapters.filePicker.setNextFile({ name: 'Passwords.csv', content });
+  return importStore.getState().chooseFile();
+}
+
+export async function importCsv(app: TestApp, content: string, mode: ImportMode = 'merge'): Promise<void> {
+  await chooseCsv(app, content);
+  await app.importStore.getState().confirmImport(mode);
+  await waitUntilIdle();
+}
+
+export function importLogins(app: TestApp, logins: Login[], mode?: ImportMode): Promise<void> {
+  return importCsv(app, formatLogins(logins), mode);
+}
+
+export function getVault({ vaultStore }: TestApp): Vault {
+  return vaultStore.getState().vault;
+}
+
+export function getCredential(app: TestApp, name: string): Credential {
+  const credential = getVault(app).credentials.find((entry) => entry.name === name);
+  if (!credential) throw new Error(`No credential has the name ${name}`);
+  return credential;
+}
+
+/** Opens the refresh of the credential with `name`, and returns the password that it shows. */
+export async function showNewPassword(app: TestApp, name: string): Promise<PendingPassword> {
+  await app.refreshActions.preparePassword(getCredential(app, name).id);
+  const { pendingPassword } = getCredential(app, name);
+  if (!pendingPassword) throw new Error(`The credential ${name} has no pendingPassword`);
+  return pendingPassword;
+}
+
+export async function copyNewPassword(app: TestApp, name: string): Promise<PendingPassword> {
+  const shownPassword = await showNewPassword(app, name);
+  await app.refreshActions.copyNewPassword(getCredential(app, name).id, shownPassword);
+  return showNewPassword(app, name);
+}
+
+/** Copies the new password and marks it as updated. Returns that password. */
+export async function refreshPassword(app: TestApp, name: string): Promise<string> {
+  const shownPassword = await copyNewPassword(app, name);
+  await app.refreshActions.markAsUpdated(getCredential(app, name), shownPassword);
+  await waitUntilIdle();
+  return shownPassword.value;
+}
+
+export async function groupLogins(app: TestApp, ...names: string[]): Promise<void> {
+  await app.credentialActions.groupCredentials([names.map((name) => getCredential(app, name))]);
+}
+
+export function getUndo({ noticeStore }: TestApp): () => Promise<boolean> {
+  const undo = noticeStore.getState().notice?.undo;
+  if (!undo) throw new Error('The current notice has no undo');
+  return undo;
+}
+
+export async function advanceTime({ adapters }: TestApp, durationMs: number): Promise<void> {
+  adapters.clock.advance(durationMs);
+  await waitUntilIdle();
+}
+
+export async function returnToApp({ adapters }: TestApp): Promise<void> {
+  adapters.appLifecycle.emit('foreground');
+  adapters.appLifecycle.emit('focus');
+  await waitUntilIdle();
+}
+
+export async function leaveApp(app: TestApp, durationMs: number): Promise<void> {
+  app.adapters.appLifecycle.emit('background');
+  await advanceTime(app, durationMs);
+}
