@@ -63,12 +63,13 @@ export function createAppActions(
   }
 
   async function eraseAllData(): Promise<boolean> {
+    // The erase waits for every earlier save, so the steps below also stop what those saves started.
+    const isErased = await vaultStore.getState().eraseVault();
     auditStore.getState().resetAudit();
     importStore.getState().discardImport();
     noticeStore.getState().dismissNotice();
     const isClipboardCleared = await clipboardStore.getState().clearCopiedText();
     const areFilesDeleted = await importStore.getState().deleteTemporaryFiles();
-    const isErased = await vaultStore.getState().eraseVault();
     generatorStore.getState().resetGenerator();
     // A failed erase reloads the data, which can succeed where the load at launch did not.
     const isFirstLoad =

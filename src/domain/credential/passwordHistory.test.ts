@@ -35,6 +35,14 @@ describe('hasUnsavedPassword', () => {
   it.each([
     ['an imported credential', buildCredential(), false],
     ['a credential with a candidate', addCandidate(buildCredential(), 'new', NOW), true],
+    [
+      'a credential with a re-entered password of its history',
+      buildCredential({
+        history: [{ password: 'old', kind: 'discarded', at: NOW }],
+        pendingPassword: { value: 'old', optionsKey: null, isCopied: false },
+      }),
+      true,
+    ],
     ['a refreshed credential', completeRefresh(buildCredential(), 'new', NOW), true],
   ])('classifies %s', (_description, credential, expected) => {
     expect(hasUnsavedPassword(credential)).toBe(expected);

@@ -1,0 +1,21 @@
+import { formatCompactNumber, formatCount } from './formatCount';
+
+describe('formatCount', () => {
+  it.each([
+    [0, '0 logins'],
+    [1, '1 login'],
+    [1_204, '1,204 logins'],
+  ])('formats %i as %s', (count, expected) => {
+    expect(formatCount(count, 'login')).toBe(expected);
+  });
+});
+
+describe('formatCompactNumber', () => {
+  it.each([
+    [999_999, '999,999'],
+    [1_000_000, '1M'],
+    [52_999_999, '52M'],
+  ])('formats %i as %s', (count, expected) => {
+    expect(formatCompactNumber(count)).toBe(expected);
+  });
+});

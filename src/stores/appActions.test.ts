@@ -1,0 +1,196 @@
+import * as fc from 'fast-check';
+import {
+  advanceTime,
+  buildLogin,
+  chooseCsv,
+  copyNewPassword,
+  formatLogins,
+  getCredential,
+  getUndo,
+  getVault,
+  importLogins,
+  launchApp,
+  PLATFORMS,
+  refreshPassword,
+  restartApp,
+  setUpApp,
+  showNewPassword,
+  waitForMicrotasks,
+  type TestApp,
+} from '../../test/stores/testApp';
+import { EMPTY_VAULT } from '../domain/vault/vault';
+
+jest.mock(
+  '@zxcvbn-ts/language-common',
+  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
+);
+
+const BANK = { ...buildLogin('Northbank', 'Summer2024'), note: 'Recovery code 4471-9920' };
+const LOGINS = [BANK, buildLogin('Shop', 'password1')];
+const NO_DATA = {
+  key: null,
+  storedEntries: {},
+  temporaryFiles: [],
+  clipboardText: '',
+  vault: EMPTY_VAULT,
+  undo: undefined,
+};
+
+function getRemainingData(app: TestApp) {
+  const { clipboard, filePicker, keyStore, storage } = app.adapters;
+  return {
+    key: keyStore.getStoredKey(),
+    storedEntries: storage.getEntries(),
+    temporaryFiles: filePicker.getTemporaryFileNames(),
+    clipboardText: clipboard.getText(),
+    vault: getVault(app),
+    undo: app.noticeStore.getState().notice?.undo,
+  };
+}
+
+/** Each function prepares an operation and returns the function that starts it. */
+const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown>>> = {
+  'an audit': async (app) => () => app.auditStore.getState().runAudit('all'),
+  'a file read': async (app) => () => chooseCsv(app, formatLogins(LOGINS)),
+  'a generator copy': async (app) => () => app.generatorStore.getState().copyPassword(),
+  'a settings change': async (app) => () => app.generatorStore.getState().updateSettings({ length: 24 }),
+  'a delete': async (app) => () => app.credentialActions.deleteCredential(getCredential(app, 'Shop')),
+  async 'an import with its pattern check'(app) {
+    await chooseCsv(app, formatLogins([buildLogin('Mail', 'Password123!')]));
+    return () => app.importStore.getState().confirmImport('merge');
+  },
+  async 'a copy'(app) {
+    const shownPassword = await showNewPassword(app, 'Shop');
+    return () => app.refreshActions.copyNewPassword(getCredential(app, 'Shop').id, shownPassword);
+  },
+  async 'a mark'(app) {
+    const shownPassword = await copyNewPassword(app, 'Shop');
+    return () => app.refreshActions.markAsUpdated(getCredential(app, 'Shop'), shownPassword);
+  },
+  async 'an undo'(app) {
+    await app.credentialActions.deleteCredential(getCredential(app, 'Shop'));
+    return getUndo(app);
+  },
+};
+
+describe.each(PLATFORMS)('the stored bytes on %s', (platform) => {
+  it('contain no password, name, username, URL or note after use', async () => {
+    const app = await setUpApp(LOGINS, platform);
+    const newPassword = await refreshPassword(app, 'Northbank');
+    const generatedPassword = app.generatorStore.getState().password;
+    await app.generatorStore.getState().copyPassword();
+    const secrets = [...Object.values(BANK), newPassword, generatedPassword];
+
+    const entries = app.adapters.storage.getEntries();
+    const decodedRows = Object.values(entries).map((row) => Buffer.from(row, 'base64').toString('latin1'));
+    const storedText = JSON.stringify(entries) + decodedRows.join();
+
+    expect(decodedRows.length).toBeGreaterThan(1);
+    expect(secrets.filter((secret) => storedText.includes(secret))).toEqual([]);
+  });
+});
+
+describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
+  it('leaves nothing, also after a restart', async () => {
+    const app = await setUpApp(LOGINS, platform);
+    await refreshPassword(app, 'Shop');
+
+    expect(await app.appActions.deleteAllData()).toBe(true);
+    expect(getRemainingData(await restartApp(app))).toEqual(NO_DATA);
+  });
+
+  it.each(Object.keys(OPERATIONS))('leaves nothing at any point of %s', async (operationName) => {
+    const property = fc.asyncProperty(fc.nat(200), async (microtaskCount) => {
+      const app = await setUpApp(LOGINS, platform);
+      const startOperation = await OPERATIONS[operationName](app);
+      const operation = startOperation();
+      await waitForMicrotasks(microtaskCount);
+
+      await app.appActions.deleteAllData();
+      await operation;
+      await advanceTime(app, 2_000);
+
+      expect(getRemainingData(app)).toEqual(NO_DATA);
+    });
+
+    await fc.assert(property, { seed: 1, numRuns: 30, examples: [[0], [1], [5], [10], [20]] });
+  });
+
+  it('ignores the responses of an audit that arrive later', async () => {
+    const app = await setUpApp([], platform);
+    app.adapters.breachSource.holdResponses();
+    await importLogins(app, LOGINS);
+
+    await app.appActions.deleteAllData();
+    app.adapters.breachSource.releaseResponses();
+    await advanceTime(app, 60_000);
+
+    expect(getRemainingData(app)).toEqual(NO_DATA);
+    expect(app.auditStore.getState().phase).toBe('idle');
+  });
+
+  it('leaves no cached response', async () => {
+    const app = await setUpApp([BANK], platform);
+
+    await app.appActions.deleteAllData();
+    await importLogins(app, [BANK]);
+
+    expect(app.adapters.breachSource.getRequestedPrefixes()).toHaveLength(2);
+  });
+
+  it('drops a previewed file', async () => {
+    const app = await setUpApp(LOGINS, platform);
+    await chooseCsv(app, formatLogins(LOGINS));
+
+    await app.appActions.deleteAllData();
+
+    expect(app.importStore.getState().step).toEqual({ kind: 'idle' });
+  });
+
+  it('invalidates an earlier undo', async () => {
+    const app = await setUpApp(LOGINS, platform);
+    const undo = await OPERATIONS['an undo'](app);
+    await app.appActions.deleteAllData();
+
+    await undo();
+
+    expect(getRemainingData(app)).toEqual(NO_DATA);
+  });
+
+  it.each<[string, (app: TestApp) => void]>([
+    ['the key', ({ adapters }) => adapters.keyStore.failWrites()],
+    ['the stored rows', ({ adapters }) => adapters.storage.failWrites()],
+    ['the copied password', ({ adapters }) => adapters.clipboard.failWrites()],
+    ['a temporary file', ({ adapters }) => adapters.filePicker.failDeletion()],
+  ])('fails when it cannot delete %s', async (_description, injectFailure) => {
+    const app = await setUpApp(LOGINS, platform);
+    await copyNewPassword(app, 'Shop');
+    injectFailure(app);
+
+    expect(await app.appActions.deleteAllData()).toBe(false);
+  });
+
+  it('opens the app after erasing unreadable data', async () => {
+    const previousApp = await setUpApp(LOGINS, platform);
+    await previousApp.adapters.keyStore.deleteKey();
+    const app = await restartApp(previousApp);
+
+    await app.appActions.deleteAllData();
+
+    expect(app.vaultStore.getState().loadState).toBe('loaded');
+    expect(app.lockStore.getState().lockStatus).toBe('unlocked');
+  });
+
+  it('locks the app when a failed erase finds the data readable again', async () => {
+    const { adapters } = await setUpApp(LOGINS, platform);
+    adapters.restart();
+    adapters.storage.failReads();
+    const app = await launchApp(adapters);
+    adapters.storage.restore();
+    adapters.keyStore.failWrites();
+
+    await app.appActions.deleteAllData();
+
+    expect(app.lockStore.getState().lockStatus).toBe('locked');
+  });
+});
