@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'timings', testDir: 'bench/preview', testMatch: 'timePreview.ts', timeout: 900_000 },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

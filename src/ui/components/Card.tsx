@@ -12,7 +12,7 @@ export function Card({
   return <View {...viewProps} style={[styles.card, { backgroundColor: useColors()[background] }, style]} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={[styles.divider, { backgroundColor: useColors().divider }]} />;
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import type { Credential } from '../../../domain/credential/credential';
@@ -24,13 +24,15 @@ const ROW_TRANSITION = LinearTransition.duration(MOTION_MS.standard);
 export function QueueList(): ReactElement {
   const navigation = useNavigation();
   const { credentialActions } = useStores();
-  const queue = useVaultState((state) => state.queue);
+  // Deferred, so that a keystroke and the screen above this one render before the rows do.
+  const queue = useDeferredValue(useVaultState((state) => state.queue));
   const summary = useVaultState((state) => state.summary);
   const [filter, setFilter] = useState<QueueFilter>('all');
   const [query, setQuery] = useState('');
   const [credentialToDelete, setCredentialToDelete] = useState<Credential | null>(null);
-  const items = useMemo(() => filterQueue(queue, filter, query), [filter, query, queue]);
-  const isSearching = query.trim() !== '';
+  const appliedQuery = useDeferredValue(query);
+  const items = useMemo(() => filterQueue(queue, filter, appliedQuery), [appliedQuery, filter, queue]);
+  const isSearching = appliedQuery.trim() !== '';
   const list = useRef<FlatList<QueueItem>>(null);
   useScrollToTop(list);
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { findPrimaryEmailCredential } from '../../../domain/accounts/primaryEmail';
 import { formatCount, formatNumber } from '../../../domain/formatCount';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
@@ -14,7 +14,7 @@ import { useAccountSuggestions } from './useAccountSuggestions';
 /** The shortcuts above the list, most urgent first. */
 export const QueueSuggestions = memo(function QueueSuggestions(): ReactElement {
   const navigation = useNavigation();
-  const queue = useVaultState((state) => state.queue);
+  const queue = useDeferredValue(useVaultState((state) => state.queue));
   const { healthyOpenCount, toRefreshCount } = useVaultState((state) => state.summary);
   const interruptedItem = useMemo(() => findInterruptedItem(queue), [queue]);
   const primaryEmail = useMemo(() => findPrimaryEmailCredential(queue), [queue]);
