@@ -29,6 +29,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setUpNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpConsoleGuard.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,

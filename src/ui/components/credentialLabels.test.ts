@@ -1,0 +1,21 @@
+import { APP_LOGIN, BANK } from '../../../test/app/sampleLogins';
+import { getAddressLabel, getUsernameLabel } from './credentialLabels';
+
+describe('getUsernameLabel', () => {
+  it.each([
+    ['sam.k', 'sam.k'],
+    ['', 'No username'],
+  ])('labels %j as %j', (username, expectedLabel) => {
+    expect(getUsernameLabel({ username })).toBe(expectedLabel);
+  });
+});
+
+describe('getAddressLabel', () => {
+  it.each([
+    ['a website by its host', BANK, 'northbank.example'],
+    ['an app by its name', APP_LOGIN, 'Streamly app'],
+    ['a login with no host by its name', { ...BANK, url: '', host: '' }, 'Northbank'],
+  ])('labels %s', (_description, credential, expectedLabel) => {
+    expect(getAddressLabel(credential)).toBe(expectedLabel);
+  });
+});

@@ -1,0 +1,215 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { createAdapters, launchApp, launchEmptyApp, renderApp } from '../../../../test/app/renderApp';
+import { BANK, INTERRUPTED_LOGIN, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import { getButton, getHeading, getQueueRow } from '../../../../test/app/screenQueries';
+import {
+  chooseFile,
+  confirmImport,
+  enterText,
+  importChromeExport,
+  pressButton,
+  selectTab,
+  toggleSwitch,
+} from '../../../../test/app/userSteps';
+import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
+import { reopenVault } from '../../../../test/fixtures/storedDataSetup';
+import type { Credential } from '../../../domain/credential/credential';
+
+async function launchSettings(logins: Credential[]): Promise<FakeAdapters> {
+  const adapters = await launchApp(logins, { isLockEnabled: true });
+  await selectTab('Settings');
+  return adapters;
+}
+
+describe('Re-run breach check', () => {
+  it('is disabled before an import', async () => {
+    await launchSettings([]);
+
+    expect(getButton(/^Re-run breach check/)).toBeDisabled();
+  });
+
+  it('shows its progress', async () => {
+    const { breachSource } = await launchSettings([BANK, SHOP]);
+    breachSource.holdResponses();
+
+    await pressButton(/^Re-run breach check/);
+
+    expect(getButton(/^Checking for breaches/)).toHaveTextContent(/0 of 2 checked/);
+  });
+
+  it('reopens a done login that is newly breached', async () => {
+    const { breachSource } = await launchSettings([REFRESHED_LOGIN]);
+    breachSource.setBreachCount(REFRESHED_LOGIN.password, 4);
+
+    await pressButton(/^Re-run breach check/);
+    await selectTab('Queue');
+
+    expect(getQueueRow('Railway')).toHaveAccessibleName('Railway, To do, sam.k, Breached ×4');
+  });
+
+  it('says that the device is offline', async () => {
+    const { networkMonitor } = await launchSettings([BANK]);
+    networkMonitor.setOnline(false);
+
+    await pressButton(/^Re-run breach check/);
+
+    expect(screen.getByText('You’re offline. Tap to try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('App lock', () => {
+  it('is on after the first import', async () => {
+    await importChromeExport(await launchEmptyApp(), ['Alder,https://alder.example/,sam.k,sunshine,']);
+
+    await selectTab('Settings');
+
+    expect(screen.getByRole('switch', { name: /^App lock/ })).toBeChecked();
+  });
+
+  it.each([
+    ['succeeded', false],
+    ['cancelled', true],
+  ] as const)('after a %s authentication has checked=%s', async (result, checked) => {
+    const { authenticator } = await launchSettings([BANK]);
+    authenticator.setResult(result);
+
+    await toggleSwitch(/^App lock/);
+
+    expect(screen.getByRole('switch', { name: /^App lock/, checked })).toBeOnTheScreen();
+  });
+
+  it('has no switch on a device without a screen lock', async () => {
+    const adapters = await createAdapters();
+    adapters.authenticator.setHasScreenLock(false);
+    await renderApp(adapters);
+
+    await selectTab('Settings');
+
+    expect(screen.getByText('App lock is off')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+});
+
+describe('information', () => {
+  beforeEach(() => launchSettings([]));
+
+  it('states the clipboard timeout and the limit of the platform', () => {
+    const expectedLimit = Platform.select({
+      ios: /^Even while you’re in another app/,
+      default: /clears when you come back/,
+    });
+
+    expect(screen.getByText('Clipboard clears after 60 s')).toBeOnTheScreen();
+    expect(screen.getByText(expectedLimit)).toBeOnTheScreen();
+  });
+
+  it('opens the privacy explanation with its credits', async () => {
+    await pressButton('Privacy and credits');
+
+    expect(screen.getByText('One kind of request')).toBeOnTheScreen();
+    expect(screen.getByText('Pwned Passwords')).toBeOnTheScreen();
+  });
+});
+
+describe('Delete all data', () => {
+  let adapters: FakeAdapters;
+
+  beforeEach(async () => {
+    adapters = await launchSettings([BANK, REFRESHED_LOGIN, INTERRUPTED_LOGIN]);
+    await pressButton('Delete all data');
+  });
+
+  it('counts the refreshed and copied passwords that exist only in this app', () => {
+    expect(screen.getByText('2 new passwords exist only in this app')).toBeOnTheScreen();
+  });
+
+  it('stays disabled until the whole word is typed', async () => {
+    await enterText('Type DELETE to confirm', 'DELET');
+
+    expect(getButton('Delete everything')).toBeDisabled();
+  });
+
+  it('keeps the data on Cancel', async () => {
+    await enterText('Type DELETE to confirm', 'DELETE');
+
+    await pressButton('Cancel');
+
+    expect((await reopenVault(adapters)).credentials).toHaveLength(3);
+  });
+
+  it('says so when the deletion fails', async () => {
+    adapters.keyStore.failWrites();
+    adapters.storage.failWrites();
+    await enterText('Type DELETE to confirm', 'DELETE');
+
+    await pressButton('Delete everything');
+
+    expect(screen.getByText('Couldn’t delete everything. Try again.')).toBeOnTheScreen();
+  });
+});
+
+describe('Save updated passwords', () => {
+  async function launchSavePasswords(logins: Credential[]): Promise<FakeAdapters> {
+    const adapters = await launchSettings(logins);
+    await pressButton(/^Save updated passwords/);
+    return adapters;
+  }
+
+  it('has no file to save before a refresh', async () => {
+    await launchSavePasswords([BANK]);
+
+    expect(getHeading('No file to save')).toBeOnTheScreen();
+  });
+
+  it('warns that the file is not encrypted', async () => {
+    await launchSavePasswords([REFRESHED_LOGIN]);
+
+    expect(screen.getByText('The file is not encrypted')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['saved', 'File saved'],
+    ['failed', 'Couldn’t save the file'],
+    ['cancelled', '1 updated password'],
+  ] as const)('after a %s save shows "%s"', async (result, expectedTitle) => {
+    const { fileSaver } = await launchSavePasswords([REFRESHED_LOGIN]);
+    fileSaver.setResult(result);
+
+    await pressButton('Choose a folder and save');
+
+    expect(getHeading(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('writes nothing when authentication is cancelled', async () => {
+    const { authenticator, fileSaver } = await launchSavePasswords([REFRESHED_LOGIN]);
+    authenticator.setResult('cancelled');
+
+    await pressButton('Choose a folder and save');
+
+    expect(fileSaver.getSavedFiles()).toEqual([]);
+  });
+
+  it('lists a password that looks like a formula for copying by hand', async () => {
+    const { clipboard } = await launchSavePasswords([{ ...REFRESHED_LOGIN, password: '=1+2' }]);
+
+    await pressButton(/Railway/);
+    await pressButton('Copy password');
+
+    expect(clipboard.getText()).toBe('=1+2');
+  });
+
+  it('has nothing left to save after the file is imported', async () => {
+    const adapters = await launchSavePasswords([BANK, REFRESHED_LOGIN]);
+    await pressButton('Choose a folder and save');
+    await pressButton('Done');
+    const { fileName, text } = adapters.fileSaver.getSavedFiles()[0]!;
+
+    await selectTab('Queue');
+    await chooseFile(adapters, { name: fileName, content: text });
+    await confirmImport();
+    await selectTab('Settings');
+
+    expect(screen.getByText('None waiting for your browser')).toBeOnTheScreen();
+  });
+});
