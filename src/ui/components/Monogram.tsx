@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getDomainWithoutSuffix } from 'tldts';
 import type { Credential } from '../../domain/credential/credential';
 import { useMonogramColors } from '../theme/colors';
 import { Text } from './Text';
@@ -13,7 +14,9 @@ interface Props {
 
 export function Monogram({ credential: { name, host }, size = MONOGRAM_SIZE }: Props): ReactElement {
   const { foreground, background } = useMonogramColors(host || name);
-  const [initial = '?'] = name.trim().replace(/^www\./, '');
+  // Browsers name most entries by host, where "accounts" or "www" would hide the site's own initial.
+  const siteName = (name.includes('.') && getDomainWithoutSuffix(name)) || name.trim();
+  const [initial = '?'] = siteName;
   return (
     <View
       aria-hidden

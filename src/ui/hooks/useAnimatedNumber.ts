@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { MOTION_MS } from '../theme/tokens';
+
+/** Starts fast, so that a value whose target changes in every frame still follows it. */
+const EASING = Easing.out(Easing.cubic);
 
 /** Moves from `initialValue` to each new `targetValue`. With Reduce Motion on, `withTiming` jumps there. */
 export function useAnimatedNumber(
@@ -10,7 +13,7 @@ export function useAnimatedNumber(
 ): SharedValue<number> {
   const animatedNumber = useSharedValue(initialValue);
   useEffect(() => {
-    animatedNumber.set(withTiming(targetValue, { duration: durationMs }));
+    animatedNumber.set(withTiming(targetValue, { duration: durationMs, easing: EASING }));
   }, [animatedNumber, durationMs, targetValue]);
   return animatedNumber;
 }

@@ -90,7 +90,7 @@ export function ChangeOnSiteStep({
       trailing={isCopied && <ClipboardCountdown />}
     >
       {!isCopied && instruction !== undefined && <Text color="textMuted">{instruction}</Text>}
-      <ClipboardLimitNote />
+      {isCopied && <ClipboardLimitNote />}
       <Column gap="sm">
         {isCopied ? repeatButtons : primaryButton}
         <Row isWrapping>

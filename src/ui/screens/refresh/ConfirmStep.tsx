@@ -10,19 +10,20 @@ import { Text } from '../../components/Text';
 import { StepCard } from './StepCard';
 
 interface Props {
+  name: string;
   newPassword: PendingPassword;
   onMark: () => void;
   onRejected: () => void;
   onUseOwn: () => void;
 }
 
-export function ConfirmStep({ newPassword, onMark, onRejected, onUseOwn }: Props): ReactElement {
+export function ConfirmStep({ name, newPassword, onMark, onRejected, onUseOwn }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (newPassword.isCopied) {
     return (
       <StepCard number={3} state="active" title="Did the site accept it?">
-        <Text color="textMuted">If your browser offers to update the saved password, say yes.</Text>
+        <Text color="textMuted">If your browser offers to update the password for {name}, say yes.</Text>
         <Column gap="xs">
           <Button label="Mark as Updated" icon="check" isLarge onPress={onMark} />
           <Row gap="xs" isWrapping>

@@ -69,6 +69,7 @@ export function RefreshSteps({ credential, onMarked }: Props): ReactElement | nu
       />
       <ChangeOnSiteStep credential={credential} newPassword={newPassword} />
       <ConfirmStep
+        name={credential.name}
         newPassword={newPassword}
         onMark={() => void markAsUpdated(newPassword)}
         onRejected={offerNextCandidate}
