@@ -128,6 +128,16 @@ describe('copyNewPassword', () => {
   });
 });
 
+describe('setOwnPassword', () => {
+  it('fails when the entry is being deleted', async () => {
+    const app = await setUpApp(LOGINS);
+    const credential = getCredential(app, 'Bank');
+    void app.credentialActions.deleteCredential(credential);
+
+    expect(await app.refreshActions.setOwnPassword(credential.id, 'my own')).toBe(false);
+  });
+});
+
 describe('openSite', () => {
   it('warns when no app opens the URL', async () => {
     const app = await setUpApp();

@@ -17,7 +17,7 @@ import type { VaultStore } from './vaultStore';
 const DOUBLE_TAP_INTERVAL_MS = 800;
 
 /**
- * Each action resolves to false when it changed nothing. `shownPassword` is the value on screen: passing it
+ * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on screen: passing it
  * in means that a regeneration still being saved cannot change what is copied or stored.
  */
 export interface RefreshActions {
@@ -54,17 +54,32 @@ export function createRefreshActions(
   const hasCredential = (credentialId: string): boolean =>
     findCredential(vaultStore.getState().vault, credentialId) !== undefined;
 
+  /** As `updateVault`, but also false when a delete of the credential was saved first. */
+  async function updateCredential(
+    credentialId: string,
+    ...update: Parameters<typeof updateVault>
+  ): Promise<boolean> {
+    return (await updateVault(...update)) && hasCredential(credentialId);
+  }
+
   return {
     preparePassword: (credentialId) =>
-      updateVault((vault, { now }) => ensurePendingPassword(vault, credentialId, getRandomUint32, now), {
-        isSilent: true,
-      }),
+      updateCredential(
+        credentialId,
+        (vault, { now }) => ensurePendingPassword(vault, credentialId, getRandomUint32, now),
+        {
+          isSilent: true,
+        },
+      ),
 
     regeneratePassword: (credentialId) =>
-      updateVault((vault) => regeneratePendingPassword(vault, credentialId, getRandomUint32)),
+      updateCredential(credentialId, (vault) =>
+        regeneratePendingPassword(vault, credentialId, getRandomUint32),
+      ),
 
     setOwnPassword: (credentialId, value) =>
-      updateVault(
+      updateCredential(
+        credentialId,
         (vault, { now }) =>
           recordCandidate(vault, credentialId, { value, optionsKey: null, isCopied: false }, now),
         {
@@ -73,16 +88,16 @@ export function createRefreshActions(
       ),
 
     setPasswordPolicy: (credentialId, policy) =>
-      updateVault((vault) => applyPasswordPolicy(vault, credentialId, policy, getRandomUint32)),
+      updateCredential(credentialId, (vault) =>
+        applyPasswordPolicy(vault, credentialId, policy, getRandomUint32),
+      ),
 
     async copyNewPassword(credentialId, shownPassword) {
       markBlockedUntil = -Infinity;
-      const isSaved = await updateVault((vault, { now }) =>
+      const isSaved = await updateCredential(credentialId, (vault, { now }) =>
         recordCandidate(vault, credentialId, { ...shownPassword, isCopied: true }, now),
       );
-      return (
-        isSaved && hasCredential(credentialId) && clipboardStore.getState().copyText(shownPassword.value)
-      );
+      return isSaved && clipboardStore.getState().copyText(shownPassword.value);
     },
 
     async markAsUpdated({ id, name }, shownPassword) {

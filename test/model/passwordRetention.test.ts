@@ -7,7 +7,7 @@ jest.mock(
   () => jest.requireActual('../stores/smallDictionary').smallDictionary,
 );
 
-const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 100);
+const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 200);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const TIMEOUT_PER_SEQUENCE_MS = 2_000;
 
