@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { formatCount, formatNumber } from '../../../domain/formatCount';
 import type { QueueSummary } from '../../../domain/queue/summarizeQueue';
 import { findFirstRiskyItem } from '../../../domain/refresh/nextItem';
@@ -10,6 +10,9 @@ import { CompletionRing } from '../../components/CompletionRing';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useVaultState } from '../../hooks/useStores';
+
+/** With less room than this for the text, the button wraps to its own line. */
+const MIN_TEXT_WIDTH = 90;
 
 function describeQueue(summary: QueueSummary): { title: string; subtitle: string } {
   const { isAllClear, toRefreshCount, healthyOpenCount, openFindingCounts } = summary;
@@ -31,6 +34,7 @@ function describeQueue(summary: QueueSummary): { title: string; subtitle: string
 
 export function QueueHero(): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const summary = useVaultState((state) => state.summary);
   const firstId = useVaultState(({ queue }) => findFirstRiskyItem(queue)?.credential.id);
   const { title, subtitle } = describeQueue(summary);
@@ -38,7 +42,7 @@ export function QueueHero(): ReactElement {
     <Card background="hero">
       <Row gap="md" isWrapping>
         <CompletionRing summary={summary} />
-        <Column style={styles.text}>
+        <Column style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <Text variant="headline" color="onHero">
             {title}
           </Text>
@@ -57,5 +61,3 @@ export function QueueHero(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexBasis: 100 } });

@@ -1,5 +1,5 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Credential } from '../../../domain/credential/credential';
@@ -27,11 +27,14 @@ const DELETE_ACTION = { name: 'delete', label: 'Delete', icon: 'delete', tone: '
 
 function RowContent({ item }: { item: QueueItem }): ReactElement {
   const { credential } = item;
+  const { fontScale } = useWindowDimensions();
+  // A host has no spaces, so at the normal text size a second line would split a word.
+  const nameLineCount = Math.round((credential.name.includes(' ') ? 2 : 1) * Math.max(1, fontScale));
   return (
     <Column gap="xs">
       <Column>
         <Row isSpread>
-          <Text variant="headline" numberOfLines={credential.name.includes(' ') ? 2 : 1} style={styles.name}>
+          <Text variant="headline" numberOfLines={nameLineCount} style={styles.name}>
             {credential.name}
           </Text>
           <Text

@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { PRIVATE_INPUT_PROPS } from '../../components/TextField';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useColors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 
@@ -17,13 +18,14 @@ export function SearchField({
   onChange: (query: string) => void;
 }): ReactElement {
   const colors = useColors();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row style={[styles.field, { backgroundColor: colors.inset }]}>
       <Icon name="search" color="textMuted" size={18} />
       <TextInput
         {...PRIVATE_INPUT_PROPS}
         aria-label={LABEL}
-        placeholder={LABEL}
+        placeholder={isNarrowLayout ? 'Search' : LABEL}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accentSoft}
         cursorColor={colors.accent}
