@@ -4,6 +4,9 @@ import type { Adapters } from '../ports';
 import { requireZxcvbnCore, requireZxcvbnLanguage } from './patternCheckerModules';
 
 const TIME_SLICE_MS = 12;
+const FULLY_INDEXED_PASSWORD_COUNT = 10_000;
+/** A shorter password of letters and digits is Weak by itself. */
+const MIN_RARE_PASSWORD_LENGTH = 9;
 
 interface PatternCheckOptions {
   signal: AbortSignal;
@@ -15,16 +18,33 @@ export interface PatternChecker {
   checkPasswords(passwords: readonly string[], options: PatternCheckOptions): Promise<void>;
 }
 
-/** Evaluates zxcvbn and its dictionaries, which is slow on Hermes, so the caller keeps the result. */
-export async function loadPatternMatcher(): Promise<PatternMatcher> {
+/** zxcvbn indexes its dictionaries in one blocking call, so the rare short passwords are left out. */
+function selectIndexedPasswords(rankedPasswords: readonly string[]): string[] {
+  return rankedPasswords.filter(
+    (password, rank) => rank < FULLY_INDEXED_PASSWORD_COUNT || password.length >= MIN_RARE_PASSWORD_LENGTH,
+  );
+}
+
+/**
+ * Evaluates zxcvbn and its dictionaries, which is slow on Hermes, so the caller keeps the result.
+ * Awaits `yieldWhenDue` between the blocking steps.
+ */
+export async function loadPatternMatcher(yieldWhenDue?: () => Promise<void>): Promise<PatternMatcher> {
   const { ZxcvbnFactory } = requireZxcvbnCore();
   const { adjacencyGraphs, dictionary } = requireZxcvbnLanguage();
-  const zxcvbn = new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs });
-  return createPatternMatcher((password) => zxcvbn.check(password).score, dictionary['passwords-common']);
+  const rankedPasswords = dictionary['passwords-common'];
+  await yieldWhenDue?.();
+  const zxcvbn = new ZxcvbnFactory({
+    dictionary: { ...dictionary, 'passwords-common': selectIndexedPasswords(rankedPasswords) },
+    graphs: adjacencyGraphs,
+  });
+  await yieldWhenDue?.();
+  return createPatternMatcher((password) => zxcvbn.check(password).score, rankedPasswords);
 }
 
 export function createPatternChecker({ clock }: Pick<Adapters, 'clock'>): PatternChecker {
-  let matchPattern: PatternMatcher | undefined;
+  // A promise, so that a check which starts during the loading does not load again.
+  let matcherPromise: Promise<PatternMatcher> | undefined;
 
   return {
     async checkPasswords(passwords, { signal, onResult }) {
@@ -34,12 +54,16 @@ export function createPatternChecker({ clock }: Pick<Adapters, 'clock'>): Patter
       if (signal.aborted) return;
 
       let sliceStartTime = clock.getMonotonicTime();
-      matchPattern ??= await loadPatternMatcher();
+      async function yieldWhenDue(): Promise<void> {
+        if (clock.getMonotonicTime() - sliceStartTime < TIME_SLICE_MS) return;
+        await clock.yieldToEventLoop();
+        sliceStartTime = clock.getMonotonicTime();
+      }
+
+      matcherPromise ??= loadPatternMatcher(yieldWhenDue);
+      const matchPattern = await matcherPromise;
       for (const password of new Set(passwords)) {
-        if (clock.getMonotonicTime() - sliceStartTime >= TIME_SLICE_MS) {
-          await clock.yieldToEventLoop();
-          sliceStartTime = clock.getMonotonicTime();
-        }
+        await yieldWhenDue();
         if (signal.aborted) return;
         onResult({ password, result: matchPattern(password) });
       }

@@ -11,5 +11,10 @@ export function findDuplicateSets<Item>(
     if (itemsWithKey === undefined) itemsByKey.set(key, [item]);
     else itemsWithKey.push(item);
   }
-  return [...itemsByKey.values()].filter((itemsWithKey) => itemsWithKey.length > 1);
+  // On Hermes, `forEach` is several times faster than the iterator of a Map.
+  const duplicateSets: Item[][] = [];
+  itemsByKey.forEach((itemsWithKey) => {
+    if (itemsWithKey.length > 1) duplicateSets.push(itemsWithKey);
+  });
+  return duplicateSets;
 }

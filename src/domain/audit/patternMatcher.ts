@@ -13,6 +13,8 @@ const MIN_RANDOM_LENGTH = 12;
 const REPETITION_PATTERN = /(.{4}).*\1/;
 /** Matches case changes that a capitalised word or two does not have. */
 const MIXED_CASE_PATTERN = /[a-z][A-Z](?:[A-Z]|.*[a-z][A-Z])|[A-Z][A-Z][a-z]/;
+/** Matches Safari's generated passwords: three groups of two consonant-vowel-consonant syllables, with a digit. */
+const SAFARI_STYLE_PATTERN = /^(?=.*\d)(?:\d?[a-z][aeiouy][a-z]{2}[aeiouy][a-z\d]?(?:-|$)){3}$/i;
 
 export type PatternMatcher = (password: string) => Exclude<Credential['patternResult'], 'pending'>;
 
@@ -24,6 +26,7 @@ function isMostlyRepeated(words: readonly string[]): boolean {
 /** True for most generated passwords, which are the ones that zxcvbn is slowest to accept. */
 function isClearlyRandom(password: string, knownTrigrams: ReadonlySet<string>): boolean {
   if (password.length < MIN_RANDOM_LENGTH || REPETITION_PATTERN.test(password.toLowerCase())) return false;
+  if (SAFARI_STYLE_PATTERN.test(password)) return true;
   return (
     MIXED_CASE_PATTERN.test(password) &&
     countUnknownTrigrams(normalizeSpelling(password), knownTrigrams) > password.length / 2

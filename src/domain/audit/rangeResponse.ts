@@ -15,14 +15,20 @@ export function isRangeResponse(body: string): boolean {
 /** Returns the count of the 35-character uppercase `suffix` in `body`, or 0 when it is absent or is padding. */
 export function findBreachCount(body: string, suffix: string): number {
   const linePrefix = `${suffix}:`;
-  let index = body.indexOf(linePrefix);
-  while (index !== -1) {
-    const countStart = index + linePrefix.length;
-    const count = Number(readToLineEnd(body, countStart));
+  let lineStart = body.startsWith(linePrefix) ? 0 : findLaterLine(body, linePrefix, 0);
+  while (lineStart !== -1) {
+    const count = Number(readToLineEnd(body, lineStart + linePrefix.length));
     if (count > 0) return count;
-    index = body.indexOf(linePrefix, countStart);
+    lineStart = findLaterLine(body, linePrefix, lineStart);
   }
   return 0;
+}
+
+/** Returns the start of the first line after `startIndex` that begins with `linePrefix`, or -1. */
+function findLaterLine(body: string, linePrefix: string, startIndex: number): number {
+  // A line break is rarer than any hexadecimal digit, so a search that starts with one is faster.
+  const index = body.indexOf(`\n${linePrefix}`, startIndex);
+  return index === -1 ? -1 : index + 1;
 }
 
 function readToLineEnd(body: string, startIndex: number): string {

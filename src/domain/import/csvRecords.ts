@@ -54,10 +54,17 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
 
   for (let offset = 0, rowNumber = firstRowNumber; offset < text.length; rowNumber += 1) {
     const record = readRecord(offset, rowNumber);
-    if (record.text !== '' && !patterns.blankRecord.test(record.text)) records.push(record);
-    if (records.length > maxRecordCount) return null;
     offset += record.text.length;
     offset += text.startsWith('\r\n', offset) ? 2 : 1;
+    if (patterns.blankRecord.test(record.text)) {
+      // One match skips the blank lines that follow: a file can hold millions of them.
+      const blankLines = matchAt(patterns.blankLines, text, offset) ?? '';
+      offset += blankLines.length;
+      rowNumber += countLineBreaks(blankLines);
+    } else {
+      records.push(record);
+      if (records.length > maxRecordCount) return null;
+    }
   }
   return records;
 }
@@ -80,7 +87,7 @@ export function parseCells(recordTexts: readonly string[], dialect: CsvDialect):
 function createPatterns(
   { separator, isPadded }: CsvDialect,
   columnCount: number,
-): Record<'line' | 'singleLineRecord' | 'multiLineRecord' | 'blankRecord', RegExp> {
+): Record<'line' | 'singleLineRecord' | 'multiLineRecord' | 'blankRecord' | 'blankLines', RegExp> {
   // The lookahead makes the padding unambiguous; ` ?` would backtrack exponentially.
   const delimiter = isPadded ? `[${separator}](?: |(?! ))` : `[${separator}]`;
   const lenientCell = getCellSource(separator, '');
@@ -95,7 +102,17 @@ function createPatterns(
       'y',
     ),
     blankRecord: new RegExp(`^[\\s${separator}]*(?:""(?!")[\\s${separator}]*){0,${MAX_CELL_COUNT}}$`),
+    blankLines: new RegExp(`[\\s${separator}]*[\\r\\n]`, 'y'),
   };
+}
+
+function countLineBreaks(text: string): number {
+  let lineBreakCount = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    const character = text[index];
+    if (character === '\n' || (character === '\r' && text[index + 1] !== '\n')) lineBreakCount += 1;
+  }
+  return lineBreakCount;
 }
 
 /** Returns the pattern source of a quoted, an unquoted or an empty cell. */

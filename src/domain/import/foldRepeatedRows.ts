@@ -4,6 +4,7 @@ import type { ExportRow, ParsedExport } from './parsedExport';
 /** Folds rows with the same login key and password into the first one, which receives all their notes. */
 export function foldRepeatedRows(allRows: readonly ExportRow[]): Pick<ParsedExport, 'rows' | 'repeatedRows'> {
   const firstRowsByKey = new Map<string, ExportRow>();
+  const firstRows: ExportRow[] = [];
   const notesByFirstRow = new Map<ExportRow, Set<string>>();
   const repeatedRows: ParsedExport['repeatedRows'] = [];
 
@@ -16,10 +17,11 @@ export function foldRepeatedRows(allRows: readonly ExportRow[]): Pick<ParsedExpo
       notesByFirstRow.set(firstRow, notes.add(row.note));
     } else {
       firstRowsByKey.set(key, row);
+      firstRows.push(row);
     }
   }
 
-  const rows = Array.from(firstRowsByKey.values(), (row) => {
+  const rows = firstRows.map((row) => {
     const notes = notesByFirstRow.get(row);
     return notes ? { ...row, note: [...notes].filter((note) => note !== '').join('\n') } : row;
   });

@@ -9,9 +9,9 @@ function compareText(left: string, right: string): number {
 function compareQueueItems(left: QueueItem, right: QueueItem): number {
   const isLeftDone = left.credential.status === 'done';
   if (isLeftDone !== (right.credential.status === 'done')) return isLeftDone ? 1 : -1;
+  if (left.riskScore !== right.riskScore) return right.riskScore - left.riskScore;
+  if (left.searchKey !== right.searchKey) return left.searchKey < right.searchKey ? -1 : 1;
   return (
-    right.riskScore - left.riskScore ||
-    compareText(left.searchKey, right.searchKey) ||
     compareText(left.credential.url, right.credential.url) ||
     compareText(left.credential.password, right.credential.password) ||
     compareText(left.credential.id, right.credential.id)
@@ -28,7 +28,7 @@ export function mergeInQueueOrder(
 ): QueueItem[] {
   const queue: QueueItem[] = [];
   let sortedIndex = 0;
-  for (const newItem of [...newItems].sort(compareQueueItems)) {
+  for (const newItem of newItems.slice().sort(compareQueueItems)) {
     let sortedItem = sortedItems[sortedIndex];
     while (sortedItem !== undefined && compareQueueItems(sortedItem, newItem) < 0) {
       queue.push(sortedItem);

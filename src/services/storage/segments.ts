@@ -49,10 +49,10 @@ export function joinSegments(segments: Segments): Vault | null {
   return vault;
 }
 
-/** True when the segments named in `names` would pass the validation of a load. */
-export function areSegmentsValid(segments: Segments, names: readonly string[]): boolean {
-  const selected = [...segments].filter(([name]) => name === SETTINGS_SEGMENT_NAME || names.includes(name));
-  return joinSegments(new Map(selected)) !== null;
+/** True when the segment `name` would pass the validation of a load. */
+export function isSegmentValid(segments: Segments, name: string): boolean {
+  const names = [SETTINGS_SEGMENT_NAME, name];
+  return joinSegments(new Map(names.map((selected) => [selected, segments.get(selected) ?? []]))) !== null;
 }
 
 function splitList(listName: ListName, items: readonly { id: string }[]): [string, unknown[]][] {
