@@ -7,7 +7,7 @@ const PREFIX_LENGTH = 5;
 const HASH_BATCH_SIZE = 250;
 const MAX_CONSECUTIVE_FAILURES = 3;
 
-export type BreachCheckOutcome = 'finished' | 'offline' | 'serviceError' | 'cancelled';
+type BreachCheckOutcome = 'finished' | 'offline' | 'serviceError' | 'cancelled';
 
 interface BreachCheckOptions {
   signal: AbortSignal;

@@ -20,6 +20,7 @@ describe('loadPatternMatcher', () => {
     ['responsibility', 'commonPattern'],
     ['eric_cortez', 'commonPattern'],
     ['1qaz2wsx3edc', 'commonPattern'],
+    ['hd764nw5d7e1vbv', 'commonPattern'],
     ['aB1!aB1!aB1!aB1!', 'commonPattern'],
     ['abacus-abacus-abacus-abacus', 'commonPattern'],
     ['tK7$wq2Rm#xH9vLe', 'none'],
@@ -30,6 +31,14 @@ describe('loadPatternMatcher', () => {
     ['my aunt repairs nine tubas', 'none'],
   ])('classifies %s as %s', (password, expected) => {
     expect(matchPattern(password)).toBe(expected);
+  });
+
+  it('yields between the steps of loading', async () => {
+    const events: string[] = [];
+
+    await loadPatternMatcher(async () => void events.push('yield'));
+
+    expect(events).toEqual(['yield', 'yield']);
   });
 
   it('leaves a weak password to the Weak finding', () => {

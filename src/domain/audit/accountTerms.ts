@@ -4,6 +4,8 @@ import { splitPassphrase } from './entropy';
 import type { GuessableReason } from './findings';
 
 const TERM_PATTERN = /[a-z\u00C0-\uFFFF]{4,}/g;
+/** Captures the part of an address before `@`, or a handle without its leading `@`. */
+const LOCAL_PART_PATTERN = /^@?([^@]*)/;
 /** A shorter term occurs by chance inside random passwords, so it counts only between non-letters. */
 const MIN_SUBSTRING_LENGTH = 5;
 /** Parts of names and hosts that do not identify a site. */
@@ -28,9 +30,9 @@ function listTerms(text: string): string[] {
 
 /** Returns the words of the part before `@`, and that part as a whole, with and without punctuation. */
 function listUsernameTerms(username: string): string[] {
-  const localPart = truncateForAnalysis(username).replace(/^@|@.*$/g, '');
-  const wholeTerms = [localPart, localPart.replace(/[._+-]/g, '')].map(normalizeSpelling);
-  return [...listTerms(localPart), ...wholeTerms];
+  const localPart = LOCAL_PART_PATTERN.exec(truncateForAnalysis(username))?.[1] ?? '';
+  const wholeTerm = normalizeSpelling(localPart);
+  return listTerms(localPart).concat(wholeTerm, wholeTerm.replace(/[._+-]/g, ''));
 }
 
 function listSiteTerms({ name, host }: Credential): string[] {

@@ -41,6 +41,19 @@ it('does not mistake the cells after a multi-line note for a row', () => {
   expect(parseExport(bytes).rows).toMatchObject([{ note: 'one\ntwo', password: 'secret' }]);
 });
 
+it.each([
+  ['LF', '\n\n\n'],
+  ['CRLF', '\r\n\r\n\r\n'],
+  ['CR', '\r\r\r'],
+  ['spaces and separators', ',,\n \r\n, ,\n'],
+])('counts blank lines with %s in the row numbers', (_description, blankLines) => {
+  expect(parseChromeRows(`${blankLines}A,a.example,sam,first,`).rows).toMatchObject([{ rowNumber: 5 }]);
+});
+
+it('keeps the empty first cell of a row that follows blank lines', () => {
+  expect(listPasswords(parseChromeRows('', ',,', ',a.example,sam,first,'))).toEqual(['first']);
+});
+
 describe('a space after the separator', () => {
   it.each([
     ['belongs to the separator when the header is padded', 'name, url, username, password', 'secret'],

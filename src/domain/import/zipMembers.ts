@@ -8,6 +8,8 @@ type ZipContents =
 /** Bound the work for a ZIP with many CSV members. */
 const MAX_INFLATED_BYTE_COUNT = 4 * MAX_CSV_BYTE_COUNT;
 const MAX_CSV_MEMBER_COUNT = 100;
+/** Deflate adds far less than this to twice the size of its input. */
+const MAX_DEFLATE_OVERHEAD_BYTE_COUNT = 1024;
 /** Excel, OpenDocument and Numbers files are ZIPs with one of these members. */
 const SPREADSHEET_MEMBER_NAMES = ['xl/workbook.xml', 'content.xml', 'Index/Document.iwa'];
 
@@ -39,6 +41,10 @@ export function readCsvMembers(zipBytes: Uint8Array): ZipContents {
       inflatedByteCount + byteCount <= MAX_INFLATED_BYTE_COUNT &&
       memberCount < MAX_CSV_MEMBER_COUNT;
     if (isWithinLimits) {
+      // fflate decodes the whole member before it truncates it, so an impossible size is refused first.
+      if (size > 2 * originalSize + MAX_DEFLATE_OVERHEAD_BYTE_COUNT) {
+        throw new RangeError(`originalSize ${originalSize} is too small for the compressed size ${size}`);
+      }
       inflatedByteCount += byteCount;
       memberCount += 1;
     } else {
