@@ -17,8 +17,8 @@ import type { VaultStore } from './vaultStore';
 const DOUBLE_TAP_INTERVAL_MS = 800;
 
 /**
- * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on screen: passing it
- * in means that a regeneration still being saved cannot change what is copied or stored.
+ * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on
+ * screen: passing it in means that a regeneration still being saved cannot change what is copied or stored.
  */
 export interface RefreshActions {
   preparePassword(credentialId: string): Promise<boolean>;
