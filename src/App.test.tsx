@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { createAdapters, launchApp, launchEmptyApp, renderApp } from '../test/app/renderApp';
+import { createAdapters, launchApp, launchEmptyApp, remountApp, renderApp } from '../test/app/renderApp';
 import { BANK } from '../test/app/sampleLogins';
 import { getButton, getHeading, getQueueRow, listQueueNames } from '../test/app/screenQueries';
-import { enterText, leaveAndReturn, leaveApp, openQueueRow, pressButton } from '../test/app/userSteps';
+import {
+  advanceClock,
+  enterText,
+  leaveAndReturn,
+  leaveApp,
+  openQueueRow,
+  pressButton,
+} from '../test/app/userSteps';
 import type { FakeAdapters } from '../test/fakes/createFakeAdapters';
-import { listRowKeys } from '../test/fixtures/storedDataSetup';
+import { listRowKeys, reopenVault } from '../test/fixtures/storedDataSetup';
+import { CLIPBOARD_TIMEOUT_MS } from './domain/clipboard/clipboardTimeout';
 import { MANIFEST_KEY } from './services/storage/storedFormat';
 
 const LOCK_TIMEOUT_MS = 60_000;
@@ -20,6 +28,21 @@ describe('launch', () => {
     const { screenPrivacy } = await launchEmptyApp();
 
     expect(screenPrivacy.isProtected()).toBe(true);
+  });
+});
+
+describe('a remount in the same process', () => {
+  it('does not let the earlier clipboard timer overwrite a later save', async () => {
+    const adapters = await launchApp([BANK]);
+    await openQueueRow('Northbank');
+    await pressButton('Copy & Open site');
+    await remountApp(adapters);
+    await openQueueRow('Northbank');
+    await pressButton('Mark as Updated');
+
+    await advanceClock(adapters, CLIPBOARD_TIMEOUT_MS);
+
+    expect((await reopenVault(adapters)).credentials).toMatchObject([{ status: 'done' }]);
   });
 });
 

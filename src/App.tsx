@@ -1,15 +1,31 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from './ports';
-import { createStores } from './stores/createStores';
+import { createStores, type Stores } from './stores/createStores';
 import { StoresContext, useStores } from './ui/hooks/useStores';
 import { Root } from './ui/Root';
 import { UnexpectedErrorScreen } from './ui/screens/start/UnexpectedErrorScreen';
 import { FONTS } from './ui/theme/fonts';
+
+/**
+ * Android can recreate the activity, and with it this component, in a process whose timers and checks are
+ * still running. A second set of stores would then overwrite the first one's saves, so there is only one.
+ */
+const storesByAdapters = new WeakMap<Adapters, Stores>();
+
+function getStores(adapters: Adapters): Stores {
+  let stores = storesByAdapters.get(adapters);
+  if (!stores) {
+    stores = createStores(adapters);
+    stores.appActions.subscribeToLifecycle();
+    storesByAdapters.set(adapters, stores);
+  }
+  return stores;
+}
 
 function StartedRoot(): ReactElement {
   const { appActions } = useStores();
@@ -21,12 +37,11 @@ function StartedRoot(): ReactElement {
 }
 
 export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
-  const [stores] = useState(() => createStores(adapters));
+  const stores = getStores(adapters);
   // With a font error the system font is used; the passwords must stay reachable.
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = areFontsLoaded || fontError !== null;
 
-  useEffect(() => stores.appActions.subscribeToLifecycle(), [stores]);
   useEffect(() => {
     if (isReady) adapters.splashScreen.hide();
   }, [adapters, isReady]);

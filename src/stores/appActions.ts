@@ -10,8 +10,8 @@ import type { VaultStore } from './vaultStore';
 export interface AppActions {
   /** Loads the stored data and resumes what a restart interrupted. Also the Retry for unreadable data. */
   startApp(): Promise<void>;
-  /** Returns the function that unsubscribes. */
-  subscribeToLifecycle(): () => void;
+  /** The subscription lasts as long as the process. */
+  subscribeToLifecycle(): void;
   /** Resolves to false when stored data, a temporary file or a copied password may remain. */
   deleteAllData(): Promise<boolean>;
 }

@@ -9,6 +9,8 @@ import type { VaultStore } from './vaultStore';
 interface ClipboardState {
   /** Non-null while the clipboard may still hold text that this app copied. */
   deadline: ClipboardDeadline | null;
+  /** The text that `deadline` is for. Null also after a restart, since only its digest is stored. */
+  copiedText: string | null;
   /** False where the text can be cleared only while this app has focus (Android). */
   clearsInBackground: boolean;
   /** Copies `text` and restarts the timeout. Shows `confirmation`, if any. Resolves to false on failure. */
@@ -41,16 +43,17 @@ export function createClipboardStore(
 
   return createStore<ClipboardState>((set, get) => {
     /** A failed save does not block copying: with a full disk, the user still needs their passwords. */
-    async function setDeadline(deadline: ClipboardDeadline | null): Promise<void> {
-      set({ deadline });
+    async function setDeadline(
+      deadline: ClipboardDeadline | null,
+      copiedText: string | null = null,
+    ): Promise<void> {
+      set({ deadline, copiedText });
       await vaultStore
         .getState()
         .updateVault(
           (vault) =>
             vault.clipboardDeadline === deadline ? vault : { ...vault, clipboardDeadline: deadline },
-          {
-            isSilent: true,
-          },
+          { isSilent: true },
         );
     }
 
@@ -93,6 +96,7 @@ export function createClipboardStore(
 
     return {
       deadline: null,
+      copiedText: null,
       clearsInBackground: clipboard.hasSystemExpiry,
 
       copyText: (text, confirmation) =>
@@ -105,7 +109,7 @@ export function createClipboardStore(
             return false;
           }
           startExpiryTimer(deadline, CLIPBOARD_TIMEOUT_MS);
-          await setDeadline(deadline);
+          await setDeadline(deadline, text);
           haptics.playLightImpact();
           if (confirmation) showNotice({ kind: 'confirmation', message: confirmation });
           return true;

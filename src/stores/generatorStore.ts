@@ -14,8 +14,7 @@ interface GeneratorState {
   /** Ahead of the stored settings while a save is running, so that the slider follows the finger. */
   settings: GeneratorSettings;
   password: string;
-  /** The time at which `password` was copied, in the clipboard's deadline; null when it was not. */
-  copiedAt: number | null;
+
   /** Adopts the stored settings and generates a password. */
   resetGenerator(): void;
   regeneratePassword(): void;
@@ -36,13 +35,12 @@ export function createGeneratorStore(
 
   return createStore<GeneratorState>((set, get) => {
     function generateWithSettings(settings: GeneratorSettings): void {
-      set({ settings, password: generatePassword(settings, cryptoProvider.getRandomUint32), copiedAt: null });
+      set({ settings, password: generatePassword(settings, cryptoProvider.getRandomUint32) });
     }
 
     return {
       settings: DEFAULT_GENERATOR_SETTINGS,
       password: '',
-      copiedAt: null,
 
       resetGenerator: () => generateWithSettings(vaultStore.getState().vault.generatorSettings),
 
@@ -65,9 +63,7 @@ export function createGeneratorStore(
           ...vault,
           generatorHistory: addToGeneratorHistory(vault.generatorHistory, password, now),
         }));
-        const isCopied = isSaved && (await clipboardStore.getState().copyText(password));
-        if (isCopied && get().password === password)
-          set({ copiedAt: clipboardStore.getState().deadline?.copiedAt ?? null });
+        if (isSaved) await clipboardStore.getState().copyText(password);
       },
 
       clearHistory: () => updateVault((vault) => ({ ...vault, generatorHistory: [] })),

@@ -14,7 +14,7 @@ import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';
 
 /** A second Mark as Updated within this interval, with no copy in between, is a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 800;
+export const DOUBLE_TAP_INTERVAL_MS = 800;
 
 /**
  * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on
@@ -67,9 +67,7 @@ export function createRefreshActions(
       updateCredential(
         credentialId,
         (vault, { now }) => ensurePendingPassword(vault, credentialId, getRandomUint32, now),
-        {
-          isSilent: true,
-        },
+        { isSilent: true },
       ),
 
     regeneratePassword: (credentialId) =>
@@ -82,9 +80,7 @@ export function createRefreshActions(
         credentialId,
         (vault, { now }) =>
           recordCandidate(vault, credentialId, { value, optionsKey: null, isCopied: false }, now),
-        {
-          isSilent: true,
-        },
+        { isSilent: true },
       ),
 
     setPasswordPolicy: (credentialId, policy) =>

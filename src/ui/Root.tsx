@@ -24,8 +24,12 @@ export function Root(): ReactElement {
   if (lockStatus === 'undetermined') return <LoadingScreen />;
   return (
     <>
-      {/* Stays mounted, so that the user returns to the same step after unlocking. */}
-      <View aria-hidden={isContentHidden} style={[styles.content, isContentHidden && styles.hidden]}>
+      {/* Stays mounted, so that the user returns to the same step after unlocking. Without `collapsable`, hiding would reparent the native stack. */}
+      <View
+        collapsable={false}
+        aria-hidden={isContentHidden}
+        style={[styles.content, isContentHidden && styles.hidden]}
+      >
         <Navigator />
       </View>
       {isContentHidden && (

@@ -51,5 +51,12 @@ export async function launchApp(credentials: Credential[], vault?: Partial<Vault
 export async function restartApp(adapters: FakeAdapters): Promise<void> {
   await screen.unmount();
   adapters.restart();
+  // A new process has a new adapters object, and therefore new stores.
+  await renderApp({ ...adapters });
+}
+
+/** Mounts the app again in the same process, as Android does when it recreates the activity. */
+export async function remountApp(adapters: FakeAdapters): Promise<void> {
+  await screen.unmount();
   await renderApp(adapters);
 }

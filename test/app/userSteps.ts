@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
 import { CHROME_HEADER } from '../fixtures/exportFiles';
 import { runAndSettle } from './renderApp';
@@ -12,7 +13,8 @@ async function pressControl(role: string, name: Name): Promise<void> {
 }
 
 export const pressButton = (name: Name): Promise<void> => pressControl('button', name);
-export const selectTab = (name: Name): Promise<void> => pressControl('tab', name);
+export const selectTab = (name: Name): Promise<void> =>
+  pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 export const selectOption = (name: Name): Promise<void> => pressControl('radio', name);
 export const toggleSwitch = (name: Name): Promise<void> => pressControl('switch', name);
 

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../../domain/clipboard/clipboardTimeout';
-import { useStores } from '../hooks/useStores';
+import { useIsOnClipboard, useStores } from '../hooks/useStores';
 import { Badge } from './Badge';
 import { ProgressRing } from './ProgressRing';
 import { Text } from './Text';
@@ -46,9 +46,12 @@ function Countdown({ copiedAt }: { copiedAt: number }): ReactElement {
   );
 }
 
-export function ClipboardCountdown(): ReactElement {
+/** Counts down only for `password`: a countdown for other copied text would invite the wrong paste. */
+export function ClipboardCountdown({ password }: { password: string }): ReactElement {
+  const isOnClipboard = useIsOnClipboard(password);
   const copiedAt = useStore(useStores().clipboardStore, ({ deadline }) => deadline?.copiedAt);
   if (copiedAt === undefined) return <Badge tone="neutral" icon="clipboardClear" label="Clipboard cleared" />;
+  if (!isOnClipboard) return <Badge tone="warning" icon="alert" label="Copy again to paste it" />;
   return <Countdown copiedAt={copiedAt} />;
 }
 

@@ -34,19 +34,22 @@ export function PasswordText({ password, variant = 'password', isMasked }: Props
       role="group"
       aria-label={spellPassword(displayed)}
       testID="password"
-      style={styles.password}
+      style={styles.characters}
     >
       {splitIntoChunks(displayed).map((chunk, chunkIndex) => (
-        <Text key={chunkIndex} variant={variant}>
+        <View key={chunkIndex} style={styles.characters}>
+          {/* Sibling texts are shaped separately, so no two characters form a ligature. */}
           {Array.from(chunk, (character, index) => (
             <Text key={index} variant={variant} color={getCharacterColor(character)}>
               {character === ' ' ? VISIBLE_SPACE : character}
             </Text>
           ))}
-        </Text>
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ password: { flexDirection: 'row', flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  characters: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+});

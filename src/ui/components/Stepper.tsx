@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -12,6 +12,11 @@ export interface StepperProps {
 }
 
 export function Stepper({ label, value, range, onChange }: StepperProps): ReactElement {
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(`${label} ${newValue}`);
+  }
+
   const renderButton = (step: 1 | -1): ReactElement => (
     <IconButton
       icon={step > 0 ? 'add' : 'subtract'}
@@ -19,7 +24,7 @@ export function Stepper({ label, value, range, onChange }: StepperProps): ReactE
       color="text"
       background="inset"
       isDisabled={value + step < range.min || value + step > range.max}
-      onPress={() => onChange(value + step)}
+      onPress={() => changeValue(value + step)}
     />
   );
   return (
@@ -27,7 +32,7 @@ export function Stepper({ label, value, range, onChange }: StepperProps): ReactE
       <Text variant="headline">{label}</Text>
       <Row>
         {renderButton(-1)}
-        <Text variant="headline" isCounter isCentered aria-live="polite" style={styles.value}>
+        <Text variant="headline" isCounter isCentered style={styles.value}>
           {value}
         </Text>
         {renderButton(1)}

@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
-import { LARGE_BUTTON_HEIGHT, RADIUS, SPACING, TYPOGRAPHY } from '../theme/tokens';
+import {
+  INPUT_MONOSPACE_FONT_FAMILY,
+  LARGE_BUTTON_HEIGHT,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+} from '../theme/tokens';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -26,7 +32,7 @@ export function TextField({ label, error, isMonospaced, ...inputProps }: Props):
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
-  const { fontFamily, fontSize } = isMonospaced ? TYPOGRAPHY.code : TYPOGRAPHY.value;
+  const fontFamily = isMonospaced ? INPUT_MONOSPACE_FONT_FAMILY : TYPOGRAPHY.value.fontFamily;
   const idleBorderColor = isFocused ? colors.accent : colors.inset;
   return (
     <Column gap="xs">
@@ -46,7 +52,6 @@ export function TextField({ label, error, isMonospaced, ...inputProps }: Props):
           styles.input,
           {
             fontFamily,
-            fontSize,
             color: colors.text,
             backgroundColor: colors.inset,
             borderColor: error ? colors.danger : idleBorderColor,
@@ -65,6 +70,7 @@ export function TextField({ label, error, isMonospaced, ...inputProps }: Props):
 const styles = StyleSheet.create({
   input: {
     minHeight: LARGE_BUTTON_HEIGHT,
+    fontSize: TYPOGRAPHY.value.fontSize,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.tile,
     borderWidth: 2,

@@ -28,3 +28,8 @@ export function useIsContentHidden(): boolean {
     ({ lockStatus, isInBackground }) => lockStatus === 'locked' || isInBackground,
   );
 }
+
+/** True while `text` is what this app last copied and has not cleared. */
+export function useIsOnClipboard(text: string): boolean {
+  return useStore(useStores().clipboardStore, ({ copiedText }) => copiedText === text);
+}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../components/icons';
 import { Text } from '../components/Text';
@@ -18,6 +18,9 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
 
 /** Four labels share the screen's width, as in the system's own tab bars. */
 const MAX_FONT_SCALE = 1.3;
+
+/** iOS has no trait for the `tab` role, so VoiceOver would announce none. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => selectTab(name)}
             style={styles.tab}

@@ -12,10 +12,10 @@ export const MOTION_MS = { fast: 150, standard: 220, slow: 300 } as const;
 
 export const OPACITY = { pressed: 0.65, disabled: 0.4 } as const;
 
-const MONOSPACE: TextStyle = {
-  fontFamily: 'JetBrainsMono_500Medium',
-  fontVariant: ['no-contextual', 'no-common-ligatures'],
-};
+const MONOSPACE: TextStyle = { fontFamily: 'JetBrainsMono_500Medium' };
+
+/** React Native cannot turn off the ligatures of JetBrains Mono, and a text field cannot avoid them. */
+export const INPUT_MONOSPACE_FONT_FAMILY = Platform.OS === 'ios' ? 'Menlo' : 'monospace';
 
 export const TYPOGRAPHY = {
   display: { fontFamily: 'Figtree_700Bold', fontSize: 56, lineHeight: 64, letterSpacing: -1.5 },

@@ -12,15 +12,15 @@ import { Column, Row } from '../../components/Stack';
 import { StrengthMeter } from '../../components/StrengthMeter';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useStores } from '../../hooks/useStores';
+import { useIsOnClipboard, useStores } from '../../hooks/useStores';
 import { LARGE_BUTTON_HEIGHT } from '../../theme/tokens';
 import { GeneratorForm } from './GeneratorForm';
 
 export function GeneratorScreen(): ReactElement {
   const navigation = useNavigation();
-  const { clipboardStore, generatorStore } = useStores();
-  const { password, copiedAt, copyPassword, regeneratePassword } = useStore(generatorStore);
-  const isOnClipboard = useStore(clipboardStore, ({ deadline }) => deadline?.copiedAt === copiedAt);
+  const { generatorStore } = useStores();
+  const { password, copyPassword, regeneratePassword } = useStore(generatorStore);
+  const isOnClipboard = useIsOnClipboard(password);
   useAnnouncement(isOnClipboard ? 'Password copied' : null);
   return (
     <Screen
@@ -62,7 +62,7 @@ export function GeneratorScreen(): ReactElement {
                 <Text variant="footnote" color="textMuted">
                   Saved in your history
                 </Text>
-                <ClipboardCountdown />
+                <ClipboardCountdown password={password} />
               </Row>
               <ClipboardLimitNote />
             </>

@@ -16,9 +16,9 @@ export function RangeOption(props: StepperProps): ReactElement {
     <Column style={styles.range}>
       <Stepper {...props} />
       <Slider
-        aria-label={label}
-        aria-valuemin={range.min}
-        aria-valuemax={range.max}
+        // The native slider reads only `accessibility` props, and the web's only `aria-` values.
+        accessibilityLabel={label}
+        accessibilityValue={{ ...range, now: value }}
         aria-valuenow={value}
         minimumValue={range.min}
         maximumValue={range.max}

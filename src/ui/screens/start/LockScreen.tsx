@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { useStores } from '../../hooks/useStores';
 import { StartScreen } from './StartScreen';
 
-export function LockScreen(): ReactElement {
+function LockMessage(): ReactElement {
   const { hasAuthenticationFailed, unlock } = useStore(useStores().lockStore);
   const footer = <Button label="Unlock" icon="unlock" isLarge onPress={() => void unlock()} />;
   return hasAuthenticationFailed ? (
@@ -17,5 +18,20 @@ export function LockScreen(): ReactElement {
     />
   ) : (
     <StartScreen icon="lock" title="Locked" message="Unlock to pick up where you left off." footer={footer} />
+  );
+}
+
+export function LockScreen(): ReactElement {
+  if (Platform.OS !== 'android') return <LockMessage />;
+  // Its own window takes the back button and a hardware keyboard, which would reach the hidden screens.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => BackHandler.exitApp()}
+    >
+      <LockMessage />
+    </Modal>
   );
 }
