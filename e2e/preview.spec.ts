@@ -63,3 +63,16 @@ test('the page says that breach results are stand-in data', async ({ page }) => 
 
   await expect(page.getByText('breach results are stand-in data')).toBeVisible();
 });
+test('a swipe exposes Skip without opening the row', async ({ page }) => {
+  await importChromeSample(page);
+  const row = page.getByTestId('queue-row').first();
+  await row.hover();
+  const { y, height } = (await row.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(20, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await getButton(page, 'Skip').click();
+
+  await expect(row).toHaveAccessibleName(/, Skipped, /);
+});

@@ -57,6 +57,15 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-next-with-undo': afterCopying((driver) => driver.pressButton('Mark as Updated'), 'Undo'),
   'refresh-mark-without-copy': afterOpening((driver) => driver.pressButton('Mark as Updated'), 'Not yet'),
   'refresh-already-healthy': showEntry('Cloudcrate', 'This one is already healthy'),
+  'refresh-only-lacks-symbol': showEntry('FitLoop', 'This one only lacks a symbol'),
+  'refresh-other-text-copied': afterCopying(
+    (driver) => driver.pressButton('Copy current password'),
+    'Copy again to paste it',
+  ),
+  'refresh-used-another': afterCopying(
+    (driver) => driver.pressButton('I used another'),
+    'Save and mark as updated',
+  ),
   'refresh-no-website': showEntry('Garage keypad', 'No website saved'),
   'refresh-app-login': showEntry('Streamly', 'Change it in the Streamly app', addAppLogin),
   'refresh-own-password': afterOpening(async (driver) => {

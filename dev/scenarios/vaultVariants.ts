@@ -5,6 +5,7 @@ import { completeRefresh } from '../../src/domain/credential/passwordHistory';
 import type { GeneratorSettings } from '../../src/domain/generator/generatorSettings';
 import { buildQueue } from '../../src/domain/queue/buildQueue';
 import { isHealthy } from '../../src/domain/queue/queueItemState';
+import { listKeepableCredentials } from '../../src/domain/refresh/keepableItems';
 import { keepCredentials } from '../../src/domain/refresh/statusChanges';
 import type { Vault } from '../../src/domain/vault/vault';
 import { changeCredentials, createEvent } from '../../src/domain/vault/vaultChanges';
@@ -53,13 +54,7 @@ export function refreshEntries(vault: Vault, names: readonly string[]): Vault {
 }
 
 function keepHealthyEntries(vault: Vault): Vault {
-  const healthyItems = buildQueue(vault.credentials).filter(
-    (item) => item.credential.status !== 'done' && isHealthy(item),
-  );
-  return keepCredentials(
-    vault,
-    healthyItems.map(({ credential }) => credential),
-  ).vault;
+  return keepCredentials(vault, listKeepableCredentials(buildQueue(vault.credentials), isHealthy)).vault;
 }
 
 /** Some entries refreshed over the last week, the healthy ones kept, one skipped. */

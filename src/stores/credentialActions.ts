@@ -7,7 +7,9 @@ import {
   type CredentialEdits,
 } from '../domain/credential/credentialChanges';
 import { formatCount } from '../domain/formatCount';
+import type { QueueItem } from '../domain/queue/buildQueue';
 import { isHealthy } from '../domain/queue/queueItemState';
+import { lacksOnlySymbol, listKeepableCredentials } from '../domain/refresh/keepableItems';
 import { keepCredentials, reopenAccount, skipAccount } from '../domain/refresh/statusChanges';
 import { findAccount } from '../domain/vault/vaultChanges';
 import type { AuditStore } from './auditStore';
@@ -18,6 +20,7 @@ export interface CredentialActions {
   skipCredential(credential: Credential): Promise<boolean>;
   keepCredential(credential: Credential): Promise<boolean>;
   keepHealthyCredentials(): Promise<boolean>;
+  keepCredentialsLackingSymbol(): Promise<boolean>;
   reopenCredential(credential: Credential): Promise<boolean>;
   deleteCredential(credential: Credential): Promise<boolean>;
   editCredential(credentialId: string, edits: CredentialEdits): Promise<boolean>;
@@ -30,11 +33,13 @@ export interface CredentialActions {
 export function createCredentialActions(vaultStore: VaultStore, auditStore: AuditStore): CredentialActions {
   const { updateVault, updateVaultWithUndo } = vaultStore.getState();
 
-  const listOpenHealthyCredentials = (): Credential[] =>
-    vaultStore
-      .getState()
-      .queue.filter((item) => item.credential.status !== 'done' && isHealthy(item))
-      .map(({ credential }) => credential);
+  function keepAll(isKeepable: (item: QueueItem) => boolean, noun: string): Promise<boolean> {
+    const listTargets = (): Credential[] => listKeepableCredentials(vaultStore.getState().queue, isKeepable);
+    // The targets are listed again after the earlier saves, one of which may have found a breach.
+    return updateVaultWithUndo((vault) => keepCredentials(vault, listTargets()), {
+      message: `${formatCount(listTargets().length, noun)} kept`,
+    });
+  }
 
   return {
     skipCredential: ({ id, name }) =>
@@ -47,10 +52,9 @@ export function createCredentialActions(vaultStore: VaultStore, auditStore: Audi
         message: `${name} kept as it is`,
       }),
 
-    keepHealthyCredentials: () =>
-      updateVaultWithUndo((vault) => keepCredentials(vault, listOpenHealthyCredentials()), {
-        message: `${formatCount(vaultStore.getState().summary.healthyOpenCount, 'healthy password')} kept`,
-      }),
+    keepHealthyCredentials: () => keepAll(isHealthy, 'healthy password'),
+
+    keepCredentialsLackingSymbol: () => keepAll(lacksOnlySymbol, 'strong password'),
 
     reopenCredential: ({ id, name }) =>
       updateVaultWithUndo((vault) => reopenAccount(vault, id), { message: `${name} moved to To do` }),

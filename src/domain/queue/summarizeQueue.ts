@@ -13,7 +13,7 @@ export interface QueueSummary {
   /** Done and not kept. */
   refreshedCount: number;
   healthyOpenCount: number;
-  /** Open and not healthy, which includes the entries that are not checked yet. */
+  /** Open, with a finding. */
   toRefreshCount: number;
   breachPendingCount: number;
   breachErrorCount: number;
@@ -38,7 +38,7 @@ function countOpenItem(summary: QueueSummary, item: QueueItem): void {
     summary.healthyOpenCount += 1;
     return;
   }
-  summary.toRefreshCount += 1;
+  if (item.riskScore > 0) summary.toRefreshCount += 1;
   for (const kind of listFindingKinds(item.findings)) summary.openFindingCounts[kind] += 1;
 }
 

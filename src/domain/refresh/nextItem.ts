@@ -1,5 +1,4 @@
 import type { QueueItem } from '../queue/buildQueue';
-import { isHealthy } from '../queue/queueItemState';
 
 /** Returns the riskiest to-do item other than `excludedId`, or undefined when none remains. */
 export function findNextItem(queue: readonly QueueItem[], excludedId?: string): QueueItem | undefined {
@@ -11,9 +10,9 @@ export function findInterruptedItem(queue: readonly QueueItem[]): QueueItem | un
   return queue.find(({ credential }) => credential.pendingPassword?.isCopied && !credential.isKept);
 }
 
-/** True for an entry that is not done and that has a finding or an unfinished check. */
+/** True for an entry that is not done and that has a finding. */
 export function needsRefresh(item: QueueItem): boolean {
-  return item.credential.status !== 'done' && !isHealthy(item);
+  return item.credential.status !== 'done' && item.riskScore > 0;
 }
 
 /** Returns the riskiest to-do item that needs a refresh or, when only skipped ones remain, the riskiest of those. */

@@ -18,10 +18,10 @@ function describeQueue(summary: QueueSummary): { title: string; subtitle: string
   const { isAllClear, toRefreshCount, healthyOpenCount, openFindingCounts } = summary;
   if (isAllClear) return { title: 'All clear', subtitle: 'Every login is checked and done' };
   if (toRefreshCount === 0) {
-    return {
-      title: 'Nothing to refresh',
-      subtitle: healthyOpenCount > 0 ? 'The rest are healthy' : 'Some checks haven’t finished',
-    };
+    const isRestHealthy = healthyOpenCount > 0 && healthyOpenCount === summary.totalCount - summary.doneCount;
+    return isRestHealthy
+      ? { title: 'Nothing to refresh', subtitle: 'The rest are healthy' }
+      : { title: 'Nothing to refresh yet', subtitle: 'Some checks haven’t finished' };
   }
   return {
     title: `${formatNumber(toRefreshCount)} to refresh`,

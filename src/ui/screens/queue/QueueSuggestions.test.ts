@@ -38,7 +38,7 @@ describe('summary', () => {
 
   it.each([
     ['checked', 'All clear'],
-    ['pending', 'Nothing to refresh'],
+    ['pending', 'Nothing to refresh yet'],
   ] as const)(
     'with every login done and a %s breach check, says "%s"',
     async (breachState, expectedTitle) => {

@@ -8,7 +8,7 @@ import { ClipboardCountdown, ClipboardLimitNote } from '../../components/Clipboa
 import { Link } from '../../components/Link';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useStores } from '../../hooks/useStores';
+import { useIsOnClipboard, useStores } from '../../hooks/useStores';
 import { StepCard } from './StepCard';
 
 function describeDestination(site: Site, name: string): { title: string; instruction?: string } {
@@ -43,6 +43,7 @@ export function ChangeOnSiteStep({
   const changePasswordUrl = getChangePasswordUrl(url);
   const { title, instruction } = describeDestination(site, name);
   const { isCopied } = newPassword;
+  const isOnClipboard = useIsOnClipboard(newPassword.value);
 
   async function copyNewPassword(openUrl?: string): Promise<void> {
     if (!(await refreshActions.copyNewPassword(id, newPassword))) return;
@@ -65,7 +66,7 @@ export function ChangeOnSiteStep({
     <Row isWrapping>
       <Button
         label="Copy again"
-        variant="neutral"
+        variant={isOnClipboard ? 'neutral' : 'tonal'}
         icon="copy"
         isFlexible
         onPress={() => void copyNewPassword()}
@@ -87,7 +88,7 @@ export function ChangeOnSiteStep({
       number={2}
       state={isCopied ? 'complete' : 'active'}
       title={isCopied ? 'Copied' : title}
-      trailing={isCopied && <ClipboardCountdown />}
+      trailing={isCopied && <ClipboardCountdown password={newPassword.value} />}
     >
       {!isCopied && instruction !== undefined && <Text color="textMuted">{instruction}</Text>}
       {isCopied && <ClipboardLimitNote />}

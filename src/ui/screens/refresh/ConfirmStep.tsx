@@ -14,10 +14,10 @@ interface Props {
   newPassword: PendingPassword;
   onMark: () => void;
   onRejected: () => void;
-  onUseOwn: () => void;
+  onUsedOther: () => void;
 }
 
-export function ConfirmStep({ name, newPassword, onMark, onRejected, onUseOwn }: Props): ReactElement {
+export function ConfirmStep({ name, newPassword, onMark, onRejected, onUsedOther }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (newPassword.isCopied) {
@@ -28,7 +28,7 @@ export function ConfirmStep({ name, newPassword, onMark, onRejected, onUseOwn }:
           <Button label="Mark as Updated" icon="check" isLarge onPress={onMark} />
           <Row gap="xs" isWrapping>
             <Button label="The site rejected it" variant="text" isFlexible onPress={onRejected} />
-            <Button label="I used another" variant="text" isFlexible onPress={onUseOwn} />
+            <Button label="I used another" variant="text" isFlexible onPress={onUsedOther} />
           </Row>
         </Column>
       </StepCard>

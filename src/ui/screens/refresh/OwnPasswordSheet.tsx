@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import type { Credential } from '../../../domain/credential/credential';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { StrengthMeter } from '../../components/StrengthMeter';
 import { TextField } from '../../components/TextField';
-import { useStores } from '../../hooks/useStores';
 
 /** Both keyboards type exactly the keys pressed: no smart quotes on iOS, no learned words on Android. */
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
-export function OwnPasswordSheet({
-  credential,
-  onClose,
-}: {
-  credential: Credential;
+interface Props {
+  currentPassword: string;
+  title: string;
+  confirmLabel: string;
+  /** Resolves to false when the save failed. The sheet then stays open with its text. */
+  onSubmit: (password: string) => Promise<boolean>;
   onClose: () => void;
-}): ReactElement {
-  const { refreshActions } = useStores();
+}
+
+export function OwnPasswordSheet({ currentPassword, onSubmit, onClose, ...sheetProps }: Props): ReactElement {
   const [password, setPassword] = useState('');
   const [error, setError] = useState<string | null>(null);
 
@@ -26,16 +26,16 @@ export function OwnPasswordSheet({
   }
 
   async function savePassword(): Promise<void> {
-    if (password === credential.password) setError('That’s the current password. Enter the new one.');
-    else if (await refreshActions.setOwnPassword(credential.id, password)) onClose();
+    if (password === currentPassword) setError('That’s the current password. Enter the new one.');
+    else if (await onSubmit(password)) onClose();
     else setError('Couldn’t save it. Free up some space and try again.');
   }
 
   return (
     <ConfirmationSheet
-      title="Use my own"
+      {...sheetProps}
       message="Type or paste the password that you chose, or that your browser suggested."
-      confirmLabel="Use this password"
+
       isConfirmDisabled={password === ''}
       onConfirm={() => void savePassword()}
       onCancel={onClose}

@@ -3,38 +3,40 @@ import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { isHealthy } from '../../../domain/queue/queueItemState';
+import { lacksOnlySymbol } from '../../../domain/refresh/keepableItems';
 import { Button } from '../../components/Button';
 import { CredentialHeading } from '../../components/CredentialHeading';
 import { getUsernameLabel } from '../../components/credentialLabels';
 import { FindingBadges } from '../../components/FindingBadges';
 import { ScrollContent } from '../../components/Screen';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';
-import { HealthyNote, SameAccountNote } from './RefreshNotes';
+import { HealthyNote, NoSymbolNote, SameAccountNote } from './RefreshNotes';
 import { RefreshSteps } from './RefreshSteps';
 
-/** One entry's refresh. Mounted again for each entry, so that no state carries over to the next. */
-export function RefreshContent({
-  item,
-  onFinished,
-}: {
+interface Props {
   item: QueueItem;
+  onKeep: () => void;
   onFinished: () => void;
-}): ReactElement {
+}
+
+/** One entry's refresh. Mounted again for each entry, so that no state carries over to the next. */
+export function RefreshContent({ item, onKeep, onFinished }: Props): ReactElement {
   const { credential } = item;
-  const { credentialActions } = useStores();
+
   const scrollView = useRef<ScrollViewInstance>(null);
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isCopied = credential.pendingPassword?.isCopied === true;
   const canKeep = credential.status !== 'done' && !isCopied;
-  // After a copy the last step must be in view on return from the site; a replacement starts at the first.
-  const scrollToActiveStep = (): void =>
-    isCopied ? scrollView.current?.scrollToEnd() : scrollView.current?.scrollTo({ y: 0 });
+  const isScrolledToLastStep = useRef(false);
 
-  async function keepPassword(): Promise<void> {
-    if (await credentialActions.keepCredential(credential)) onFinished();
+  /** After a copy, the last step must be in view on return from the site. A replacement starts at the first. */
+  function scrollToActiveStep(): void {
+    if (isScrolledToLastStep.current === isCopied) return;
+    isScrolledToLastStep.current = isCopied;
+    if (isCopied) scrollView.current?.scrollToEnd();
+    else scrollView.current?.scrollTo({ y: 0 });
   }
 
   return (
@@ -47,16 +49,10 @@ export function RefreshContent({
           </View>
         )}
         {canKeep && isHealthy(item) && <HealthyNote onKept={onFinished} />}
+        {canKeep && lacksOnlySymbol(item) && <NoSymbolNote onKept={onFinished} />}
         <SameAccountNote credential={credential} />
         <RefreshSteps credential={credential} onMarked={onFinished} />
-        {canKeep && (
-          <Button
-            label="Keep the current password"
-            variant="text"
-            icon="keep"
-            onPress={() => void keepPassword()}
-          />
-        )}
+        {canKeep && <Button label="Keep the current password" variant="text" icon="keep" onPress={onKeep} />}
       </ScrollContent>
     </Animated.View>
   );

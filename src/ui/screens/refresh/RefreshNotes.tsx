@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { findAccountMembers } from '../../../domain/accounts/accountGroups';
 import type { Credential } from '../../../domain/credential/credential';
 import { formatCount } from '../../../domain/formatCount';
+import { lacksOnlySymbol, listKeepableCredentials } from '../../../domain/refresh/keepableItems';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { getAddressLabel } from '../../components/credentialLabels';
@@ -21,27 +22,49 @@ export function SameAccountNote({ credential }: { credential: Credential }): Rea
   );
 }
 
-export function HealthyNote({ onKept }: { onKept: () => void }): ReactElement {
-  const { credentialActions } = useStores();
-  const healthyCount = useVaultState(({ summary }) => summary.healthyOpenCount);
+interface KeepNoteProps {
+  title: string;
+  message: string;
+  buttonLabel: string;
+  keepPasswords: () => Promise<boolean>;
+  onKept: () => void;
+}
 
-  async function keepHealthyPasswords(): Promise<void> {
-    if (await credentialActions.keepHealthyCredentials()) onKept();
-  }
-
+function KeepNote({ buttonLabel, keepPasswords, onKept, ...calloutProps }: KeepNoteProps): ReactElement {
   return (
-    <Callout
-      tone="accent"
-      icon="healthy"
-      title="This one is already healthy"
-      message="There’s no need to change it, unless you want to."
-    >
+    <Callout {...calloutProps} tone="accent" icon="healthy">
       <Button
-        label={`Keep ${formatCount(healthyCount, 'healthy password')}`}
+        label={buttonLabel}
         variant="raised"
         icon="check"
-        onPress={() => void keepHealthyPasswords()}
+        onPress={() => void keepPasswords().then((isKept) => isKept && onKept())}
       />
     </Callout>
+  );
+}
+
+export function HealthyNote({ onKept }: Pick<KeepNoteProps, 'onKept'>): ReactElement {
+  const healthyCount = useVaultState(({ summary }) => summary.healthyOpenCount);
+  return (
+    <KeepNote
+      title="This one is already healthy"
+      message="There’s no need to change it, unless you want to."
+      buttonLabel={`Keep ${formatCount(healthyCount, 'healthy password')}`}
+      keepPasswords={useStores().credentialActions.keepHealthyCredentials}
+      onKept={onKept}
+    />
+  );
+}
+
+export function NoSymbolNote({ onKept }: Pick<KeepNoteProps, 'onKept'>): ReactElement {
+  const queue = useVaultState((state) => state.queue);
+  return (
+    <KeepNote
+      title="This one only lacks a symbol"
+      message="It’s long, used only here and not in any known leak, so keeping it is fine."
+      buttonLabel={`Keep ${formatCount(listKeepableCredentials(queue, lacksOnlySymbol).length, 'strong password')}`}
+      keepPasswords={useStores().credentialActions.keepCredentialsLackingSymbol}
+      onKept={onKept}
+    />
   );
 }

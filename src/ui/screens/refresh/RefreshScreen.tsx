@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { Credential } from '../../../domain/credential/credential';
 import { findNextItem } from '../../../domain/refresh/nextItem';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../stores/refreshActions';
 import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
@@ -11,28 +13,37 @@ import { useRefreshPosition } from './useRefreshPosition';
 
 export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>): ReactElement {
   const { credentialId } = route.params;
-  const { credentialActions, vaultStore } = useStores();
+  const { clock, credentialActions, vaultStore } = useStores();
   const item = useQueueItem(credentialId);
   const position = useRefreshPosition(credentialId);
+  const lastAdvanceTime = useRef(-Infinity);
   if (!item) return <Screen />;
   const { credential } = item;
 
   function showNextItem(): void {
     // The user may have left while the save was running.
     if (!navigation.isFocused()) return;
+    lastAdvanceTime.current = clock.getMonotonicTime();
     const nextItem = findNextItem(vaultStore.getState().queue, credentialId);
     if (nextItem) navigation.setParams({ credentialId: nextItem.credential.id });
     else navigation.popTo('Tabs', { screen: 'Progress', params: { hasFinishedQueue: true } });
   }
 
-  async function skipCredential(): Promise<void> {
-    if (await credentialActions.skipCredential(credential)) showNextItem();
+  /** The next entry has its buttons in the same position, so the second tap of a double tap would reach it. */
+  async function finishWith(action: (credential: Credential) => Promise<boolean>): Promise<void> {
+    if (clock.getMonotonicTime() - lastAdvanceTime.current < DOUBLE_TAP_INTERVAL_MS) return;
+    if (await action(credential)) showNextItem();
   }
 
   const footer = (
     <Row gap="xs" isWrapping>
       {credential.status !== 'done' && (
-        <Button label="Skip for now" variant="text" isFlexible onPress={() => void skipCredential()} />
+        <Button
+          label="Skip for now"
+          variant="text"
+          isFlexible
+          onPress={() => void finishWith(credentialActions.skipCredential)}
+        />
       )}
       <Button
         label="Back to queue"
@@ -56,7 +67,12 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
       }
       footer={footer}
     >
-      <RefreshContent key={credentialId} item={item} onFinished={showNextItem} />
+      <RefreshContent
+        key={credentialId}
+        item={item}
+        onKeep={() => void finishWith(credentialActions.keepCredential)}
+        onFinished={showNextItem}
+      />
     </Screen>
   );
 }

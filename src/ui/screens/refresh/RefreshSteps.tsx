@@ -22,18 +22,20 @@ interface Props {
 
 export function RefreshSteps({ credential, onMarked }: Props): ReactElement | null {
   const { refreshActions } = useStores();
-  const [openSheet, setOpenSheet] = useState<'ownPassword' | 'siteRules' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'ownPassword' | 'otherPassword' | 'siteRules' | null>(null);
   // Marking removes the pending password. This keeps it on screen, and a new one from being made, meanwhile.
   const [markedPassword, setMarkedPassword] = useState<PendingPassword | null>(null);
   const { hasSaveFailed, retrySave } = usePendingPassword(credential, markedPassword !== null);
   useAnnouncement(hasSaveFailed ? SAVE_FAILURE_TITLE : null);
   const newPassword = markedPassword ?? credential.pendingPassword;
 
-  async function markAsUpdated(shownPassword: PendingPassword): Promise<void> {
-    if (markedPassword) return;
+  async function markAsUpdated(shownPassword: PendingPassword): Promise<boolean> {
+    if (markedPassword) return true;
     setMarkedPassword(shownPassword);
-    if (await refreshActions.markAsUpdated(credential, shownPassword)) onMarked();
+    const isMarked = await refreshActions.markAsUpdated(credential, shownPassword);
+    if (isMarked) onMarked();
     else setMarkedPassword(null);
+    return isMarked;
   }
 
   function offerNextCandidate(): void {
@@ -58,13 +60,13 @@ export function RefreshSteps({ credential, onMarked }: Props): ReactElement | nu
   }
 
   const closeSheet = (): void => setOpenSheet(null);
-  const openOwnPasswordSheet = (): void => setOpenSheet('ownPassword');
+
   return (
     <>
       <NewPasswordStep
         credential={credential}
         newPassword={newPassword}
-        onUseOwn={openOwnPasswordSheet}
+        onUseOwn={() => setOpenSheet('ownPassword')}
         onEditRules={() => setOpenSheet('siteRules')}
       />
       <ChangeOnSiteStep credential={credential} newPassword={newPassword} />
@@ -73,9 +75,26 @@ export function RefreshSteps({ credential, onMarked }: Props): ReactElement | nu
         newPassword={newPassword}
         onMark={() => void markAsUpdated(newPassword)}
         onRejected={offerNextCandidate}
-        onUseOwn={openOwnPasswordSheet}
+        onUsedOther={() => setOpenSheet('otherPassword')}
       />
-      {openSheet === 'ownPassword' && <OwnPasswordSheet credential={credential} onClose={closeSheet} />}
+      {openSheet === 'ownPassword' && (
+        <OwnPasswordSheet
+          currentPassword={credential.password}
+          title="Use my own"
+          confirmLabel="Use this password"
+          onSubmit={(value) => refreshActions.setOwnPassword(credential.id, value)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'otherPassword' && (
+        <OwnPasswordSheet
+          currentPassword={credential.password}
+          title="Which password did you use?"
+          confirmLabel="Save and mark as updated"
+          onSubmit={(value) => markAsUpdated({ value, optionsKey: null, isCopied: false })}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'siteRules' && <SiteRulesSheet credential={credential} onClose={closeSheet} />}
     </>
   );
