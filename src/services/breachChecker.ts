@@ -68,8 +68,8 @@ export function createBreachChecker(adapters: BreachCheckerAdapters): BreachChec
   // Holds only the hashes that were asked for: whole responses take about 200 KB each.
   let countByHash = new Map<string, number>();
 
-  async function hashPassword(password: string): Promise<HashedPassword> {
-    return { password, hash: await cryptoProvider.computeSha1(password) };
+  function hashPassword(password: string): Promise<HashedPassword> {
+    return cryptoProvider.computeSha1(password).then((hash) => ({ password, hash }));
   }
 
   /** Reports the cached passwords and returns the others by prefix, in order of first occurrence. */

@@ -54,16 +54,18 @@ export function createPatternChecker({ clock }: Pick<Adapters, 'clock'>): Patter
       if (signal.aborted) return;
 
       let sliceStartTime = clock.getMonotonicTime();
-      async function yieldWhenDue(): Promise<void> {
-        if (clock.getMonotonicTime() - sliceStartTime < TIME_SLICE_MS) return;
+      const isSliceOver = (): boolean => clock.getMonotonicTime() - sliceStartTime >= TIME_SLICE_MS;
+      async function startNextSlice(): Promise<void> {
         await clock.yieldToEventLoop();
         sliceStartTime = clock.getMonotonicTime();
       }
 
-      matcherPromise ??= loadPatternMatcher(yieldWhenDue);
+      matcherPromise ??= loadPatternMatcher(async () => {
+        if (isSliceOver()) await startNextSlice();
+      });
       const matchPattern = await matcherPromise;
       for (const password of new Set(passwords)) {
-        await yieldWhenDue();
+        if (isSliceOver()) await startNextSlice();
         if (signal.aborted) return;
         onResult({ password, result: matchPattern(password) });
       }

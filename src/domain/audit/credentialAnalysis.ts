@@ -30,3 +30,18 @@ export function analyzeCredential(credential: Credential): AnalyzedCredential {
   const guessableReason = strength.weak ? null : (findAccountTermReason(credential) ?? patternReason);
   return { credential, analysis: { strength, baseWord: extractBaseWord(password), guessableReason } };
 }
+
+/** As `analyzeCredential`, but retains the analysis of `previous` when no field that it reads has changed. */
+export function reanalyzeCredential(
+  credential: Credential,
+  previous?: AnalyzedCredential,
+): AnalyzedCredential {
+  const isCurrent =
+    previous !== undefined &&
+    previous.credential.password === credential.password &&
+    previous.credential.patternResult === credential.patternResult &&
+    previous.credential.username === credential.username &&
+    previous.credential.name === credential.name &&
+    previous.credential.host === credential.host;
+  return isCurrent ? { credential, analysis: previous.analysis } : analyzeCredential(credential);
+}

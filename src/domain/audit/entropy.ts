@@ -16,13 +16,8 @@ const PASSPHRASE_START_PATTERN = /^[A-Za-z]{3,9}[0-9]?([-. _])/;
 const ADDED_DIGIT_PATTERN = /[0-9](?=[-. _]|$)/;
 
 /** Returns the length of `password` in code points. */
-export function countCharacters(password: string): number {
+function countCharacters(password: string): number {
   return SURROGATE_PATTERN.test(password) ? Array.from(password).length : password.length;
-}
-
-/** True when `password` has a character outside `[A-Za-z0-9]`. */
-export function hasSpecialCharacter(password: string): boolean {
-  return SPECIAL_PATTERN.test(password);
 }
 
 /**
@@ -36,19 +31,38 @@ export function splitPassphrase(password: string): string[] {
   return words.every(isPassphraseWord) ? words : [];
 }
 
-function computePoolSize(password: string): number {
-  return (
+interface PasswordMeasures {
+  characterCount: number;
+  /** True when a character is outside `[A-Za-z0-9]`. */
+  hasSpecialCharacter: boolean;
+  hasOnlyDigits: boolean;
+  entropyBits: number;
+}
+
+/** Tests each pattern once, since every entry is measured for the first queue and at each launch. */
+export function measurePassword(password: string): PasswordMeasures {
+  const hasSpecialCharacter = SPECIAL_PATTERN.test(password);
+  const poolSize =
     (LOWERCASE_PATTERN.test(password) ? LETTER_POOL_SIZE : 0) +
     (UPPERCASE_PATTERN.test(password) ? LETTER_POOL_SIZE : 0) +
     (DIGIT_PATTERN.test(password) ? DIGIT_POOL_SIZE : 0) +
-    (hasSpecialCharacter(password) ? SPECIAL_POOL_SIZE : 0)
-  );
+    (hasSpecialCharacter ? SPECIAL_POOL_SIZE : 0);
+  // A surrogate and a passphrase's separator are special characters.
+  const characterCount = hasSpecialCharacter ? countCharacters(password) : password.length;
+  const wordCount = hasSpecialCharacter ? splitPassphrase(password).length : 0;
+  const exactBits =
+    wordCount > 0
+      ? wordCount * Math.log2(getPassphraseWords().length)
+      : characterCount * Math.log2(Math.max(1, poolSize));
+  return {
+    characterCount,
+    hasSpecialCharacter,
+    hasOnlyDigits: poolSize === DIGIT_POOL_SIZE,
+    entropyBits: Math.floor(exactBits),
+  };
 }
 
 /** Returns words × log2(list size) for a passphrase and length × log2(pool size) otherwise, rounded down. */
 export function computeEntropyBits(password: string): number {
-  if (password === '') return 0;
-  const wordCount = splitPassphrase(password).length;
-  if (wordCount > 0) return Math.floor(wordCount * Math.log2(getPassphraseWords().length));
-  return Math.floor(countCharacters(password) * Math.log2(computePoolSize(password)));
+  return measurePassword(password).entropyBits;
 }

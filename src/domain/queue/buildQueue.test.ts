@@ -92,6 +92,20 @@ describe('rebuilding from a previous queue', () => {
     expect(queue[0]).toBe(previousQueue[0]);
   });
 
+  it.each<Partial<Credential>>([
+    { password: 'Summer2024' },
+    { patternResult: 'commonPattern' },
+    { username: 'zxorbliq' },
+    { name: 'Zxorbliq' },
+    { host: 'zxorbliq.example' },
+    { breachCount: 52 },
+  ])('updates the findings after the edit %j', (edit) => {
+    const credential = buildCredential({ password: 'Zxorbliq2019!', patternResult: 'none' });
+    const edited = { ...credential, ...edit };
+
+    expect(buildQueue([edited], buildQueue([credential]))).toEqual(buildQueue([edited]));
+  });
+
   it('clears the reuse of a credential when the other holder is updated', () => {
     const [unchanged, updated] = ['A', 'B'].map((name) => buildCredential({ name, password: 'Summer2024' }));
     const previousQueue = buildQueue([unchanged, updated]);

@@ -1,4 +1,4 @@
-import { analyzeCredential, type AnalyzedCredential } from '../audit/credentialAnalysis';
+import { reanalyzeCredential, type AnalyzedCredential } from '../audit/credentialAnalysis';
 import type { Findings } from '../audit/findings';
 import { createFindingsResolver } from '../audit/findingsResolver';
 import { computeRiskScore } from '../audit/riskScore';
@@ -29,8 +29,15 @@ export function buildQueue(
 ): QueueItem[] {
   // Removing the credentials that `previousQueue` holds leaves the added and the edited ones.
   const newCredentials = new Set(credentials);
-  const retainedItems = previousQueue.filter((item) => newCredentials.delete(item.credential));
-  const newEntries = Array.from(newCredentials, analyzeCredential);
+  const retainedItems: QueueItem[] = [];
+  const replacedItemById = new Map<string, QueueItem>();
+  for (const item of previousQueue) {
+    if (newCredentials.delete(item.credential)) retainedItems.push(item);
+    else replacedItemById.set(item.credential.id, item);
+  }
+  const newEntries = Array.from(newCredentials, (credential) =>
+    reanalyzeCredential(credential, replacedItemById.get(credential.id)),
+  );
   const resolveFindings = createFindingsResolver(newEntries.concat(retainedItems));
 
   const unchangedItems: QueueItem[] = [];
