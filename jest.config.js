@@ -11,7 +11,6 @@ const ESM_PACKAGES = [
   'lucide-react-native',
   'ofetch',
   'p-limit',
-  'p-map',
   'p-retry',
   'pure-rand',
   'react-error-boundary',

@@ -2,7 +2,10 @@ import { copyNewPassword, openDetail, openEntry } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
 import { changeEntry, getSampleVault, groupStreamlyEntries, refreshEntries } from './vaultVariants';
 
-function inNorthbankDetail(buttonNames: readonly string[], expectedText: Scenario['expectedText']): Scenario {
+function buildDetailScenario(
+  buttonNames: readonly string[],
+  expectedText: Scenario['expectedText'],
+): Scenario {
   return {
     buildVault: getSampleVault,
     async runSteps(driver) {
@@ -13,7 +16,7 @@ function inNorthbankDetail(buttonNames: readonly string[], expectedText: Scenari
   };
 }
 
-function afterEditing(buttonName: string, expectedText: Scenario['expectedText']): Scenario {
+function buildEditScenario(buttonName: string, expectedText: Scenario['expectedText']): Scenario {
   return {
     buildVault: getSampleVault,
     async runSteps(driver) {
@@ -40,11 +43,11 @@ async function openHistory(driver: Driver): Promise<void> {
 }
 
 export const DETAIL_SCENARIOS: Record<string, Scenario> = {
-  'detail-masked': inNorthbankDetail([], '••••••••'),
-  'detail-revealed': inNorthbankDetail(['Show password'], /in known leaks/),
-  'detail-editing': inNorthbankDetail(['Edit'], 'Edit login'),
-  'detail-invalid-url': afterEditing('Save', /Enter a web address/),
-  'detail-discard-confirmation': afterEditing('Back', 'Discard your changes?'),
+  'detail-masked': buildDetailScenario([], '••••••••'),
+  'detail-revealed': buildDetailScenario(['Show password'], /in known leaks/),
+  'detail-editing': buildDetailScenario(['Edit'], 'Edit login'),
+  'detail-invalid-url': buildEditScenario('Save', /Enter a web address/),
+  'detail-discard-confirmation': buildEditScenario('Back', 'Discard your changes?'),
   'detail-shared-password': {
     buildVault: (vault) =>
       changeEntry(groupStreamlyEntries(vault), 'FitLoop', { password: 'popcorn-Fri9', breachCount: 3 }),
@@ -55,7 +58,7 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
     expectedText: /Same account$/,
   },
   'detail-history': { buildVault: getSampleVault, runSteps: openHistory, expectedText: /^Tried today/ },
-  'detail-history-empty': inNorthbankDetail(['Password history'], 'No other passwords'),
+  'detail-history-empty': buildDetailScenario(['Password history'], 'No other passwords'),
   'detail-restore-confirmation': {
     buildVault: getSampleVault,
     async runSteps(driver) {

@@ -27,15 +27,15 @@ async function findText(text: string | RegExp): Promise<HTMLElement | undefined>
 }
 
 /** Resolves once a layout transition has stopped moving `element`. */
-async function waitUntilStill(element: HTMLElement): Promise<void> {
+async function waitUntilPositionStable(element: HTMLElement): Promise<void> {
   const { y } = element.getBoundingClientRect();
   await new Promise((resolve) => setTimeout(resolve, 3 * POINTER_INTERVAL_MS));
-  if (element.getBoundingClientRect().y !== y) await waitUntilStill(element);
+  if (element.getBoundingClientRect().y !== y) await waitUntilPositionStable(element);
 }
 
 /** Presses at the centre of `element`, moves left by each of `offsets`, and releases. */
 async function dragPointer(element: HTMLElement, offsets: readonly number[]): Promise<void> {
-  await waitUntilStill(element);
+  await waitUntilPositionStable(element);
   const { x, y, width, height } = element.getBoundingClientRect();
   async function dispatchPointerEvent(type: string, offset: number): Promise<void> {
     const position = { clientX: x + width / 2 - offset, clientY: y + height / 2 };

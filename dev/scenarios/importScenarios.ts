@@ -28,7 +28,7 @@ async function startAudit(driver: Driver): Promise<void> {
   await driver.pressButton('Import and check');
 }
 
-function importAgain(
+function buildReimportScenario(
   runFurtherSteps: (driver: Driver) => Promise<void>,
   expectedText: Scenario['expectedText'],
 ): Scenario {
@@ -65,16 +65,19 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     runSteps: (driver) => importFile(driver, CHROME_SAMPLE),
     expectedText: 'Chrome export',
   },
-  'import-duplicates-and-stale': importAgain(
+  'import-duplicates-and-stale': buildReimportScenario(
     (driver) => driver.waitForText('Merge'),
     '2 out of date in your browser',
   ),
-  'import-duplicate-rows': importAgain((driver) => driver.pressButton('22 duplicates'), /^Row 2 · /),
-  'import-stale-rows': importAgain(
+  'import-duplicate-rows': buildReimportScenario(
+    (driver) => driver.pressButton('22 duplicates'),
+    /^Row 2 · /,
+  ),
+  'import-stale-rows': buildReimportScenario(
     (driver) => driver.pressButton('2 out of date'),
     /Merge keeps the newer ones/,
   ),
-  'import-replace-all-confirmation': importAgain(async (driver) => {
+  'import-replace-all-confirmation': buildReimportScenario(async (driver) => {
     await driver.pressControl('radio', 'Replace all');
     await driver.pressButton('Import and check');
   }, 'Keep those logins'),

@@ -10,16 +10,20 @@ import {
   refreshEntries,
 } from './vaultVariants';
 
-function showEmptyFilter(filterLabel: string, expectedText: string, buildVault = getSampleVault): Scenario {
+function buildFilterScenario(
+  filterLabel: string,
+  expectedText: string,
+  buildVault = getSampleVault,
+): Scenario {
   return { buildVault, runSteps: (driver) => driver.pressControl('radio', filterLabel), expectedText };
 }
 
 export const QUEUE_SCENARIOS: Record<string, Scenario> = {
   'queue-full': { buildVault: buildPartWayVault, expectedText: 'Breached ×52' },
   'queue-start-here': { buildVault: getSampleVault, expectedText: /This inbox can reset/ },
-  'queue-empty-to-do': showEmptyFilter('To do', 'Nothing to do', buildFinishedVault),
-  'queue-empty-skipped': showEmptyFilter('Skipped', 'Nothing skipped'),
-  'queue-empty-done': showEmptyFilter('Done', 'Nothing done yet'),
+  'queue-empty-to-do': buildFilterScenario('To do', 'Nothing to do', buildFinishedVault),
+  'queue-empty-skipped': buildFilterScenario('Skipped', 'Nothing skipped'),
+  'queue-empty-done': buildFilterScenario('Done', 'Nothing done yet'),
   'queue-no-search-match': {
     buildVault: getSampleVault,
     runSteps: (driver) => driver.typeText('Search', 'zebra'),

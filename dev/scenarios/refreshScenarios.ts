@@ -10,7 +10,7 @@ import {
 
 const ENTRY_NAME = 'Fastpost Mail';
 
-function showEntry(
+function buildEntryScenario(
   name: string,
   expectedText: Scenario['expectedText'],
   buildVault = getSampleVault,
@@ -18,28 +18,15 @@ function showEntry(
   return { buildVault, runSteps: (driver) => openEntry(driver, name), expectedText };
 }
 
-function afterOpening(
+function buildRefreshScenario(
+  runFirstStep: typeof openEntry,
   runFurtherSteps: Scenario['runSteps'],
   expectedText: Scenario['expectedText'],
 ): Scenario {
   return {
     buildVault: getSampleVault,
     async runSteps(driver, device) {
-      await openEntry(driver, ENTRY_NAME);
-      await runFurtherSteps?.(driver, device);
-    },
-    expectedText,
-  };
-}
-
-function afterCopying(
-  runFurtherSteps: Scenario['runSteps'],
-  expectedText: Scenario['expectedText'],
-): Scenario {
-  return {
-    buildVault: getSampleVault,
-    async runSteps(driver, device) {
-      await copyNewPassword(driver, ENTRY_NAME);
+      await runFirstStep(driver, ENTRY_NAME);
       await runFurtherSteps?.(driver, device);
     },
     expectedText,
@@ -47,57 +34,85 @@ function afterCopying(
 }
 
 export const REFRESH_SCENARIOS: Record<string, Scenario> = {
-  'refresh-new': showEntry(ENTRY_NAME, 'Copy & Open site'),
-  'refresh-copied': afterCopying(async (_driver, { clock }) => clock.advance(18_000), 'Clears in 42 s'),
-  'refresh-copied-android': { ...afterCopying(undefined, /when you come back here/), platform: 'android' },
-  'refresh-countdown-ended': afterCopying(
+  'refresh-new': buildEntryScenario(ENTRY_NAME, 'Copy & Open site'),
+  'refresh-copied': buildRefreshScenario(
+    copyNewPassword,
+    async (_driver, { clock }) => clock.advance(18_000),
+    'Clears in 42 s',
+  ),
+  'refresh-copied-android': {
+    ...buildRefreshScenario(copyNewPassword, undefined, /when you come back here/),
+    platform: 'android',
+  },
+  'refresh-countdown-ended': buildRefreshScenario(
+    copyNewPassword,
     async (_driver, { clock }) => clock.advance(61_000),
     'Clipboard cleared',
   ),
-  'refresh-next-with-undo': afterCopying((driver) => driver.pressButton('Mark as Updated'), 'Undo'),
-  'refresh-mark-without-copy': afterOpening((driver) => driver.pressButton('Mark as Updated'), 'Not yet'),
-  'refresh-already-healthy': showEntry('Cloudcrate', 'This one is already healthy'),
-  'refresh-only-lacks-symbol': showEntry('FitLoop', 'This one only lacks a symbol'),
-  'refresh-other-text-copied': afterCopying(
+  'refresh-next-with-undo': buildRefreshScenario(
+    copyNewPassword,
+    (driver) => driver.pressButton('Mark as Updated'),
+    'Undo',
+  ),
+  'refresh-mark-without-copy': buildRefreshScenario(
+    openEntry,
+    (driver) => driver.pressButton('Mark as Updated'),
+    'Not yet',
+  ),
+  'refresh-already-healthy': buildEntryScenario('Cloudcrate', 'This one is already healthy'),
+  'refresh-only-lacks-symbol': buildEntryScenario('FitLoop', 'This one only lacks a symbol'),
+  'refresh-other-text-copied': buildRefreshScenario(
+    copyNewPassword,
     (driver) => driver.pressButton('Copy current password'),
     'Copy again to paste it',
   ),
-  'refresh-used-another': afterCopying(
+  'refresh-used-another': buildRefreshScenario(
+    copyNewPassword,
     (driver) => driver.pressButton('I used another'),
     'Save and mark as updated',
   ),
-  'refresh-no-website': showEntry('Garage keypad', 'No website saved'),
-  'refresh-app-login': showEntry('Streamly', 'Change it in the Streamly app', addAppLogin),
-  'refresh-own-password': afterOpening(async (driver) => {
-    await driver.pressButton('Use my own');
-    await driver.typeText('New password', 'wexqoz-4dibfu-Rynhak');
-  }, 'Use this password'),
-  'refresh-site-rejected-it': afterCopying(
+  'refresh-no-website': buildEntryScenario('Garage keypad', 'No website saved'),
+  'refresh-app-login': buildEntryScenario('Streamly', 'Change it in the Streamly app', addAppLogin),
+  'refresh-own-password': buildRefreshScenario(
+    openEntry,
+    async (driver) => {
+      await driver.pressButton('Use my own');
+      await driver.typeText('New password', 'wexqoz-4dibfu-Rynhak');
+    },
+    'Use this password',
+  ),
+  'refresh-site-rejected-it': buildRefreshScenario(
+    copyNewPassword,
     (driver) => driver.pressButton('The site rejected it'),
     /Made to fit this site/,
   ),
-  'refresh-site-rules': afterCopying(async (driver) => {
-    await driver.pressButton('The site rejected it');
-    await driver.pressButton('Site rules');
-  }, 'What does the site allow?'),
-  'refresh-passphrase': showEntry(ENTRY_NAME, '64 bits', (vault) =>
+  'refresh-site-rules': buildRefreshScenario(
+    copyNewPassword,
+    async (driver) => {
+      await driver.pressButton('The site rejected it');
+      await driver.pressButton('Site rules');
+    },
+    'What does the site allow?',
+  ),
+  'refresh-passphrase': buildEntryScenario(ENTRY_NAME, '64 bits', (vault) =>
     changeGeneratorSettings(vault, { mode: 'passphrase' }),
   ),
-  'refresh-weak-generator-settings': showEntry(ENTRY_NAME, /make weak passwords/, (vault) =>
+  'refresh-weak-generator-settings': buildEntryScenario(ENTRY_NAME, /make weak passwords/, (vault) =>
     changeGeneratorSettings(vault, { length: 8, upper: false, symbols: false }),
   ),
-  'refresh-generator-settings': afterOpening(
+  'refresh-generator-settings': buildRefreshScenario(
+    openEntry,
     (driver) => driver.pressButton('Generator settings'),
     /apply to every new password/,
   ),
-  'refresh-same-account': showEntry('Streamly', /This also updates/, groupStreamlyEntries),
+  'refresh-same-account': buildEntryScenario('Streamly', /This also updates/, groupStreamlyEntries),
   'refresh-long-name': {
     buildVault: addLongNames,
     runSteps: (driver) => driver.pressButton('The Amalgamated'),
     expectedText: 'Copy & Open site',
   },
   'refresh-save-failed': {
-    ...showEntry(ENTRY_NAME, 'Couldn’t save a new password'),
+    ...buildEntryScenario(ENTRY_NAME, 'Couldn’t save a new password'),
     configureDevice: ({ storage }) => storage.failWrites(),
   },
 };

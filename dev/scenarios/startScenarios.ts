@@ -8,7 +8,7 @@ const UNREADABLE_DATA: Scenario = {
   expectedText: 'Your saved data won’t open',
 };
 
-function showExportSteps(source: string, device: string, expectedText: string): Scenario {
+function buildWelcomeScenario(source: string, device: string, expectedText: string): Scenario {
   return {
     async runSteps(driver) {
       await driver.pressControl('radio', source);
@@ -54,8 +54,8 @@ export const START_SCENARIOS: Record<string, Scenario> = {
     expectedText: 'Something went wrong',
   },
   'welcome-safari-phone': { expectedText: 'Save to Downloads' },
-  'welcome-safari-computer': showExportSteps('Safari', 'On a computer', 'AirDrop'),
-  'welcome-chrome-phone': showExportSteps('Chrome', 'On your phone', 'Export passwords'),
-  'welcome-chrome-computer': showExportSteps('Chrome', 'On a computer', 'Settings › Download file'),
+  'welcome-safari-computer': buildWelcomeScenario('Safari', 'On a computer', 'AirDrop'),
+  'welcome-chrome-phone': buildWelcomeScenario('Chrome', 'On your phone', 'Export passwords'),
+  'welcome-chrome-computer': buildWelcomeScenario('Chrome', 'On a computer', 'Settings › Download file'),
   'welcome-other': { runSteps: (driver) => driver.pressControl('radio', 'Other'), expectedText: 'Firefox' },
 };

@@ -10,7 +10,7 @@ import {
 } from './vaultVariants';
 
 /** Opens the tab, then presses each of `buttonNames`. */
-function inTab(
+function buildTabScenario(
   tabName: string,
   buildVault: Scenario['buildVault'],
   buttonNames: readonly string[],
@@ -26,11 +26,11 @@ function inTab(
   };
 }
 
-function showGenerator(
+function buildGeneratorScenario(
   settings: Partial<GeneratorSettings>,
   expectedText: Scenario['expectedText'],
 ): Scenario {
-  return inTab('Generator', (vault) => changeGeneratorSettings(vault, settings), [], expectedText);
+  return buildTabScenario('Generator', (vault) => changeGeneratorSettings(vault, settings), [], expectedText);
 }
 
 const HISTORY_STEPS = [
@@ -44,23 +44,31 @@ const HISTORY_STEPS = [
 ];
 
 export const TAB_SCENARIOS: Record<string, Scenario> = {
-  'generator-password': showGenerator({}, '131 bits'),
-  'generator-64-characters': showGenerator({ length: 64, symbolSet: 'all' }, '420 bits'),
-  'generator-passphrase': showGenerator({ mode: 'passphrase' }, '64 bits'),
-  'generator-weak': showGenerator({ length: 8, upper: false, symbols: false }, 'Weak'),
-  'generator-last-toggle': showGenerator({ upper: false, digits: false, symbols: false }, /has to stay on/),
-  'generator-copied': inTab('Generator', undefined, ['Copy'], 'Clears in 60 s'),
-  'generator-history': inTab('Generator', undefined, HISTORY_STEPS, /^Copied today/),
-  'generator-history-empty': inTab('Generator', undefined, ['Copied passwords'], 'Nothing copied yet'),
-  'generator-history-clear-confirmation': inTab(
+  'generator-password': buildGeneratorScenario({}, '131 bits'),
+  'generator-64-characters': buildGeneratorScenario({ length: 64, symbolSet: 'all' }, '420 bits'),
+  'generator-passphrase': buildGeneratorScenario({ mode: 'passphrase' }, '64 bits'),
+  'generator-weak': buildGeneratorScenario({ length: 8, upper: false, symbols: false }, 'Weak'),
+  'generator-last-toggle': buildGeneratorScenario(
+    { upper: false, digits: false, symbols: false },
+    /has to stay on/,
+  ),
+  'generator-copied': buildTabScenario('Generator', undefined, ['Copy'], 'Clears in 60 s'),
+  'generator-history': buildTabScenario('Generator', undefined, HISTORY_STEPS, /^Copied today/),
+  'generator-history-empty': buildTabScenario(
+    'Generator',
+    undefined,
+    ['Copied passwords'],
+    'Nothing copied yet',
+  ),
+  'generator-history-clear-confirmation': buildTabScenario(
     'Generator',
     undefined,
     [...HISTORY_STEPS, 'Clear history'],
     'Clear 3 passwords?',
   ),
-  'progress-empty': inTab('Progress', undefined, [], 'Nothing to track yet'),
-  'progress-zero': inTab('Progress', getSampleVault, [], '0%'),
-  'progress-part-way': inTab('Progress', buildPartWayVault, [], '4-day streak'),
+  'progress-empty': buildTabScenario('Progress', undefined, [], 'Nothing to track yet'),
+  'progress-zero': buildTabScenario('Progress', getSampleVault, [], '0%'),
+  'progress-part-way': buildTabScenario('Progress', buildPartWayVault, [], '4-day streak'),
   'progress-celebration': {
     buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
     async runSteps(driver) {
@@ -77,10 +85,10 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
     },
     expectedText: 'End of the queue',
   },
-  'progress-all-clear': inTab('Progress', buildFinishedVault, [], 'All clear'),
-  'settings-default': inTab('Settings', buildPartWayVault, [], /^Last run today/),
+  'progress-all-clear': buildTabScenario('Progress', buildFinishedVault, [], 'All clear'),
+  'settings-default': buildTabScenario('Settings', buildPartWayVault, [], /^Last run today/),
   'settings-lock-unavailable': {
-    ...inTab('Settings', undefined, [], 'App lock is off'),
+    ...buildTabScenario('Settings', undefined, [], 'App lock is off'),
     platform: 'android',
     configureDevice: ({ authenticator }) => authenticator.setHasScreenLock(false),
   },
@@ -94,21 +102,31 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
     },
     expectedText: 'Checking for breaches',
   },
-  'settings-privacy-and-credits': inTab('Settings', undefined, ['Privacy and credits'], 'Pwned Passwords'),
-  'settings-save-passwords': inTab(
+  'settings-privacy-and-credits': buildTabScenario(
+    'Settings',
+    undefined,
+    ['Privacy and credits'],
+    'Pwned Passwords',
+  ),
+  'settings-save-passwords': buildTabScenario(
     'Settings',
     (vault) => changeEntry(buildPartWayVault(vault), 'Daily Lantern', { password: '=8Jq$w2Rm#xH9vLe' }),
     ['Save updated'],
     'The file is not encrypted',
   ),
-  'settings-save-passwords-saved': inTab(
+  'settings-save-passwords-saved': buildTabScenario(
     'Settings',
     buildPartWayVault,
     ['Save updated', 'Choose a folder'],
     'File saved',
   ),
-  'settings-save-passwords-empty': inTab('Settings', undefined, ['Save updated'], 'No file to save'),
-  'settings-typed-confirmation': inTab(
+  'settings-save-passwords-empty': buildTabScenario(
+    'Settings',
+    undefined,
+    ['Save updated'],
+    'No file to save',
+  ),
+  'settings-typed-confirmation': buildTabScenario(
     'Settings',
     buildPartWayVault,
     ['Delete all data'],

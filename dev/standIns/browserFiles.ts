@@ -1,6 +1,6 @@
 import type { FilePicker, FileSaver, PickResult } from '../../src/ports';
 
-function toPickResult(file: File | undefined): PickResult {
+function createPickResult(file: File | undefined): PickResult {
   if (!file) return { kind: 'cancelled' };
   return {
     kind: 'picked',
@@ -20,7 +20,7 @@ export function createBrowserFilePicker(): FilePicker {
           type: 'file',
           accept: '.csv,.txt,.zip',
         });
-        input.addEventListener('change', () => resolve(toPickResult(input.files?.[0])));
+        input.addEventListener('change', () => resolve(createPickResult(input.files?.[0])));
         input.addEventListener('cancel', () => resolve({ kind: 'cancelled' }));
         input.click();
       }),

@@ -33,7 +33,7 @@ export interface CredentialActions {
 export function createCredentialActions(vaultStore: VaultStore, auditStore: AuditStore): CredentialActions {
   const { updateVault, updateVaultWithUndo } = vaultStore.getState();
 
-  function keepAll(isKeepable: (item: QueueItem) => boolean, noun: string): Promise<boolean> {
+  function keepMatchingCredentials(isKeepable: (item: QueueItem) => boolean, noun: string): Promise<boolean> {
     const listTargets = (): Credential[] => listKeepableCredentials(vaultStore.getState().queue, isKeepable);
     // The targets are listed again after the earlier saves, one of which may have found a breach.
     return updateVaultWithUndo((vault) => keepCredentials(vault, listTargets()), {
@@ -52,9 +52,9 @@ export function createCredentialActions(vaultStore: VaultStore, auditStore: Audi
         message: `${name} kept as it is`,
       }),
 
-    keepHealthyCredentials: () => keepAll(isHealthy, 'healthy password'),
+    keepHealthyCredentials: () => keepMatchingCredentials(isHealthy, 'healthy password'),
 
-    keepCredentialsLackingSymbol: () => keepAll(lacksOnlySymbol, 'strong password'),
+    keepCredentialsLackingSymbol: () => keepMatchingCredentials(lacksOnlySymbol, 'strong password'),
 
     reopenCredential: ({ id, name }) =>
       updateVaultWithUndo((vault) => reopenAccount(vault, id), { message: `${name} moved to To do` }),

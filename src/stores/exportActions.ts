@@ -14,11 +14,11 @@ export function createExportActions(
   vaultStore: VaultStore,
   lockStore: LockStore,
 ): ExportActions {
-  const { confirmOwner, runWithSystemUi } = lockStore.getState();
+  const { authenticateUser, runWithSystemUi } = lockStore.getState();
 
   return {
     async saveUpdatedPasswords() {
-      if (!(await confirmOwner('Save your updated passwords'))) return 'cancelled';
+      if (!(await authenticateUser('Save your updated passwords'))) return 'cancelled';
       const { csvText } = exportCredentials(vaultStore.getState().vault.credentials);
       const fileName = `Updated passwords ${formatLocalDate(new Date(clock.getTime()))}.csv`;
       return runWithSystemUi(() => fileSaver.saveCsvFile(fileName, csvText));

@@ -11,7 +11,7 @@ import type { ClipboardStore } from './clipboardStore';
 import type { VaultStore } from './vaultStore';
 
 interface GeneratorState {
-  /** Ahead of the stored settings while a save is running, so that the slider follows the finger. */
+  /** Ahead of the stored settings while a save is running, so that the controls update without waiting for it. */
   settings: GeneratorSettings;
   password: string;
 
@@ -48,7 +48,7 @@ export function createGeneratorStore(
 
       async updateSettings(changes) {
         generateWithSettings(changeSettings(get().settings, changes));
-        // Reads the settings when its turn comes, so a burst of changes needs few saves.
+        // Reads the settings when the queued change runs, so a burst of changes needs few saves.
         const isSaved = await updateVault((vault) =>
           vault.generatorSettings === get().settings
             ? vault

@@ -20,7 +20,7 @@ interface LockState {
   /** Both directions need authentication: turning the lock on proves that the user can pass it. */
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
   /** Resolves to true after authentication, or when the device has no screen lock to ask for. */
-  confirmOwner(promptMessage: string): Promise<boolean>;
+  authenticateUser(promptMessage: string): Promise<boolean>;
   /** Runs `task`, which shows a system prompt or picker, without counting it as leaving the app. */
   runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
   handleBackground(): void;
@@ -92,11 +92,11 @@ export function createLockStore(
       },
 
       async setLockEnabled(isLockEnabled) {
-        if (!(await get().confirmOwner(isLockEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
+        if (!(await get().authenticateUser(isLockEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
         await vaultStore.getState().updateVault((vault) => ({ ...vault, isLockEnabled }));
       },
 
-      async confirmOwner(promptMessage) {
+      async authenticateUser(promptMessage) {
         const result = await authenticate(promptMessage);
         if (result === 'failed') {
           noticeStore

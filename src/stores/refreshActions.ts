@@ -1,4 +1,5 @@
 import type { Credential, PasswordPolicy, PendingPassword } from '../domain/credential/credential';
+import { isDoubleTap } from '../domain/refresh/doubleTap';
 import { markAsUpdated } from '../domain/refresh/markAsUpdated';
 import {
   applyPasswordPolicy,
@@ -13,9 +14,6 @@ import type { ClipboardStore } from './clipboardStore';
 import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';
 
-/** A second Mark as Updated within this interval, with no copy in between, is a double tap. */
-export const DOUBLE_TAP_INTERVAL_MS = 800;
-
 /**
  * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on
  * screen: passing it in means that a regeneration still being saved cannot change what is copied or stored.
@@ -27,6 +25,7 @@ export interface RefreshActions {
   setPasswordPolicy(credentialId: string, policy: PasswordPolicy | null): Promise<boolean>;
   /** Saves `shownPassword` in the history, then copies it. Copies nothing when the save fails. */
   copyNewPassword(credentialId: string, shownPassword: PendingPassword): Promise<boolean>;
+  /** Ignores a double tap, unless a copy came in between. */
   markAsUpdated(credential: Credential, shownPassword: PendingPassword): Promise<boolean>;
   openSite(url: string): Promise<void>;
 }
@@ -49,7 +48,8 @@ export function createRefreshActions(
 ): RefreshActions {
   const { updateVault, updateVaultWithUndo } = vaultStore.getState();
   const { getRandomUint32 } = cryptoProvider;
-  let markBlockedUntil = -Infinity;
+  let isMarking = false;
+  let lastMarkTime: number | null = null;
 
   const hasCredential = (credentialId: string): boolean =>
     findCredential(vaultStore.getState().vault, credentialId) !== undefined;
@@ -89,7 +89,7 @@ export function createRefreshActions(
       ),
 
     async copyNewPassword(credentialId, shownPassword) {
-      markBlockedUntil = -Infinity;
+      lastMarkTime = null;
       const isSaved = await updateCredential(credentialId, (vault, { now }) =>
         recordCandidate(vault, credentialId, { ...shownPassword, isCopied: true }, now),
       );
@@ -97,8 +97,8 @@ export function createRefreshActions(
     },
 
     async markAsUpdated({ id, name }, shownPassword) {
-      if (clock.getMonotonicTime() < markBlockedUntil) return false;
-      markBlockedUntil = Infinity;
+      if (isMarking || isDoubleTap(lastMarkTime, clock.getMonotonicTime())) return false;
+      isMarking = true;
       const isSaved = await updateVaultWithUndo(
         (vault, context) => markAsUpdated(vault, id, shownPassword, context),
         {
@@ -106,7 +106,8 @@ export function createRefreshActions(
           resumedCredentialId: id,
         },
       );
-      markBlockedUntil = isSaved ? clock.getMonotonicTime() + DOUBLE_TAP_INTERVAL_MS : -Infinity;
+      isMarking = false;
+      lastMarkTime = isSaved ? clock.getMonotonicTime() : null;
       if (!isSaved || !hasCredential(id)) return false;
       haptics.playSuccess();
       void auditStore.getState().checkPassword(shownPassword.value);

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useNoticeAnnouncements } from './components/NoticeBar';
+import { useNoticeAnnouncements } from './hooks/useNoticeAnnouncements';
 import { useIsContentHidden, useStores, useVaultState } from './hooks/useStores';
 import { Navigator } from './navigation/Navigator';
 import { useAuditAnnouncements } from './screens/audit/useAuditAnnouncements';

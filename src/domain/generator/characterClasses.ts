@@ -24,3 +24,8 @@ export function getEnabledClasses(settings: GeneratorSettings): CharacterClass[]
 export function isLastEnabledClass(settings: GeneratorSettings, characterClass: CharacterClass): boolean {
   return settings[characterClass] && getEnabledClasses(settings).length === 1;
 }
+
+/** Returns each symbol in `text` once, in canonical order. Drops every other character. */
+export function extractSymbols(text: string): string {
+  return [...SYMBOL_SETS.all].filter((symbol) => text.includes(symbol)).join('');
+}

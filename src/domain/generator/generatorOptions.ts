@@ -1,5 +1,5 @@
 import type { PasswordPolicy } from '../credential/credential';
-import { ALPHANUMERIC_ALPHABETS, getEnabledClasses, SYMBOL_SETS } from './characterClasses';
+import { ALPHANUMERIC_ALPHABETS, extractSymbols, getEnabledClasses, SYMBOL_SETS } from './characterClasses';
 import { clampToRange } from './clampToRange';
 import type { GeneratorSettings } from './generatorSettings';
 import { POLICY_LENGTH_RANGE } from './passwordPolicy';
@@ -27,9 +27,7 @@ export function resolveOptions(
   policy: PasswordPolicy | null,
 ): PasswordOptions | PassphraseOptions {
   if (policy !== null) {
-    // Filtering the full set drops repeated and non-symbol characters, and makes the order canonical.
-    const symbols = [...SYMBOL_SETS.all].filter((symbol) => policy.symbols.includes(symbol)).join('');
-    const alphabets = [...Object.values(ALPHANUMERIC_ALPHABETS), symbols];
+    const alphabets = [...Object.values(ALPHANUMERIC_ALPHABETS), extractSymbols(policy.symbols)];
     return buildPasswordOptions(
       clampToRange(policy.maxLength, POLICY_LENGTH_RANGE),
       alphabets,

@@ -26,6 +26,8 @@ export function BreachCheckBanner(): ReactElement | null {
     ({ summary }) => summary.breachPendingCount + summary.breachErrorCount,
   );
 
+  const hasErrors = useVaultState(({ summary }) => summary.breachErrorCount > 0);
+
   if (phase === 'running') {
     return (
       <Touchable accessibilityHint="Opens the breach check" onPress={() => navigation.navigate('Audit')}>
@@ -41,7 +43,7 @@ export function BreachCheckBanner(): ReactElement | null {
       tone="warning"
       icon={phase === 'offline' ? 'offline' : 'pending'}
       title={`${formatCount(uncheckedCount, 'login')} not checked for breaches`}
-      message={`${CAUSES[phase] ?? 'The check needs a connection.'} You can keep fixing passwords meanwhile.`}
+      message={`${CAUSES[phase] ?? (hasErrors ? CAUSES.serviceError : 'The check needs a connection.')} You can keep fixing passwords meanwhile.`}
     >
       <Button
         label="Retry breach check"

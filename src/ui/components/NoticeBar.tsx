@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Notice } from '../../stores/noticeStore';
@@ -60,18 +60,6 @@ export function NoticeBar(): ReactElement | null {
   const isFocused = useIsFocused();
   const notice = useStore(useStores().noticeStore, (state) => state.notice);
   return isFocused && notice ? <NoticeContent notice={notice} /> : null;
-}
-
-/** Announces each notice once, however many screens go on to show it. */
-export function useNoticeAnnouncements(): void {
-  const { noticeStore } = useStores();
-  useEffect(
-    () =>
-      noticeStore.subscribe(({ notice }) => {
-        if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-      }),
-    [noticeStore],
-  );
 }
 
 const styles = StyleSheet.create({

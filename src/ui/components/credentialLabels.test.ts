@@ -1,5 +1,5 @@
 import { APP_LOGIN, BANK } from '../../../test/app/sampleLogins';
-import { getAddressLabel, getUsernameLabel } from './credentialLabels';
+import { getAddressLabel, getStatusLabel, getUsernameLabel } from './credentialLabels';
 
 describe('getUsernameLabel', () => {
   it.each([
@@ -17,5 +17,16 @@ describe('getAddressLabel', () => {
     ['a login with no host by its name', { ...BANK, url: '', host: '' }, 'Northbank'],
   ])('labels %s', (_description, credential, expectedLabel) => {
     expect(getAddressLabel(credential)).toBe(expectedLabel);
+  });
+});
+
+describe('getStatusLabel', () => {
+  it.each([
+    ['todo', false, 'To do'],
+    ['skipped', false, 'Skipped'],
+    ['done', false, 'Done'],
+    ['done', true, 'Kept'],
+  ] as const)('labels %s with isKept=%s as %s', (status, isKept, expectedLabel) => {
+    expect(getStatusLabel({ ...BANK, status, isKept })).toBe(expectedLabel);
   });
 });

@@ -9,3 +9,13 @@ export function getUsernameLabel({ username }: Pick<Credential, 'username'>): st
 export function getAddressLabel({ name, url, host }: Credential): string {
   return parseSite(url).kind === 'app' ? `${name} app` : host || name;
 }
+
+const STATUS_LABELS: Record<Credential['status'], string> = {
+  todo: 'To do',
+  skipped: 'Skipped',
+  done: 'Done',
+};
+
+export function getStatusLabel({ status, isKept }: Credential): string {
+  return isKept ? 'Kept' : STATUS_LABELS[status];
+}

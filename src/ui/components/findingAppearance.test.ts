@@ -1,7 +1,7 @@
 import { BANK, HEALTHY_LOGIN } from '../../../test/app/sampleLogins';
 import type { Credential } from '../../domain/credential/credential';
 import { buildQueue } from '../../domain/queue/buildQueue';
-import { getStatusLabel, listBadges } from './findingAppearance';
+import { listBadges } from './findingAppearance';
 
 describe('listBadges', () => {
   it.each<[Partial<Credential>, string[]]>([
@@ -22,16 +22,5 @@ describe('listBadges', () => {
     const badges = buildQueue([BANK], []).flatMap(listBadges);
 
     expect(badges.filter(({ tone }) => tone === 'danger')).toMatchObject([{ label: 'Breached ×52' }]);
-  });
-});
-
-describe('getStatusLabel', () => {
-  it.each([
-    ['todo', false, 'To do'],
-    ['skipped', false, 'Skipped'],
-    ['done', false, 'Done'],
-    ['done', true, 'Kept'],
-  ] as const)('labels %s with isKept=%s as %s', (status, isKept, expectedLabel) => {
-    expect(getStatusLabel({ ...BANK, status, isKept })).toBe(expectedLabel);
   });
 });

@@ -1,5 +1,4 @@
 import { listFindingKinds, type FindingKind, type Findings } from '../../domain/audit/findings';
-import type { Credential } from '../../domain/credential/credential';
 import { formatCompactNumber } from '../../domain/formatCount';
 import type { QueueItem } from '../../domain/queue/buildQueue';
 import { isChecked, isHealthy } from '../../domain/queue/queueItemState';
@@ -30,14 +29,4 @@ export function listBadges(item: QueueItem): BadgeProps[] {
     tone: FINDING_APPEARANCE[kind].tone,
   }));
   return isChecked(item) ? badges : [...badges, { label: 'Not checked yet', tone: 'neutral' }];
-}
-
-const STATUS_LABELS: Record<Credential['status'], string> = {
-  todo: 'To do',
-  skipped: 'Skipped',
-  done: 'Done',
-};
-
-export function getStatusLabel({ status, isKept }: Credential): string {
-  return isKept ? 'Kept' : STATUS_LABELS[status];
 }

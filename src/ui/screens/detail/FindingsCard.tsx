@@ -38,7 +38,11 @@ export function FindingsCard({ item }: { item: QueueItem }): ReactElement {
             icon="pending"
             tone="neutral"
             title="Not checked yet"
-            subtitle="The breach check hasn’t finished for this password."
+            subtitle={
+              item.credential.breachState === 'checked'
+                ? 'Still looking for guessable patterns.'
+                : 'The breach check hasn’t finished for this password.'
+            }
           />
         )}
       </ListCard>

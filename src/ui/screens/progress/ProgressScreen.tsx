@@ -8,9 +8,10 @@ import { Callout } from '../../components/Callout';
 import { ListCard } from '../../components/Card';
 import { TabHeader } from '../../components/Headers';
 import { KeepHealthyRow } from '../../components/KeepHealthyRow';
-import { SavePasswordsRow, useUnsavedCount } from '../../components/SavePasswordsRow';
+import { SavePasswordsRow } from '../../components/SavePasswordsRow';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
+import { useNotInBrowserCount } from '../../hooks/useNotInBrowserCount';
 import { useVaultState } from '../../hooks/useStores';
 import type { TabParamList } from '../../navigation/routes';
 import { Celebration } from './Celebration';
@@ -53,7 +54,7 @@ export function ProgressScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'Progress'>): ReactElement {
   const summary = useVaultState((state) => state.summary);
-  const unsavedCount = useUnsavedCount();
+  const notInBrowserCount = useNotInBrowserCount();
   useEffect(
     () => navigation.addListener('blur', () => navigation.setParams({ hasFinishedQueue: false })),
     [navigation],
@@ -72,7 +73,7 @@ export function ProgressScreen({
           <BreachCheckBanner />
           <ListCard>
             {summary.healthyOpenCount > 0 && <KeepHealthyRow healthyCount={summary.healthyOpenCount} />}
-            {unsavedCount > 0 && <SavePasswordsRow unsavedCount={unsavedCount} />}
+            {notInBrowserCount > 0 && <SavePasswordsRow notInBrowserCount={notInBrowserCount} />}
           </ListCard>
           <StreakCard />
           {!isComplete && <FindingCounts counts={summary.openFindingCounts} />}

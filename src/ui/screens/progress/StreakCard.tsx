@@ -66,8 +66,12 @@ function DayBar({ weekday, count, maxCount, isToday }: DayBarProps): ReactElemen
 export function StreakCard(): ReactElement {
   const events = useVaultState(({ vault }) => vault.events);
   const today = useToday();
-  const { currentStreak, bestStreak } = useMemo(() => computeStreak(events, today), [events, today]);
+  const { currentStreak, bestStreak, lastActiveDay } = useMemo(
+    () => computeStreak(events, today),
+    [events, today],
+  );
   const days = useMemo(() => countRecentUpdates(events, today), [events, today]);
+  const reminder = currentStreak > 0 ? 'Refresh one today to keep it' : 'Refresh one password to start';
   const maxCount = Math.max(1, ...days.map(({ count }) => count));
   return (
     <Card style={styles.card}>
@@ -75,7 +79,7 @@ export function StreakCard(): ReactElement {
         icon="streak"
         tone={currentStreak > 0 ? 'warning' : 'neutral'}
         title={currentStreak > 0 ? `${currentStreak}-day streak` : 'No streak yet'}
-        subtitle={currentStreak > 0 ? undefined : 'Refresh one password to start'}
+        subtitle={lastActiveDay === today ? undefined : reminder}
         trailing={<Text color="textMuted">Best {bestStreak}</Text>}
       />
       <Row style={styles.chart}>

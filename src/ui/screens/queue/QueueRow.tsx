@@ -5,8 +5,8 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import type { Credential } from '../../../domain/credential/credential';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCardSegment, type ListPosition } from '../../components/Card';
-import { getUsernameLabel } from '../../components/credentialLabels';
-import { getStatusLabel, listBadges } from '../../components/findingAppearance';
+import { getStatusLabel, getUsernameLabel } from '../../components/credentialLabels';
+import { listBadges } from '../../components/findingAppearance';
 import { FindingBadges } from '../../components/FindingBadges';
 import { Monogram, MONOGRAM_SIZE } from '../../components/Monogram';
 import { Column, Row } from '../../components/Stack';

@@ -7,7 +7,8 @@ import { findInterruptedItem } from '../../../domain/refresh/nextItem';
 import { ListCard } from '../../components/Card';
 import { KeepHealthyRow } from '../../components/KeepHealthyRow';
 import { ListRow } from '../../components/ListRow';
-import { SavePasswordsRow, useUnsavedCount } from '../../components/SavePasswordsRow';
+import { SavePasswordsRow } from '../../components/SavePasswordsRow';
+import { useNotInBrowserCount } from '../../hooks/useNotInBrowserCount';
 import { useVaultState } from '../../hooks/useStores';
 import { useAccountSuggestions } from './useAccountSuggestions';
 
@@ -19,7 +20,7 @@ export const QueueSuggestions = memo(function QueueSuggestions(): ReactElement {
   const interruptedItem = useMemo(() => findInterruptedItem(queue), [queue]);
   const primaryEmail = useMemo(() => findPrimaryEmailCredential(queue), [queue]);
   const groupCount = useAccountSuggestions().length;
-  const unsavedCount = useUnsavedCount();
+  const notInBrowserCount = useNotInBrowserCount();
 
   const openRefresh = ({ credential }: QueueItem): void =>
     navigation.navigate('Refresh', { credentialId: credential.id });
@@ -55,7 +56,9 @@ export const QueueSuggestions = memo(function QueueSuggestions(): ReactElement {
         />
       )}
       {healthyOpenCount > 0 && <KeepHealthyRow healthyCount={healthyOpenCount} />}
-      {toRefreshCount === 0 && unsavedCount > 0 && <SavePasswordsRow unsavedCount={unsavedCount} />}
+      {toRefreshCount === 0 && notInBrowserCount > 0 && (
+        <SavePasswordsRow notInBrowserCount={notInBrowserCount} />
+      )}
     </ListCard>
   );
 });

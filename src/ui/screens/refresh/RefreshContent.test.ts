@@ -5,7 +5,7 @@ import { getHeading } from '../../../../test/app/screenQueries';
 import { advanceClock, enterText, openQueueRow, pressButton } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
 import { reopenVault } from '../../../../test/fixtures/storedDataSetup';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../stores/refreshActions';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../domain/refresh/doubleTap';
 
 async function listKeptNames(adapters: FakeAdapters): Promise<string[]> {
   const { credentials } = await reopenVault(adapters);

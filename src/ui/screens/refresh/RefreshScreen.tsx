@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { Credential } from '../../../domain/credential/credential';
+import { isDoubleTap } from '../../../domain/refresh/doubleTap';
 import { findNextItem } from '../../../domain/refresh/nextItem';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../stores/refreshActions';
 import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
@@ -16,7 +16,7 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
   const { clock, credentialActions, vaultStore } = useStores();
   const item = useQueueItem(credentialId);
   const position = useRefreshPosition(credentialId);
-  const lastAdvanceTime = useRef(-Infinity);
+  const lastAdvanceTime = useRef<number | null>(null);
   if (!item) return <Screen />;
   const { credential } = item;
 
@@ -30,8 +30,8 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
   }
 
   /** The next entry has its buttons in the same position, so the second tap of a double tap would reach it. */
-  async function finishWith(action: (credential: Credential) => Promise<boolean>): Promise<void> {
-    if (clock.getMonotonicTime() - lastAdvanceTime.current < DOUBLE_TAP_INTERVAL_MS) return;
+  async function runActionAndAdvance(action: (credential: Credential) => Promise<boolean>): Promise<void> {
+    if (isDoubleTap(lastAdvanceTime.current, clock.getMonotonicTime())) return;
     if (await action(credential)) showNextItem();
   }
 
@@ -42,7 +42,7 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
           label="Skip for now"
           variant="text"
           isFlexible
-          onPress={() => void finishWith(credentialActions.skipCredential)}
+          onPress={() => void runActionAndAdvance(credentialActions.skipCredential)}
         />
       )}
       <Button
@@ -70,7 +70,7 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
       <RefreshContent
         key={credentialId}
         item={item}
-        onKeep={() => void finishWith(credentialActions.keepCredential)}
+        onKeep={() => void runActionAndAdvance(credentialActions.keepCredential)}
         onFinished={showNextItem}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Credential, PasswordPolicy } from '../../../domain/credential/credential';
-import { SYMBOL_SETS } from '../../../domain/generator/characterClasses';
+import { extractSymbols, SYMBOL_SETS } from '../../../domain/generator/characterClasses';
 import { POLICY_LENGTH_RANGE } from '../../../domain/generator/passwordPolicy';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Link } from '../../components/Link';
@@ -25,17 +25,12 @@ export function SiteRulesSheet({
     void refreshActions.setPasswordPolicy(credential.id, appliedPolicy);
   }
 
-  // Sites list their symbols with spaces in between, and only symbols that the generator knows can be used.
-  const symbols = Array.from(SYMBOL_SETS.all)
-    .filter((symbol) => policy.symbols.includes(symbol))
-    .join('');
-
   return (
     <ConfirmationSheet
       title="What does the site allow?"
       message="Its error message usually says. These rules apply to this login only."
       confirmLabel="Make a password that fits"
-      onConfirm={() => applyPolicy({ ...policy, symbols })}
+      onConfirm={() => applyPolicy({ ...policy, symbols: extractSymbols(policy.symbols) })}
       onCancel={onClose}
     >
       <Stepper

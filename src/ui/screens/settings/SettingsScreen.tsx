@@ -9,8 +9,9 @@ import { DeleteAllDataSheet } from '../../components/DeleteAllDataSheet';
 import { TabHeader } from '../../components/Headers';
 import { Link } from '../../components/Link';
 import { ListRow } from '../../components/ListRow';
-import { SavePasswordsRow, useUnsavedCount } from '../../components/SavePasswordsRow';
+import { SavePasswordsRow } from '../../components/SavePasswordsRow';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { useNotInBrowserCount } from '../../hooks/useNotInBrowserCount';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { BreachCheckRow } from './BreachCheckRow';
 import { PrivacyCard } from './PrivacyCard';
@@ -45,7 +46,7 @@ function AppLockRow(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { clearsInBackground } = useStores().clipboardStore.getState();
-  const unsavedCount = useUnsavedCount();
+  const notInBrowserCount = useNotInBrowserCount();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function showWelcome(): void {
@@ -79,7 +80,7 @@ export function SettingsScreen(): ReactElement {
         </PrivacyCard>
         <SectionLabel>Your data</SectionLabel>
         <ListCard>
-          <SavePasswordsRow unsavedCount={unsavedCount} />
+          <SavePasswordsRow notInBrowserCount={notInBrowserCount} />
           <ListRow
             icon="delete"
             tone="danger"
