@@ -58,11 +58,6 @@ body {
     transform: translateX(170px);
   }
 
-  #root {
-    overflow: hidden;
-    border-radius: 28px;
-  }
-
   #preview-panel {
     position: absolute;
     inset: 0 auto 0 -340px;
