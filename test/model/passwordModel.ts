@@ -8,7 +8,7 @@ export interface PasswordModel {
   /** Lets the entries that satisfy `isRemovable` disappear, until `revokeRemovals`. */
   allowRemoval(isRemovable: (credential: Credential) => boolean): void;
   revokeRemovals(): void;
-  /** True when the current password of `credential` came from no file, or a refresh of it is unfinished. */
+  /** True when the site may have a password of `credential` that came from no file. */
   existsOnlyInApp(credential: Credential): boolean;
   /** Compares `credentials` with the expectations, then adds their current passwords to them. */
   observeCredentials(credentials: readonly Credential[]): void;
@@ -30,9 +30,20 @@ function findInconsistency(credential: Credential, credentials: readonly Credent
   return members.some((member) => member.password !== password) ? 'differs from its group' : undefined;
 }
 
+/** True when an import gave the entry a password that is new to it, which does not prove that the site has it. */
+function isOverwrittenByImport(previous: Credential, current: Credential): boolean {
+  return current.status === 'todo' && !listRetrievablePasswords(previous).includes(current.password);
+}
+
+/** True when a refresh, a restore or an undo has established which password the site has. */
+function isPasswordConfirmed(previous: Credential, current: Credential): boolean {
+  return current.password !== previous.password || (current.status === 'done' && !current.isKept);
+}
+
 export function createPasswordModel(): PasswordModel {
   // A deleted entry stays in this map, so that its undo has to bring every password back.
   const expectedPasswordsById = new Map<string, Set<string>>();
+  const overwrittenPasswordsById = new Map<string, string[]>();
   const importedPasswords = new Set<string>();
   const violations: string[] = [];
   let removalRules: ((credential: Credential) => boolean)[] = [];
@@ -40,6 +51,18 @@ export function createPasswordModel(): PasswordModel {
 
   function expectPassword(credentialId: string, password: string): void {
     expectedPasswordsById.set(credentialId, new Set(expectedPasswordsById.get(credentialId)).add(password));
+  }
+
+  function listPossibleSitePasswords({ id, password }: Credential): string[] {
+    return [password, ...(overwrittenPasswordsById.get(id) ?? [])];
+  }
+
+  function trackOverwrittenPasswords(previous: Credential, current: Credential): void {
+    if (isOverwrittenByImport(previous, current)) {
+      overwrittenPasswordsById.set(current.id, listPossibleSitePasswords(previous));
+    } else if (isPasswordConfirmed(previous, current)) {
+      overwrittenPasswordsById.delete(current.id);
+    }
   }
 
   function checkCredential(credential: Credential, credentials: readonly Credential[]): void {
@@ -60,14 +83,16 @@ export function createPasswordModel(): PasswordModel {
     revokeRemovals() {
       removalRules = [];
     },
-    existsOnlyInApp: ({ password, pendingPassword, history }) =>
-      !importedPasswords.has(password) ||
-      pendingPassword?.isCopied === true ||
-      history.some(({ kind }) => kind === 'candidate'),
+    existsOnlyInApp: (credential) =>
+      listPossibleSitePasswords(credential).some((password) => !importedPasswords.has(password)) ||
+      credential.pendingPassword?.isCopied === true ||
+      credential.history.some(({ kind }) => kind === 'candidate'),
     observeCredentials(credentials) {
       for (const previous of previousCredentials) {
-        const isRemoved = !credentials.some(({ id }) => id === previous.id);
-        if (isRemoved && !removalRules.some((isRemovable) => isRemovable(previous))) {
+        const current = credentials.find(({ id }) => id === previous.id);
+        if (current) {
+          trackOverwrittenPasswords(previous, current);
+        } else if (!removalRules.some((isRemovable) => isRemovable(previous))) {
           violations.push(`${previous.name} was removed without the user's request`);
         }
       }

@@ -100,9 +100,19 @@ const delayedUndoArbitrary: fc.Arbitrary<Step[]> = fc
     buildPlainStep({ name: 'undo', microtaskDelay: 0, variant: 0 }),
   ]);
 
+/** A refresh, a merge that can overwrite its password, then the default Replace all. */
+const overwrittenRefreshArbitrary: fc.Arbitrary<Step[]> = fc
+  .record({ entryIndex: fc.nat(2), variant: commonFields.variant })
+  .map(({ entryIndex, variant }) => [
+    buildPlainStep({ name: 'mark', microtaskDelay: 0, entryIndex, variant }),
+    buildPlainStep({ name: 'merge', microtaskDelay: 0, variant }),
+    buildPlainStep({ name: 'replaceSaved', microtaskDelay: 0, variant: 0 }),
+  ]);
+
 const stepGroupArbitrary = fc.oneof(
   { weight: 7, arbitrary: stepArbitrary.map((step) => [step]) },
   { weight: 1, arbitrary: delayedUndoArbitrary },
+  { weight: 1, arbitrary: overwrittenRefreshArbitrary },
 );
 
 export const sequenceArbitrary: fc.Arbitrary<Sequence> = fc.record({

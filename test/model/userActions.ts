@@ -15,7 +15,7 @@ interface ActionContext {
 /** `credential` is the entry as it was on screen at the tap; a save in flight may already have changed it. */
 type EntryAction = (context: ActionContext, credential: Credential) => Promise<unknown>;
 
-function selectElement<Element>(elements: readonly Element[], variant: number): Element {
+function selectElement<Item>(elements: readonly Item[], variant: number): Item {
   return elements[variant % elements.length];
 }
 

@@ -15,8 +15,9 @@ const exportFormatSchema = v.picklist([
 const historyEntrySchema = v.object({
   password: v.string(),
   /**
-   * `previous`: was the current password. `candidate`: copied or entered for a refresh that is not complete,
-   * so the site may have it. `discarded`: a candidate of a refresh that completed with another password.
+   * `previous`: was the current password. `candidate`: the site may have it, because it was copied or entered
+   * for a refresh that is not complete, or an import replaced it before any browser had it. `discarded`: a
+   * candidate of a refresh that completed with another password.
    */
   kind: v.picklist(['previous', 'candidate', 'discarded']),
   at: v.string(),
@@ -30,7 +31,7 @@ const pendingPasswordSchema = v.object({
 });
 
 const passwordPolicySchema = v.object({
-  maxLength: v.number(),
+  maxLength: v.fallback(v.number(), 12),
   /** The symbols that the site accepts; '' for none. */
   symbols: v.string(),
 });
@@ -45,14 +46,19 @@ export const credentialSchema = v.object({
   password: v.string(),
   note: v.string(),
   source: exportFormatSchema,
+  /** The login key before the first edit of `url` or `username`, which the browser still exports; else null. */
+  importedLoginKey: v.nullable(v.string()),
   importedAt: v.string(),
   updatedAt: v.string(),
   status: v.picklist(['todo', 'skipped', 'done']),
   /** True when `status` is done with the password unchanged. */
   isKept: v.boolean(),
   breachState: v.picklist(['pending', 'checked', 'error']),
-  /** The last known count for `password`; a failed re-check does not reset it. */
-  breachCount: v.number(),
+  /**
+   * The last known count for `password`; a failed re-check does not reset it. The fallback is not 0, which
+   * would show a breached password as healthy.
+   */
+  breachCount: v.fallback(v.number(), 1),
   breachCheckedAt: v.nullable(v.string()),
   /** The result of the dictionary pattern check, stored because it is costly. */
   patternResult: v.picklist(['pending', 'none', 'commonPattern', 'decoratedWord']),

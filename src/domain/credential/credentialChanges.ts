@@ -1,4 +1,5 @@
 import type { ChangeContext } from '../changeContext';
+import { getLoginKey } from '../import/loginKey';
 import { parseSite } from '../site/site';
 import type { Vault } from '../vault/vault';
 import {
@@ -32,6 +33,7 @@ export function editCredential(
     url,
     host: parseSite(url).host,
     username: edits.username.trim(),
+    importedLoginKey: credential.importedLoginKey ?? getLoginKey(credential),
     updatedAt: now,
   }));
 }

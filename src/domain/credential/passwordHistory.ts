@@ -1,7 +1,7 @@
 import type { Credential, HistoryEntry, PendingPassword } from './credential';
 
 /** Returns the current password of `credential`, then those of its history. */
-export function listPasswords({ password, history }: Credential): string[] {
+function listPasswords({ password, history }: Credential): string[] {
   return [password, ...history.map((entry) => entry.password)];
 }
 
@@ -37,6 +37,25 @@ export function replacePassword(credential: Credential, password: string, now: s
       ...credential.history.filter((entry) => entry.password !== password),
     ],
     isSavedInBrowser: false,
+  };
+}
+
+/**
+ * Like `replacePassword`, for a `password` from a file. The file can be older than a refresh, so a replaced
+ * password that no browser has becomes a candidate: the site may still have it.
+ */
+export function replaceWithImportedPassword(
+  credential: Credential,
+  password: string,
+  now: string,
+): Credential {
+  const replaced = replacePassword(credential, password, now);
+  if (credential.isSavedInBrowser) return replaced;
+  return {
+    ...replaced,
+    history: replaced.history.map((entry): HistoryEntry =>
+      entry.password === credential.password ? { ...entry, kind: 'candidate' } : entry,
+    ),
   };
 }
 

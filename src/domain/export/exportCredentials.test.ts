@@ -50,8 +50,6 @@ describe('exportCredentials', () => {
     { password: '\u00a0＝1+1' },
     { password: 'abc;=1+1' },
     { password: 'abc;"=1+1' },
-    { note: 'first\t=1+1' },
-    { note: 'first\n=1+1' },
   ])('omits and lists a login with %j', (overrides) => {
     const credential = buildRefreshed(overrides);
 
@@ -60,6 +58,12 @@ describe('exportCredentials', () => {
       exportedCredentials: [],
       omittedCredentials: [credential],
     });
+  });
+
+  it.each(['Codes:\n- 123', 'first\t=1+1', '=1+1'])('writes a login without its note %j', (note) => {
+    const { csvText } = exportCredentials([buildRefreshed({ password: 'new', note })]);
+
+    expect(csvText).toContain('"sam.k","new","",""');
   });
 
   it.each<Partial<Credential>>([
@@ -103,6 +107,7 @@ describe('importing the exported file', () => {
     ['an entry without a username', { username: '' }],
     ["a title in Safari's style", { name: 'northbank.example (sam.k)' }],
     ['a multi-line note', { note: 'First, "quoted"\r\nsecond\nthird' }],
+    ['a note that the file omits', { note: 'Codes:\n- 123' }],
     ['a padded password', { password: ' 007 ' }],
   ])('marks %s as saved and changes nothing else', (_description, overrides) => {
     const credential = buildRefreshed(overrides);

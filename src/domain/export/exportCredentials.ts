@@ -9,13 +9,14 @@ const LINE_ENDING = '\r\n';
 interface CredentialExport {
   csvText: string;
   exportedCredentials: Credential[];
-  /** Not in `csvText`, because a spreadsheet would run one of their values as a formula. */
+  /** Not in `csvText`, because a spreadsheet would run their name, URL, username or password as a formula. */
   omittedCredentials: Credential[];
 }
 
 /**
  * Builds a CSV file of the credentials whose password is not yet saved in the browser. Values are exact:
  * escaping a formula would change the password that the browser imports, so such a row is omitted.
+ * A note that contains a formula is written as empty instead; it stays in the app.
  */
 export function exportCredentials(credentials: readonly Credential[]): CredentialExport {
   const exportedCredentials: Credential[] = [];
@@ -30,5 +31,5 @@ export function exportCredentials(credentials: readonly Credential[]): Credentia
 }
 
 function buildRow({ name, url, username, password, note }: Credential): string[] {
-  return [name, url, username, password, note, ''];
+  return [name, url, username, password, containsFormula(note) ? '' : note, ''];
 }

@@ -6,16 +6,19 @@ export const LENGTH_RANGE = { min: 8, max: 64 } as const;
 export const WORD_COUNT_RANGE = { min: 3, max: 10 } as const;
 export const SEPARATORS = ['-', '.', ' ', '_'] as const;
 
+const DEFAULT_LENGTH = 20;
+const DEFAULT_WORD_COUNT = 5;
+
 export const generatorSettingsSchema = v.object({
   mode: v.picklist(['password', 'passphrase']),
-  length: v.number(),
+  length: v.fallback(v.number(), DEFAULT_LENGTH),
   lower: v.boolean(),
   upper: v.boolean(),
   digits: v.boolean(),
   symbols: v.boolean(),
   symbolSet: v.picklist(['common', 'all']),
   avoidSimilar: v.boolean(),
-  words: v.number(),
+  words: v.fallback(v.number(), DEFAULT_WORD_COUNT),
   separator: v.picklist(SEPARATORS),
   capitalize: v.boolean(),
   addDigit: v.boolean(),
@@ -25,14 +28,14 @@ export type GeneratorSettings = v.InferOutput<typeof generatorSettingsSchema>;
 
 export const DEFAULT_GENERATOR_SETTINGS: GeneratorSettings = {
   mode: 'password',
-  length: 20,
+  length: DEFAULT_LENGTH,
   lower: true,
   upper: true,
   digits: true,
   symbols: true,
   symbolSet: 'common',
   avoidSimilar: false,
-  words: 5,
+  words: DEFAULT_WORD_COUNT,
   separator: '-',
   capitalize: false,
   addDigit: false,

@@ -1,3 +1,4 @@
+import { getAccountId } from '../credential/accountId';
 import type { Credential, HistoryEntry } from '../credential/credential';
 import { completeRefresh } from '../credential/passwordHistory';
 import type { LoginMatch } from './loginMatches';
@@ -33,10 +34,6 @@ export function completeExportedRefreshes(
       completedById.set(credential.id, completeRefresh(credential, newPassword, now));
   }
   return completedById;
-}
-
-function getAccountId(credential: Credential): string {
-  return credential.accountGroupId ?? credential.id;
 }
 
 /** Newest first. */

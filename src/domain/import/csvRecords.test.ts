@@ -5,7 +5,7 @@ describe('broken quoting', () => {
     ['no other quote', 'C,c.example,sam,third,'],
     ['a later quoted cell', '"C, Inc.",c.example,sam,third,'],
     ['a later cell that starts with a separator', '",C",c.example,sam,third,'],
-    ['a later stray quote', 'C,c.example,sam,third,5"'],
+    ['a later stray quote', 'C,c.example,sam,third,5" disk'],
   ];
   const BROKEN_ROWS = ['"A,a.example,sam,first,', 'A,a.example,sam,"first,', 'A,a.example,sam,first,"memo'];
 
@@ -18,6 +18,25 @@ describe('broken quoting', () => {
     });
   });
 
+  it.each(['"A,a.example,sam,first,', 'A,a.example,sam,"first,'])(
+    'in %j costs only that row when a later row ends with a stray quote',
+    (brokenRow) => {
+      expect(parseChromeRows(brokenRow, 'B,b.example,sam,second,5"')).toMatchObject({
+        rows: [{ password: 'second' }],
+        skippedRows: [{ rowNumber: 2, reason: 'brokenQuoting' }],
+      });
+    },
+  );
+
+  it('in a note costs only that row when a later note starts with a line break', () => {
+    const parsedExport = parseChromeRows('A,a.example,sam,first,"memo', 'B,b.example,sam,second,"\nmemo"');
+
+    expect(parsedExport).toMatchObject({
+      rows: [{ password: 'second', note: '\nmemo' }],
+      skippedRows: [{ rowNumber: 2, reason: 'brokenQuoting' }],
+    });
+  });
+
   it.each([
     ['text after a closing quote', 'B,b.example,sam,"sec"ond,'],
     ['a file that ends inside a quoted cell', 'B,b.example,sam,"sec'],
@@ -26,13 +45,24 @@ describe('broken quoting', () => {
 
     expect(skippedRows).toEqual([{ rowNumber: 3, reason: 'brokenQuoting' }]);
   });
+});
 
-  it.each(['one\r\n\r\ntwo', 'Codes:\n11,22,33,44,55', 'See:\nfirst, https://a.example, then, call'])(
-    'does not mistake the multi-line note %j for rows',
-    (note) => {
-      expect(parseChromeRows(`A,a.example,sam,first,"${note}"`).rows).toMatchObject([{ note }]);
-    },
-  );
+describe.each([
+  'one\r\n\r\ntwo',
+  'Codes:\n11,22,33,44,55',
+  'Payments\nJan,12.50,paid,card',
+  'DNS\n8.8.8.8,8.8.4.4,1.1.1.1,1.0.0.1',
+  'Before:\nBank,https://old.example,sam,old\nend',
+])('the multi-line note %j', (note) => {
+  const row = `A,a.example,sam,first,"${note}"`;
+
+  it('is read exactly', () => {
+    expect(parseChromeRows(row)).toMatchObject({ rows: [{ note }], skippedRows: [] });
+  });
+
+  it('is read exactly when another row has broken quoting', () => {
+    expect(parseChromeRows(row, 'B,b.example,sam,"second,').rows).toMatchObject([{ note }]);
+  });
 });
 
 it('does not mistake the cells after a multi-line note for a row', () => {

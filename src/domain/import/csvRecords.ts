@@ -18,8 +18,8 @@ interface SplitOptions {
   columnCount: number;
   firstRowNumber: number;
   maxRecordCount: number;
-  /** Tells a row that an unclosed quote has absorbed from a line of a multi-line cell. */
-  isDataRow: (line: string) => boolean;
+  /** True when the multi-line `recordText` is several rows that an unclosed quote has joined. */
+  hasAbsorbedRows: (recordText: string) => boolean;
 }
 
 export const LINE_BREAK_PATTERN = /\r\n?|\n/;
@@ -36,7 +36,7 @@ const QUOTED_CELL_PATTERN = new RegExp(`"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_
  * quote it reads the following rows into the same cell. Here a malformed record ends with its first line.
  */
 export function splitRecords(text: string, options: SplitOptions): CsvRecord[] | null {
-  const { dialect, columnCount, firstRowNumber, maxRecordCount, isDataRow } = options;
+  const { dialect, columnCount, firstRowNumber, maxRecordCount, hasAbsorbedRows } = options;
   const patterns = createPatterns(dialect, columnCount);
   const records: CsvRecord[] = [];
 
@@ -46,7 +46,7 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
       return { rowNumber, text: line, isWellFormed: true };
     }
     const multiLineText = matchAt(patterns.multiLineRecord, text, offset);
-    if (multiLineText === undefined || listContinuationLines(multiLineText).some(isDataRow)) {
+    if (multiLineText === undefined || hasAbsorbedRows(multiLineText)) {
       return { rowNumber, text: line, isWellFormed: false };
     }
     return { rowNumber, text: multiLineText, isWellFormed: true };
@@ -84,6 +84,11 @@ export function parseCells(recordTexts: readonly string[], dialect: CsvDialect):
   return data.slice(1, recordTexts.length + 1);
 }
 
+/** Returns the text between the quotes of each quoted cell of `recordText`, not unescaped. */
+export function listQuotedCells(recordText: string): string[] {
+  return (recordText.match(QUOTED_CELL_PATTERN) ?? []).map((cell) => cell.slice(1, -1));
+}
+
 function createPatterns(
   { separator, isPadded }: CsvDialect,
   columnCount: number,
@@ -119,12 +124,6 @@ function countLineBreaks(text: string): number {
 function getCellSource(separator: string, excludedFromUnquoted: string): string {
   const unquotedCell = `[^"${separator}\\r\\n][^${excludedFromUnquoted}${separator}\\r\\n]*`;
   return `(?:${QUOTED_CELL_PATTERN.source} *|${unquotedCell}|)`;
-}
-
-/** Returns the lines that start inside a quoted cell of `recordText`, each up to the end of that cell. */
-function listContinuationLines(recordText: string): string[] {
-  const quotedCells = recordText.match(QUOTED_CELL_PATTERN) ?? [];
-  return quotedCells.flatMap((cell) => cell.slice(1, -1).split(LINE_BREAK_PATTERN).slice(1));
 }
 
 function matchAt(stickyPattern: RegExp, text: string, offset: number): string | undefined {

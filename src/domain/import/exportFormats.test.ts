@@ -75,6 +75,8 @@ describe('export formats', () => {
       'memo\nOther websites: https://b.example/',
     ],
     ['a.example, b.example, c.example', 'a.example', 'memo\nOther websites: b.example, c.example'],
+    ['a.example,192.168.1.1', 'a.example', 'memo\nOther websites: 192.168.1.1'],
+    ['https://a.example/@51.5,0.12,15z', 'https://a.example/@51.5,0.12,15z', 'memo'],
     ['https://a.example/?ids=1,2', 'https://a.example/?ids=1,2', 'memo'],
   ])('uses the first URL of %j and retains the others in the note', (urlList, url, note) => {
     const bytes = encodeLines(

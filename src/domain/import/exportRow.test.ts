@@ -37,6 +37,7 @@ describe('field values', () => {
     ],
     ['a javascript: URL', 'Script,javascript:alert(1),sam,x', { url: 'javascript:alert(1)', host: '' }],
     ['an unnamed app', ',android://aGFzaA==@example.shop.app/,sam,x', { name: 'example.shop.app' }],
+    ['a trailing separator', 'Shop,shop.example,sam,x,memo,', { password: 'x', note: 'memo' }],
     ['only a username', ',,sam,x', { name: 'sam' }],
     ['only a password', ',,,x', { name: 'Unnamed login' }],
   ])('reads a row with %s', (_description, row, expected) => {
@@ -66,6 +67,10 @@ describe('skipped rows', () => {
     ['extraCells', 'Shop,shop.example,sam,sec,ret,'],
     ['spreadsheetValue', 'Shop,shop.example,sam,1.23457E+15,'],
     ['spreadsheetValue', 'Shop,shop.example,sam,#NAME?,'],
+    ['spreadsheetValue', 'Shop,shop.example,sam,1.00E+05,'],
+    ['spreadsheetValue', 'Shop,shop.example,sam,#ERROR!,'],
+    ['spreadsheetValue', 'Shop,shop.example,sam,Err:509,'],
+    ['firefoxAccount', ',chrome://FirefoxAccounts,id,keys,'],
     ['repeatedHeader', CHROME_HEADER],
   ])('reports %s for %j', (reason, row) => {
     expect(parseChromeRows(VALID_ROW, row).skippedRows).toEqual([{ rowNumber: 3, reason }]);
@@ -98,7 +103,7 @@ describe('skipped rows', () => {
 });
 
 describe('repeated rows', () => {
-  it('folds rows with the same host, username and password', () => {
+  it('merges rows with the same host, username and password', () => {
     const parsedExport = parseChromeRows(
       'A,https://www.shop.example/,Sam,x',
       'B,http://shop.example/b,sam,x',

@@ -1,13 +1,17 @@
 import { getSiteHost } from '../site/site';
-import { type ExportHeader, readField } from './exportHeader';
+import type { ExportHeader } from './exportHeader';
 import type { ExportRow, SkipReason } from './parsedExport';
+import { readField } from './readField';
 
 /** Safari's username for a site on which the user declined to save; `\s` includes the no-break space. */
 const NEVER_SAVED_PATTERN = /^Passwords\snot\ssaved$/;
-/** What a spreadsheet writes for a number of 12 or more digits, or for text that it ran as a formula. */
-const SPREADSHEET_VALUE_PATTERN = /^(?:\d[.,]\d{1,5}E\+(?:1[1-9]|[2-9]\d)|#NAME\?|#VALUE!|#REF!|#DIV\/0!)$/;
-/** A comma that precedes a scheme or a host; any other comma is part of a URL. */
-const URL_LIST_SEPARATOR_PATTERN = /,\s*(?=[\w+-]+(?:\.|:\/\/))/;
+/** What a spreadsheet writes for text that it read as a long or scientific number, or ran as a formula. */
+const SPREADSHEET_VALUE_PATTERN =
+  /^(?:\d[.,]\d{1,5}E[+-]\d{2,3}|#NAME\?|#(?:VALUE|REF|DIV\/0|ERROR)!|Err:\d{3})$/;
+/** A comma that precedes a scheme, a host name or an IPv4 address; any other comma is part of a URL. */
+const URL_LIST_SEPARATOR_PATTERN = /,\s*(?=[\w+-]+:\/\/|[\w.-]+\.[A-Za-z]{2}|(?:\d{1,3}\.){3}\d)/;
+/** Firefox exports its sync keys as the password of a row with this URL. */
+const FIREFOX_ACCOUNT_URL = 'chrome://FirefoxAccounts';
 
 /** Returns the login in `cells`, or the reason why they hold none. */
 export function readExportRow(
@@ -22,6 +26,7 @@ export function readExportRow(
   if (SPREADSHEET_VALUE_PATTERN.test(password)) return 'spreadsheetValue';
 
   const url = readField(cells, fieldIndexes.url).trim();
+  if (url === FIREFOX_ACCOUNT_URL) return 'firefoxAccount';
   const isHeader =
     description.fieldColumns.password.includes(password.toLowerCase()) &&
     description.fieldColumns.url.includes(url.toLowerCase());

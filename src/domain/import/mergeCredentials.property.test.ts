@@ -31,6 +31,10 @@ const credential = fc
     ),
     accountGroupId: fc.constantFrom(null, 'group'),
     isSavedInBrowser: fc.boolean(),
+    importedLoginKey: fc.option(
+      fc.record(loginFields).map((fields) => getLoginKey(buildCredential(fields))),
+      { freq: 2 },
+    ),
   })
   .map((fields) =>
     buildCredential({
@@ -55,7 +59,8 @@ function createIdSequence(firstIndex: number): () => string {
 }
 
 function listLoginPasswords(entry: Credential): string[] {
-  return [entry, ...entry.history].map((holder) => getLoginKey(entry) + holder.password);
+  const keys = [getLoginKey(entry), entry.importedLoginKey ?? getLoginKey(entry)];
+  return keys.flatMap((key) => [entry, ...entry.history].map((holder) => key + holder.password));
 }
 
 function serializeWithoutIds(entries: Credential[]): string[] {

@@ -1,11 +1,10 @@
 import type { ChangeContext } from '../changeContext';
 import type { Credential, ExportFormat } from '../credential/credential';
 import { findDivergedGroupIds } from '../credential/divergedGroups';
-import { replacePassword } from '../credential/passwordHistory';
+import { replaceWithImportedPassword } from '../credential/passwordHistory';
 import { completeExportedRefreshes } from './completeExportedRefreshes';
 import { LINE_BREAK_PATTERN } from './csvRecords';
 import { findLoginMatches, type LoginMatch } from './loginMatches';
-import { redirectEditedRows } from './mergeEditedLogins';
 import type { ExportRow, ParsedExport } from './parsedExport';
 
 export interface MergeOutcome {
@@ -21,6 +20,8 @@ interface MergeState {
   completedById: ReadonlyMap<string, Credential>;
   mergedById: Map<string, Credential>;
   outcomesByRow: Map<ExportRow, MergeOutcome>;
+  /** The credentials whose current or history password is in a row of theirs. */
+  matchedIds: Set<string>;
   updatedIds: Set<string>;
 }
 
@@ -34,7 +35,7 @@ export function mergeCredentials(
   parsedExport: ParsedExport,
   context: ChangeContext,
 ): { credentials: Credential[]; outcomes: MergeOutcome[] } {
-  const rows = redirectEditedRows(credentials, parsedExport.rows);
+  const { rows } = parsedExport;
   const matches = findLoginMatches(credentials, rows);
   // Refreshes complete first, because they also change the group members that have other login keys.
   const completedById = completeExportedRefreshes(credentials, matches, context.now);
@@ -43,9 +44,11 @@ export function mergeCredentials(
     completedById,
     mergedById: new Map(completedById),
     outcomesByRow: new Map(),
+    matchedIds: new Set(),
     updatedIds: new Set(),
   };
-  for (const match of matches) mergeLogin(match, state);
+  for (const match of matches) mergeKnownPasswords(match, state);
+  mergeUnknownPasswords(matches, state);
 
   const mergedCredentials = separateDivergedMembers(
     credentials.map((credential) => state.mergedById.get(credential.id) ?? credential),
@@ -65,16 +68,15 @@ export function mergeCredentials(
   return { credentials: mergedCredentials, outcomes };
 }
 
-/** Records in `state` the outcome of each row of `match` that belongs to a stored credential. */
-function mergeLogin({ credentials, rowsByPassword }: LoginMatch, state: MergeState): void {
-  const { completedById, mergedById, outcomesByRow } = state;
-  const unmatchedCredentials: Credential[] = [];
+/** Records in `state` the outcome of each row of `match` whose password a stored credential has or had. */
+function mergeKnownPasswords({ credentials, rowsByPassword }: LoginMatch, state: MergeState): void {
+  const { completedById, mergedById, outcomesByRow, matchedIds } = state;
 
   for (const storedCredential of credentials) {
-    const credential = completedById.get(storedCredential.id) ?? storedCredential;
+    const credential = mergedById.get(storedCredential.id) ?? storedCredential;
     const currentRow = rowsByPassword.get(credential.password);
     if (currentRow) {
-      const kind = credential === storedCredential ? 'unchanged' : 'completed';
+      const kind = completedById.has(credential.id) ? 'completed' : 'unchanged';
       mergedById.set(credential.id, markSavedInBrowser(credential, currentRow));
       outcomesByRow.set(currentRow, createOutcome(kind, currentRow, credential));
     }
@@ -83,17 +85,32 @@ function mergeLogin({ credentials, rowsByPassword }: LoginMatch, state: MergeSta
     for (const row of staleRows) {
       if (!outcomesByRow.has(row)) outcomesByRow.set(row, createOutcome('stale', row, credential));
     }
-    if (!currentRow && staleRows.length === 0) unmatchedCredentials.push(credential);
+    if (currentRow || staleRows.length > 0) matchedIds.add(credential.id);
+  }
+}
+
+/**
+ * Updates each credential that is the only unmatched one of a login and has exactly one unmatched row.
+ * With several unmatched rows or credentials the pairing is unknown, so the rows are added instead.
+ */
+function mergeUnknownPasswords(matches: readonly LoginMatch[], state: MergeState): void {
+  const { mergedById, outcomesByRow, matchedIds, updatedIds } = state;
+  const unmatchedRowsByCredential = new Map<Credential, ExportRow[]>();
+  for (const { credentials, rowsByPassword } of matches) {
+    const credential = getOnlyElement(credentials.filter(({ id }) => !matchedIds.has(id)));
+    if (!credential) continue;
+    const rows = [...rowsByPassword.values()].filter((row) => !outcomesByRow.has(row));
+    unmatchedRowsByCredential.set(credential, rows.concat(unmatchedRowsByCredential.get(credential) ?? []));
   }
 
-  // With several unmatched rows or credentials the pairing is unknown, so the rows are added instead.
-  const credential = getOnlyElement(unmatchedCredentials);
-  if (!credential?.host) return;
-  const row = getOnlyElement([...rowsByPassword.values()].filter((entry) => !outcomesByRow.has(entry)));
-  if (!row) return;
-  mergedById.set(credential.id, updateCredential(credential, row, state.now));
-  state.updatedIds.add(credential.id);
-  outcomesByRow.set(row, createOutcome('updated', row, credential));
+  for (const [storedCredential, rows] of unmatchedRowsByCredential) {
+    const row = getOnlyElement(rows);
+    if (!row?.host) continue;
+    const credential = mergedById.get(storedCredential.id) ?? storedCredential;
+    mergedById.set(credential.id, updateCredential(credential, row, state.now));
+    updatedIds.add(credential.id);
+    outcomesByRow.set(row, createOutcome('updated', row, credential));
+  }
 }
 
 /** An updated credential leaves its account group, unless the whole group received the same password. */
@@ -107,7 +124,7 @@ function separateDivergedMembers(credentials: Credential[], updatedIds: Readonly
   });
 }
 
-function getOnlyElement<Element>(elements: readonly Element[]): Element | undefined {
+function getOnlyElement<Item>(elements: readonly Item[]): Item | undefined {
   return elements.length === 1 ? elements[0] : undefined;
 }
 
@@ -118,7 +135,10 @@ function markSavedInBrowser(credential: Credential, row: ExportRow): Credential 
 }
 
 function updateCredential(credential: Credential, row: ExportRow, now: string): Credential {
-  const updatedCredential = markSavedInBrowser(replacePassword(credential, row.password, now), row);
+  const updatedCredential = markSavedInBrowser(
+    replaceWithImportedPassword(credential, row.password, now),
+    row,
+  );
   return { ...updatedCredential, status: 'todo' };
 }
 
@@ -142,6 +162,7 @@ function createCredential(row: ExportRow, source: ExportFormat, context: ChangeC
     password: row.password,
     note: row.note,
     source,
+    importedLoginKey: null,
     importedAt: context.now,
     updatedAt: context.now,
     status: 'todo',

@@ -1,8 +1,8 @@
-import { getSiteHost } from '../site/site';
+import { createAbsorbedRowsCheck } from './absorbedRows';
 import { type CsvRecord, parseCells, splitRecords } from './csvRecords';
-import { type ExportHeader, readField } from './exportHeader';
+import { deduplicateRows } from './deduplicateRows';
+import type { ExportHeader } from './exportHeader';
 import { readExportRow } from './exportRow';
-import { foldRepeatedRows } from './foldRepeatedRows';
 import { MAX_ROW_COUNT } from './importLimits';
 import type { ExportRow, ReadResult, SkippedRow, SkipReason } from './parsedExport';
 
@@ -14,12 +14,13 @@ export function parseExportText(text: string, header: ExportHeader): ReadResult 
   if (header.fieldIndexes.password.length > 1) {
     return { kind: 'refused', error: { kind: 'duplicatePasswordColumn' } };
   }
-  const records = splitRecords(text.slice(header.bodyOffset), {
+  const bodyText = text.slice(header.bodyOffset);
+  const records = splitRecords(bodyText, {
     dialect: header.dialect,
     columnCount: header.columnNames.length,
     firstRowNumber: header.rowNumber + 1,
     maxRecordCount: MAX_ROW_COUNT,
-    isDataRow: (line) => resemblesLoginRow(line, header),
+    hasAbsorbedRows: createAbsorbedRowsCheck(bodyText, header),
   });
   if (!records) return { kind: 'refused', error: { kind: 'tooManyRows' } };
 
@@ -34,7 +35,7 @@ export function parseExportText(text: string, header: ExportHeader): ReadResult 
   }
   return {
     kind: 'parsed',
-    parsedExport: { format: header.description.format, rowCount, skippedRows, ...foldRepeatedRows(rows) },
+    parsedExport: { format: header.description.format, rowCount, skippedRows, ...deduplicateRows(rows) },
   };
 }
 
@@ -75,19 +76,11 @@ function createExtraCellsCheck(
 ): (cells: readonly string[]) => boolean {
   const namedColumnCount = columnNames.map((name) => name !== '').lastIndexOf(true) + 1;
   const longRowCount = cellsByRecord.filter((cells) => cells.length > columnNames.length).length;
-  const hasTrailingSeparators = longRowCount > Math.max(1, cellsByRecord.length / 2);
+  const hasTrailingSeparators = longRowCount > cellsByRecord.length / 2;
 
   return (cells) => {
     if (cells.length <= namedColumnCount) return false;
     if (cells.length > columnNames.length && !hasTrailingSeparators) return true;
     return cells.slice(namedColumnCount).some((cell) => cell.trim() !== '');
   };
-}
-
-/** True when `line` has about as many cells as the header, a URL in the URL column, and a password. */
-function resemblesLoginRow(line: string, { dialect, columnNames, fieldIndexes }: ExportHeader): boolean {
-  const cells = line.split(dialect.isPadded ? `${dialect.separator} ` : dialect.separator);
-  if (cells.length < columnNames.length - 2) return false;
-  const url = readField(cells, fieldIndexes.url);
-  return !url.startsWith(' ') && getSiteHost(url) !== '' && readField(cells, fieldIndexes.password) !== '';
 }

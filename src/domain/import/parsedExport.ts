@@ -15,6 +15,7 @@ export interface ExportRow {
 const SKIP_REASON_DESCRIPTIONS = {
   emptyPassword: 'No password saved',
   neverSaved: 'Set to never save a password',
+  firefoxAccount: 'Firefox’s own sync data, not a login',
   brokenQuoting: 'A quotation mark is missing or misplaced',
   undecodableBytes: 'Unreadable characters (not saved as UTF-8)',
   extraCells: 'More values than columns',
@@ -36,7 +37,7 @@ export interface ParsedExport {
   /** No two have the same login key and password. */
   rows: ExportRow[];
   skippedRows: SkippedRow[];
-  /** Rows that were folded into an earlier row with the same login key and password. */
+  /** Rows that were merged into an earlier row with the same login key and password. */
   repeatedRows: { rowNumber: number; name: string }[];
 }
 

@@ -5,7 +5,6 @@ import {
   encodeLines,
   encodeText,
   formatCsv,
-  parseChromeRows,
   parseExport,
   quoteCell,
   SAFARI_HEADER,
@@ -21,7 +20,20 @@ const anyCharacter = fc
   .filter((text) => text !== '\ufffd');
 const cellText = (minLength: number) =>
   fc.string({ unit: fc.oneof(syntaxCharacter, anyCharacter), minLength });
-const logins = fc.array(fc.record({ username: cellText(0), password: cellText(1), note: cellText(0) }), {
+const rowLikeLine = fc
+  .tuple(
+    fc.constantFrom(
+      ['Jan', '12.50', 'paid', 'card'],
+      ['8.8.8.8', '8.8.4.4', '1.1.1.1', '1.0.0.1'],
+      ['Bank', 'https://bank.example/', 'sam', 'old', ''],
+    ),
+    fc.constantFrom(',', '; ', '\t'),
+  )
+  .map(([cells, separator]) => cells.join(separator));
+const noteText = fc
+  .array(fc.oneof(cellText(0), rowLikeLine), { maxLength: 4 })
+  .map((lines) => lines.join('\n'));
+const logins = fc.array(fc.record({ username: cellText(0), password: cellText(1), note: noteText }), {
   minLength: 1,
 });
 
@@ -79,7 +91,10 @@ describe('readExportFile', () => {
 
   it('reads the row that follows arbitrary CSV syntax', () => {
     const property = fc.property(fc.string({ unit: syntaxCharacter, maxLength: 40, size: 'max' }), (text) => {
-      const { rows } = parseChromeRows(text, 'Shop,https://shop.example/,sam,secret,', text);
+      // With a note column, the row could be a line of a well-formed note.
+      const header = 'name,url,username,password';
+
+      const { rows } = parseExport(encodeLines(header, text, 'Shop,https://shop.example/,sam,secret', text));
 
       expect(rows).toContainEqual(expect.objectContaining({ host: 'shop.example', password: 'secret' }));
     });

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { zipSync } from 'fflate';
 import {
   encodeLines,
@@ -10,6 +11,11 @@ import { MAX_CSV_BYTE_COUNT, MAX_ZIP_BYTE_COUNT } from './importLimits';
 
 const EXPORT = encodeLines(SAFARI_HEADER, 'Shop,https://shop.example/,sam,secret');
 const OTHER_CSV = encodeLines('date,title', '2027-01-01,Shop');
+const LONG_EXPORT = new Uint8Array([
+  ...EXPORT,
+  ...encodeLines('', ...Array.from({ length: 9000 }, (_, index) => `,,,${index}`)),
+]);
+const CHECKSUM_OFFSET = 16;
 const ORIGINAL_SIZE_OFFSET = 24;
 
 /** Returns a ZIP whose directory declares `byteCount` as the inflated size of its first member. */
@@ -44,13 +50,17 @@ describe('a ZIP', () => {
 
   it('is refused by the declared size of its member, without inflating it', () => {
     // Inflating this member would give a valid export.
-    const member = new Uint8Array([
-      ...EXPORT,
-      ...encodeLines('', ...Array.from({ length: 9000 }, (_, index) => `,,,${index}`)),
-    ]);
-    const zip = buildZipWithDeclaredSize({ 'Passwords.csv': member }, MAX_CSV_BYTE_COUNT + 1);
+    const zip = buildZipWithDeclaredSize({ 'Passwords.csv': LONG_EXPORT }, MAX_CSV_BYTE_COUNT + 1);
 
     expect(getImportError(zip)).toEqual({ kind: 'csvTooLarge' });
+  });
+
+  it('is refused when the declared size is impossibly small for the compressed size', () => {
+    // Inflating and truncating this member would give a valid export with a matching checksum.
+    const zip = Buffer.from(buildZipWithDeclaredSize({ 'Passwords.csv': LONG_EXPORT }, EXPORT.length));
+    zip.writeUInt32LE(crc32(EXPORT), zip.indexOf('PK\x01\x02') + CHECKSUM_OFFSET);
+
+    expect(getImportError(new Uint8Array(zip))).toEqual({ kind: 'unreadableZip' });
   });
 
   it('is refused when its member is longer than declared', () => {

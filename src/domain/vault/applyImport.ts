@@ -1,4 +1,5 @@
 import type { ChangeContext } from '../changeContext';
+import { getAccountId } from '../credential/accountId';
 import type { Credential } from '../credential/credential';
 import { hasUnsavedPassword } from '../credential/passwordHistory';
 import { mergeCredentials, type MergeOutcome } from '../import/mergeCredentials';
@@ -31,7 +32,7 @@ function listCompletedAccounts(
   const credentialIdsByAccount = new Map(
     credentials
       .filter(({ id }) => completedIds.has(id))
-      .map(({ id, accountGroupId }) => [accountGroupId ?? id, id]),
+      .map((credential) => [getAccountId(credential), credential.id]),
   );
   return [...credentialIdsByAccount.values()];
 }

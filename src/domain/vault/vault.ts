@@ -6,11 +6,14 @@ import { refreshEventSchema } from '../progress/refreshEvent';
 const clipboardDeadlineSchema = v.object({
   /** SHA-1 of the copied text, which identifies it without another stored copy. */
   textDigest: v.string(),
-  /** Epoch milliseconds. */
-  copiedAt: v.number(),
+  /** Epoch milliseconds. The fallback is an expired deadline. */
+  copiedAt: v.fallback(v.number(), 0),
 });
 
-/** Everything that the app stores. A change to this schema needs a new format version and a migration. */
+/**
+ * Everything that the app stores. A change to this schema needs a new format version and a migration.
+ * Every number has a fallback: JSON stores a non-finite one as null, which would make the vault unreadable.
+ */
 export const vaultSchema = v.object({
   /** In no particular order. */
   credentials: v.array(credentialSchema),

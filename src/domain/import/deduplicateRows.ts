@@ -1,8 +1,8 @@
 import { getLoginKey } from './loginKey';
 import type { ExportRow, ParsedExport } from './parsedExport';
 
-/** Folds rows with the same login key and password into the first one, which receives all their notes. */
-export function foldRepeatedRows(allRows: readonly ExportRow[]): Pick<ParsedExport, 'rows' | 'repeatedRows'> {
+/** Merges rows with the same login key and password into the first one, which receives all their notes. */
+export function deduplicateRows(allRows: readonly ExportRow[]): Pick<ParsedExport, 'rows' | 'repeatedRows'> {
   const firstRowsByKey = new Map<string, ExportRow>();
   const firstRows: ExportRow[] = [];
   const notesByFirstRow = new Map<ExportRow, Set<string>>();
