@@ -1,7 +1,7 @@
 import type { Credential, HistoryEntry, PendingPassword } from './credential';
 
 /** Returns the current password of `credential`, then those of its history. */
-function listPasswords({ password, history }: Credential): string[] {
+export function listPasswords({ password, history }: Credential): string[] {
   return [password, ...history.map((entry) => entry.password)];
 }
 
