@@ -54,8 +54,11 @@ export const credentialSchema = v.object({
   /** True when `status` is done with the password unchanged. */
   isKept: v.boolean(),
   breachState: v.picklist(['pending', 'checked', 'error']),
-  /** The last known count for `password`; a failed re-check does not reset it. */
-  breachCount: v.fallback(v.number(), 0),
+  /**
+   * The last known count for `password`; a failed re-check does not reset it. The fallback is not 0, which
+   * would show a breached password as healthy.
+   */
+  breachCount: v.fallback(v.number(), 1),
   breachCheckedAt: v.nullable(v.string()),
   /** The result of the dictionary pattern check, stored because it is costly. */
   patternResult: v.picklist(['pending', 'none', 'commonPattern', 'decoratedWord']),

@@ -8,7 +8,7 @@ it('reads a vault in which every number was stored as non-finite', () => {
   );
 
   expect(v.parse(vaultSchema, JSON.parse(storedText))).toMatchObject({
-    credentials: [{ breachCount: 0, passwordPolicy: { maxLength: 12 } }, { breachCount: 0 }],
+    credentials: [{ breachCount: 1, passwordPolicy: { maxLength: 12 } }, { breachCount: 1 }],
     generatorSettings: { length: 20, words: 5 },
     clipboardDeadline: { copiedAt: 0 },
   });
