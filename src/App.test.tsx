@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createAdapters, launchApp, launchEmptyApp, remountApp, renderApp } from '../test/app/renderApp';
 import { BANK } from '../test/app/sampleLogins';
 import { getButton, getHeading, getQueueRow, listQueueNames } from '../test/app/screenQueries';
@@ -72,6 +73,15 @@ describe('app lock', () => {
     await lockApp(adapters);
     return adapters;
   }
+
+  it('takes the back button on Android only', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+    await launchLockedApp('cancelled');
+
+    await fireEvent(getHeading('Locked'), 'requestClose');
+
+    expect(exitApp).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  });
 
   it.each([
     ['cancelled', 'Locked'],

@@ -37,11 +37,17 @@ describe('field values', () => {
     ],
     ['a javascript: URL', 'Script,javascript:alert(1),sam,x', { url: 'javascript:alert(1)', host: '' }],
     ['an unnamed app', ',android://aGFzaA==@example.shop.app/,sam,x', { name: 'example.shop.app' }],
-    ['a trailing separator', 'Shop,shop.example,sam,x,memo,', { password: 'x', note: 'memo' }],
+
     ['only a username', ',,sam,x', { name: 'sam' }],
     ['only a password', ',,,x', { name: 'Unnamed login' }],
   ])('reads a row with %s', (_description, row, expected) => {
     expect(parseChromeRows(row).rows).toMatchObject([expected]);
+  });
+
+  it('skips the only row with a surplus cell, whose password may contain the separator', () => {
+    expect(
+      parseChromeRows('Shop,shop.example,sam,pass,word,', 'Mail,mail.example,sam,x,').skippedRows,
+    ).toEqual([{ rowNumber: 2, reason: 'extraCells' }]);
   });
 
   it.each([

@@ -129,6 +129,15 @@ describe('a row with an outdated password', () => {
 });
 
 describe('a row with an unknown password', () => {
+  it('is added when a stale row already matches the credential', () => {
+    const credential = buildCredential({ history: buildHistory('old', 'previous') });
+
+    expect(mergeRows([credential], { password: 'old' }, { password: 'other' }).kinds).toEqual([
+      'stale',
+      'added',
+    ]);
+  });
+
   it('updates the only unmatched credential', () => {
     const credentials = [buildCredential({ password: 'matched' }), buildCredential({ password: 'old' })];
 

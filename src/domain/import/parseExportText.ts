@@ -68,7 +68,7 @@ function readRecords(
 
 /**
  * An unquoted separator shifts the following cells, so the password cell may hold the wrong text. Even an
- * empty surplus cell indicates that, unless most rows end with one.
+ * empty surplus cell indicates that, unless most rows end with one. A single row cannot show which it is.
  */
 function createExtraCellsCheck(
   cellsByRecord: readonly string[][],
@@ -76,7 +76,7 @@ function createExtraCellsCheck(
 ): (cells: readonly string[]) => boolean {
   const namedColumnCount = columnNames.map((name) => name !== '').lastIndexOf(true) + 1;
   const longRowCount = cellsByRecord.filter((cells) => cells.length > columnNames.length).length;
-  const hasTrailingSeparators = longRowCount > cellsByRecord.length / 2;
+  const hasTrailingSeparators = longRowCount > Math.max(1, cellsByRecord.length / 2);
 
   return (cells) => {
     if (cells.length <= namedColumnCount) return false;

@@ -15,13 +15,14 @@ import { recordCandidate } from './pendingPassword';
 
 /** Returns `snapshot` with the edits of `current` and with every password that `current` has gained. */
 function revertToSnapshot(current: Credential, snapshot: Credential, now: string): Credential {
-  const { url, host, username, note, accountGroupId, passwordPolicy } = current;
+  const { url, host, username, importedLoginKey, note, accountGroupId, passwordPolicy } = current;
   const updatedAt = current.updatedAt === now ? snapshot.updatedAt : current.updatedAt;
   let reverted: Credential = {
     ...snapshot,
     url,
     host,
     username,
+    importedLoginKey,
     note,
     accountGroupId,
     passwordPolicy,
