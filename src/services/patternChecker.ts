@@ -62,6 +62,10 @@ export function createPatternChecker({ clock }: Pick<Adapters, 'clock'>): Patter
 
       matcherPromise ??= loadPatternMatcher(async () => {
         if (isSliceOver()) await startNextSlice();
+      }).catch((error: unknown) => {
+        // The next check loads again.
+        matcherPromise = undefined;
+        throw error;
       });
       const matchPattern = await matcherPromise;
       for (const password of new Set(passwords)) {

@@ -1,3 +1,4 @@
+import { isBreachedOrReused } from '../audit/findings';
 import type { QueueItem } from '../queue/buildQueue';
 import { getSignInDomains } from './emailProviders';
 import { parseRegistrableDomain } from './registrableDomain';
@@ -18,7 +19,7 @@ export function findPrimaryEmailCredential(
 
   const item = queue.find(
     (candidate) =>
-      isAtRisk(candidate) &&
+      isOpenAndAtRisk(candidate) &&
       isHostOnDomains(candidate.credential.host, signInDomains) &&
       [address, localPart].includes(candidate.credential.username.toLowerCase()),
   );
@@ -42,11 +43,11 @@ function findMostUsedAddress(queue: readonly QueueItem[]): { address: string; us
   return mostUsed;
 }
 
-function isAtRisk({ credential, findings }: QueueItem): boolean {
-  return credential.status !== 'done' && (findings.breachCount > 0 || findings.reusedCount > 0);
+function isOpenAndAtRisk({ credential, findings }: QueueItem): boolean {
+  return credential.status !== 'done' && isBreachedOrReused(findings);
 }
 
 function isHostOnDomains(host: string, domains: readonly string[]): boolean {
-  // The substring test spares nearly every host the cost of parsing.
+  // Parsing is costly, so it runs only when `host` contains `domain` as a substring.
   return domains.some((domain) => host.includes(domain) && parseRegistrableDomain(host)?.domain === domain);
 }

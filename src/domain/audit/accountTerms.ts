@@ -1,13 +1,17 @@
 import type { Credential } from '../credential/credential';
-import { normalizeSpelling, truncateForAnalysis } from './baseWord';
 import { splitPassphrase } from './entropy';
 import type { GuessableReason } from './findings';
+import { hasRandomCase, hasSafariForm } from './generatedForm';
+import { normalizeSpelling } from './normalizeSpelling';
+import { truncateForAnalysis } from './truncateForAnalysis';
 
 const TERM_PATTERN = /[a-z\u00C0-\uFFFF]{4,}/g;
 /** Captures the part of an address before `@`, or a handle without its leading `@`. */
 const LOCAL_PART_PATTERN = /^@?([^@]*)/;
 /** A shorter term occurs by chance inside random passwords, so it counts only between non-letters. */
 const MIN_SUBSTRING_LENGTH = 5;
+/** A term of this length does not occur by chance, in any case or with any substitution. */
+const MIN_DISTINCTIVE_LENGTH = 7;
 /** Parts of names and hosts that do not identify a site. */
 const GENERIC_SITE_TERMS: ReadonlySet<string> = new Set([
   'account',
@@ -39,16 +43,24 @@ function listSiteTerms({ name, host }: Credential): string[] {
   return listTerms(`${host} ${name}`).filter((term) => !GENERIC_SITE_TERMS.has(term));
 }
 
+/** True when `password` looks generated and contains the short `term` only in a spelling other than `Term`. */
+function isChanceMatch(password: string, term: string): boolean {
+  if (term.length >= MIN_DISTINCTIVE_LENGTH) return false;
+  const capitalizedTerm = term.charAt(0).toUpperCase() + term.slice(1);
+  return (hasRandomCase(password) || hasSafariForm(password)) && !password.includes(capitalizedTerm);
+}
+
 /** Returns the reason when the password of `credential` contains its username or its site's name. */
 export function findAccountTermReason(credential: Credential): GuessableReason | null {
-  const { password } = credential;
   // The words of a generated passphrase are random, also when one of them equals a name.
-  if (splitPassphrase(password).length > 0) return null;
+  if (splitPassphrase(credential.password).length > 0) return null;
 
-  const normalizedPassword = normalizeSpelling(truncateForAnalysis(password));
+  const password = truncateForAnalysis(credential.password);
+  const normalizedPassword = normalizeSpelling(password);
   const isInPassword = (term: string): boolean =>
     normalizedPassword.includes(term) &&
-    (term.length >= MIN_SUBSTRING_LENGTH || listTerms(password).includes(term));
+    (term.length >= MIN_SUBSTRING_LENGTH || listTerms(password).includes(term)) &&
+    !isChanceMatch(password, term);
 
   if (listUsernameTerms(credential.username).some(isInPassword)) return 'containsUsername';
   if (listSiteTerms(credential).some(isInPassword)) return 'containsSiteName';

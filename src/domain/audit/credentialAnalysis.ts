@@ -19,29 +19,25 @@ export interface AnalyzedCredential {
 }
 
 /** Defers all Guessable work until the pattern check has finished, so that it never delays the first queue. */
-export function analyzeCredential(credential: Credential): AnalyzedCredential {
+function createAnalysis(credential: Credential, strength: PasswordStrength): CredentialAnalysis {
   const { password, patternResult } = credential;
-  const strength = assessPasswordStrength(password);
-  if (patternResult === 'pending') {
-    return { credential, analysis: { strength, baseWord: null, guessableReason: null } };
-  }
+  if (patternResult === 'pending') return { strength, baseWord: null, guessableReason: null };
 
   const patternReason = patternResult === 'none' ? null : patternResult;
   const guessableReason = strength.weak ? null : (findAccountTermReason(credential) ?? patternReason);
-  return { credential, analysis: { strength, baseWord: extractBaseWord(password), guessableReason } };
+  return { strength, baseWord: extractBaseWord(password), guessableReason };
 }
 
-/** As `analyzeCredential`, but retains the analysis of `previous` when no field that it reads has changed. */
-export function reanalyzeCredential(
-  credential: Credential,
-  previous?: AnalyzedCredential,
-): AnalyzedCredential {
+/** Retains the parts of the analysis of `previous`, an earlier state of `credential`, whose inputs are unchanged. */
+export function analyzeCredential(credential: Credential, previous?: AnalyzedCredential): AnalyzedCredential {
+  if (previous?.credential.password !== credential.password) {
+    return { credential, analysis: createAnalysis(credential, assessPasswordStrength(credential.password)) };
+  }
   const isCurrent =
-    previous !== undefined &&
-    previous.credential.password === credential.password &&
     previous.credential.patternResult === credential.patternResult &&
     previous.credential.username === credential.username &&
     previous.credential.name === credential.name &&
     previous.credential.host === credential.host;
-  return isCurrent ? { credential, analysis: previous.analysis } : analyzeCredential(credential);
+  const analysis = isCurrent ? previous.analysis : createAnalysis(credential, previous.analysis.strength);
+  return { credential, analysis };
 }

@@ -1,17 +1,41 @@
-import { extractStem, normalizeSpelling } from './baseWord';
-import { countUnknownTrigrams } from './trigrams';
+import { extractStem } from './baseWord';
+import { normalizeSpelling } from './normalizeSpelling';
+import { containsKnownWord, isCompound, isNonLatinWord, isPlainWord, isSubstitutedWord } from './wordForms';
 
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 17;
-/** The length of a full date. More digits and symbols than this can be strong by themselves. */
+/** More digits and symbols than this can be strong by themselves. */
 const MAX_DECORATION_LENGTH = 8;
-/** Names and compounds have rare spellings, so a word may have one unknown trigram per this many letters. */
-const LETTERS_PER_UNKNOWN_TRIGRAM = 5;
 
-/** Matches lowercase, capitalised and uppercase letters, or two lowercase words around a separator. */
-const PLAIN_WORD_PATTERN = /^(?:[A-Z]?[a-z]+(?:[-._@#][a-z]+)?|[A-Z]+)$/;
-/** Matches a lowercase or capitalised word with substitutions such as `@` for `a`. */
-const SUBSTITUTED_WORD_PATTERN = /^[A-Za-z][a-z01345@$]+$/;
+const YEAR = '(?:19|20)\\d\\d';
+const YEAR_PATTERN = new RegExp(YEAR);
+const DAY_OR_MONTH = '[0-3]?\\d';
+const DATE_SEPARATOR = '[-./_ ]';
+const DATE_PATTERN = new RegExp(
+  [
+    `(?:${DAY_OR_MONTH}${DATE_SEPARATOR}?){2}${YEAR}`,
+    `${YEAR}(?:${DATE_SEPARATOR}?${DAY_OR_MONTH}){2}`,
+    `(?:${DAY_OR_MONTH}${DATE_SEPARATOR}){2}\\d\\d`,
+    YEAR,
+  ].join('|'),
+  'g',
+);
+/** A date has about as many possible values as three random digits and symbols. */
+const DATE_PLACEHOLDER = '###';
+
+export interface Vocabulary {
+  words: ReadonlySet<string>;
+  /** Every sequence of three characters in `words`. */
+  trigrams: ReadonlySet<string>;
+}
+
+/** A year or a date in `decoration` counts as `DATE_PLACEHOLDER`. */
+function isDecorationShort(decoration: string): boolean {
+  return (
+    decoration.length <= MAX_DECORATION_LENGTH ||
+    decoration.replace(DATE_PATTERN, DATE_PLACEHOLDER).length <= MAX_DECORATION_LENGTH
+  );
+}
 
 /** Returns the first half of `stem` when the second half repeats it, and `stem` otherwise. */
 function removeRepetition(stem: string): string {
@@ -20,21 +44,23 @@ function removeRepetition(stem: string): string {
 }
 
 /**
- * True when `password` is a word, a compound or a name, with at most a few digits and symbols around it.
- * A word is recognized by being spelled with `knownTrigrams`, which covers far more than a bundled dictionary.
+ * True when `password`, which has no accents, is a word, a compound or a name, with at most a few digits and
+ * symbols around it.
  */
-export function isWordBased(password: string, knownTrigrams: ReadonlySet<string>): boolean {
+export function isWordBased(password: string, { words, trigrams }: Vocabulary): boolean {
   const stem = extractStem(password);
-  if (password.length - stem.length > MAX_DECORATION_LENGTH) return false;
   const word = removeRepetition(stem);
   if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) return false;
+  const decoration = password.replace(stem, '');
+  if (!isDecorationShort(decoration)) return false;
 
-  if (PLAIN_WORD_PATTERN.test(word)) {
-    const letters = word.toLowerCase().replace(/[^a-z]/, '');
-    return countUnknownTrigrams(letters, knownTrigrams) <= letters.length / LETTERS_PER_UNKNOWN_TRIGRAM;
-  }
-  // Random passwords have this form more often, so no unknown trigram is allowed.
-  return (
-    SUBSTITUTED_WORD_PATTERN.test(word) && countUnknownTrigrams(normalizeSpelling(word), knownTrigrams) === 0
-  );
+  if (isPlainWord(word, trigrams)) return true;
+  // Random passwords start with a digit far more often than chosen ones, so a prefix requires a listed word.
+  if (isSubstitutedWord(word, trigrams))
+    return password.startsWith(stem) || words.has(normalizeSpelling(word));
+  // The remaining forms are weaker evidence of a word, so without digits or symbols they are left to zxcvbn.
+  if (decoration === '') return false;
+  // Random letters can be spelled like a compound, but rarely also contain a word or come with a year.
+  if (isCompound(word, trigrams)) return containsKnownWord(word, words) || YEAR_PATTERN.test(decoration);
+  return isNonLatinWord(word);
 }

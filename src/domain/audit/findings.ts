@@ -16,6 +16,10 @@ export interface Findings {
   entropyBits: number;
 }
 
+export function isBreachedOrReused({ breachCount, reusedCount }: Findings): boolean {
+  return breachCount > 0 || reusedCount > 0;
+}
+
 /** In display order, most severe first. */
 export const FINDING_KINDS = ['breached', 'reused', 'weak', 'guessable', 'short', 'noSpecial'] as const;
 

@@ -5,7 +5,7 @@ import type { Findings } from './findings';
 import { createFindingsResolver } from './findingsResolver';
 
 function resolveAll(...overrides: Partial<Credential>[]): Findings[] {
-  const entries = overrides.map(buildCredential).map(analyzeCredential);
+  const entries = overrides.map(buildCredential).map((credential) => analyzeCredential(credential));
   const resolveFindings = createFindingsResolver(entries);
   return entries.map((entry) => resolveFindings(entry));
 }
@@ -24,7 +24,7 @@ describe('reusedCount', () => {
       [1, 1, 2],
     ],
     ['two groups', ['a', 'b'].map((accountGroupId) => ({ password, accountGroupId })), [1, 1]],
-  ])('counts the other holders among %s', (_description, overrides, expected) => {
+  ])('counts the other credentials among %s', (_description, overrides, expected) => {
     expect(resolveAll(...overrides).map(({ reusedCount }) => reusedCount)).toEqual(expected);
   });
 });

@@ -17,12 +17,12 @@ export function createFindingsResolver(entries: readonly AnalyzedCredential[]): 
   return ({ credential, analysis }, previousFindings) => {
     const { password, accountGroupId, breachCount } = credential;
     const { strength, baseWord } = analysis;
-    const reusedCount = passwordCounter.countOtherHolders(password, accountGroupId);
+    const reusedCount = passwordCounter.countOtherCredentials(password, accountGroupId);
 
     let { guessableReason } = analysis;
     if (guessableReason === null && baseWord !== null && !strength.weak) {
-      // Identical passwords share the base word too, so only holders beyond those have a different password.
-      const isShared = baseWordCounter.countOtherHolders(baseWord, accountGroupId) > reusedCount;
+      // Identical passwords share the base word too, so only a higher count implies a different password.
+      const isShared = baseWordCounter.countOtherCredentials(baseWord, accountGroupId) > reusedCount;
       guessableReason = isShared ? 'sharedBaseWord' : null;
     }
 

@@ -1,20 +1,19 @@
 import type { Credential } from '../credential/credential';
+import { removeAccents } from '../removeAccents';
 import { getPassphraseWords } from '../wordLists/wordLists';
-import { extractStem, normalizeSpelling, truncateForAnalysis } from './baseWord';
-import { isWordBased } from './decoratedWord';
+import { extractStem } from './baseWord';
+import { isWordBased, type Vocabulary } from './decoratedWord';
 import { splitPassphrase } from './entropy';
+import { hasRandomCase, hasSafariForm } from './generatedForm';
+import { normalizeSpelling } from './normalizeSpelling';
 import { assessPasswordStrength } from './passwordStrength';
 import { collectTrigrams, countUnknownTrigrams } from './trigrams';
+import { truncateForAnalysis } from './truncateForAnalysis';
 
 const MAX_GUESSABLE_SCORE = 2;
 /** These add the spelling of names and keyboard walks, which the passphrase words lack. */
-const TRIGRAM_PASSWORD_COUNT = 5000;
-const MIN_RANDOM_LENGTH = 12;
+const VOCABULARY_PASSWORD_COUNT = 5000;
 const REPETITION_PATTERN = /(.{4}).*\1/;
-/** Matches case changes that a capitalised word or two does not have. */
-const MIXED_CASE_PATTERN = /[a-z][A-Z](?:[A-Z]|.*[a-z][A-Z])|[A-Z][A-Z][a-z]/;
-/** Matches Safari's generated passwords: three groups of two consonant-vowel-consonant syllables, with a digit. */
-const SAFARI_STYLE_PATTERN = /^(?=.*\d)(?:\d?[a-z][aeiouy][a-z]{2}[aeiouy][a-z\d]?(?:-|$)){3}$/i;
 
 export type PatternMatcher = (password: string) => Exclude<Credential['patternResult'], 'pending'>;
 
@@ -25,10 +24,10 @@ function isMostlyRepeated(words: readonly string[]): boolean {
 
 /** True for most generated passwords, which are the ones that zxcvbn is slowest to accept. */
 function isClearlyRandom(password: string, knownTrigrams: ReadonlySet<string>): boolean {
-  if (password.length < MIN_RANDOM_LENGTH || REPETITION_PATTERN.test(password.toLowerCase())) return false;
-  if (SAFARI_STYLE_PATTERN.test(password)) return true;
+  if (REPETITION_PATTERN.test(password.toLowerCase())) return false;
+  if (hasSafariForm(password)) return true;
   return (
-    MIXED_CASE_PATTERN.test(password) &&
+    hasRandomCase(password) &&
     countUnknownTrigrams(normalizeSpelling(password), knownTrigrams) > password.length / 2
   );
 }
@@ -38,9 +37,8 @@ export function createPatternMatcher(
   computeScore: (password: string) => number,
   rankedPasswords: readonly string[],
 ): PatternMatcher {
-  const knownTrigrams = collectTrigrams(
-    getPassphraseWords().concat(rankedPasswords.slice(0, TRIGRAM_PASSWORD_COUNT)),
-  );
+  const knownWords = getPassphraseWords().concat(rankedPasswords.slice(0, VOCABULARY_PASSWORD_COUNT));
+  const vocabulary: Vocabulary = { words: new Set(knownWords), trigrams: collectTrigrams(knownWords) };
 
   return (fullPassword) => {
     // Guessable is never shown with Weak.
@@ -50,10 +48,11 @@ export function createPatternMatcher(
     if (words.length > 0) return isMostlyRepeated(words) ? 'commonPattern' : 'none';
 
     const password = truncateForAnalysis(fullPassword);
-    if (isWordBased(password, knownTrigrams)) {
-      return extractStem(password) === password ? 'commonPattern' : 'decoratedWord';
+    const unaccentedPassword = removeAccents(password);
+    if (isWordBased(unaccentedPassword, vocabulary)) {
+      return extractStem(unaccentedPassword) === unaccentedPassword ? 'commonPattern' : 'decoratedWord';
     }
-    if (isClearlyRandom(password, knownTrigrams)) return 'none';
+    if (isClearlyRandom(password, vocabulary.trigrams)) return 'none';
     return computeScore(password) <= MAX_GUESSABLE_SCORE ? 'commonPattern' : 'none';
   };
 }

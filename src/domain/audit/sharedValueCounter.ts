@@ -1,8 +1,8 @@
 /** Counts how many credentials share a value, such as a password. Each operation takes constant time. */
 export interface SharedValueCounter {
   addValue(value: string, accountGroupId: string | null): void;
-  /** Returns how many other holders of an added `value` are outside `accountGroupId`. */
-  countOtherHolders(value: string, accountGroupId: string | null): number;
+  /** Returns how many other credentials with an added `value` are outside `accountGroupId`. */
+  countOtherCredentials(value: string, accountGroupId: string | null): number;
 }
 
 export function createSharedValueCounter(): SharedValueCounter {
@@ -17,7 +17,7 @@ export function createSharedValueCounter(): SharedValueCounter {
       const groupKey = getGroupKey(value, accountGroupId);
       groupCounts.set(groupKey, (groupCounts.get(groupKey) ?? 0) + 1);
     },
-    countOtherHolders(value, accountGroupId) {
+    countOtherCredentials(value, accountGroupId) {
       const ownCount = accountGroupId === null ? 1 : groupCounts.get(getGroupKey(value, accountGroupId));
       return (totalCounts.get(value) ?? 0) - (ownCount ?? 0);
     },

@@ -106,7 +106,7 @@ describe('rebuilding from a previous queue', () => {
     expect(buildQueue([edited], buildQueue([credential]))).toEqual(buildQueue([edited]));
   });
 
-  it('clears the reuse of a credential when the other holder is updated', () => {
+  it('clears the reuse of a credential when the other one is updated', () => {
     const [unchanged, updated] = ['A', 'B'].map((name) => buildCredential({ name, password: 'Summer2024' }));
     const previousQueue = buildQueue([unchanged, updated]);
 

@@ -1,4 +1,4 @@
-import { reanalyzeCredential, type AnalyzedCredential } from '../audit/credentialAnalysis';
+import { analyzeCredential, type AnalyzedCredential } from '../audit/credentialAnalysis';
 import type { Findings } from '../audit/findings';
 import { createFindingsResolver } from '../audit/findingsResolver';
 import { computeRiskScore } from '../audit/riskScore';
@@ -32,11 +32,15 @@ export function buildQueue(
   const retainedItems: QueueItem[] = [];
   const replacedItemById = new Map<string, QueueItem>();
   for (const item of previousQueue) {
-    if (newCredentials.delete(item.credential)) retainedItems.push(item);
-    else replacedItemById.set(item.credential.id, item);
+    if (newCredentials.has(item.credential)) {
+      newCredentials.delete(item.credential);
+      retainedItems.push(item);
+    } else {
+      replacedItemById.set(item.credential.id, item);
+    }
   }
   const newEntries = Array.from(newCredentials, (credential) =>
-    reanalyzeCredential(credential, replacedItemById.get(credential.id)),
+    analyzeCredential(credential, replacedItemById.get(credential.id)),
   );
   const resolveFindings = createFindingsResolver(newEntries.concat(retainedItems));
 

@@ -1,9 +1,5 @@
+import { compareText } from '../compareText';
 import type { QueueItem } from './buildQueue';
-
-function compareText(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
 
 /** A total order. The generated id comes last, so that the same file always gives the same queue. */
 function compareQueueItems(left: QueueItem, right: QueueItem): number {

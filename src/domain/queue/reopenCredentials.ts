@@ -1,8 +1,9 @@
+import { isBreachedOrReused } from '../audit/findings';
 import type { Credential } from '../credential/credential';
 import type { QueueItem } from './buildQueue';
 
 function isDoneAndAtRisk({ credential, findings }: QueueItem): boolean {
-  return credential.status === 'done' && (findings.breachCount > 0 || findings.reusedCount > 0);
+  return credential.status === 'done' && isBreachedOrReused(findings);
 }
 
 /** `item` is breached or reused. The findings of a replaced password do not make that risk a known one. */

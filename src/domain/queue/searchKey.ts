@@ -1,15 +1,9 @@
 import type { Credential } from '../credential/credential';
-
-const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
-const COMBINING_MARK_PATTERN = /[\u0300-\u036F]/g;
-/** A global replace throws on Hermes when megabytes of text match. */
-const MAX_NORMALIZED_LENGTH = 4096;
+import { removeAccents } from '../removeAccents';
 
 /** Returns `text` in lowercase and without accents. */
 export function foldText(text: string): string {
-  const lowercaseText = text.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(lowercaseText)) return lowercaseText;
-  return lowercaseText.slice(0, MAX_NORMALIZED_LENGTH).normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
+  return removeAccents(text.toLowerCase());
 }
 
 /**

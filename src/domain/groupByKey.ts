@@ -1,0 +1,15 @@
+/** Returns `items` by key, with the keys in order of first occurrence. Omits an item whose key is null. */
+export function groupByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | null,
+): Map<string, Item[]> {
+  const itemsByKey = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (key === null) continue;
+    const itemsWithKey = itemsByKey.get(key);
+    if (itemsWithKey === undefined) itemsByKey.set(key, [item]);
+    else itemsWithKey.push(item);
+  }
+  return itemsByKey;
+}
