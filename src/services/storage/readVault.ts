@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { EMPTY_VAULT, type Vault } from '../../domain/vault/vault';
 import type { Adapters } from '../../ports';
-import { joinSegments } from './segments';
+import { parseSegments } from './segments';
 import {
   buildAssociatedData,
   FORMAT_VERSION,
@@ -32,7 +32,8 @@ export async function readVault(ports: Ports): Promise<ReadResult> {
   try {
     return await readStoredVault(ports);
   } catch (error) {
-    return { kind: 'unreadable', reason: error instanceof CorruptedDataError ? 'corrupted' : 'deviceError' };
+    const isCorrupted = error instanceof CorruptedDataError || v.isValiError(error);
+    return { kind: 'unreadable', reason: isCorrupted ? 'corrupted' : 'deviceError' };
   }
 }
 
@@ -53,12 +54,13 @@ async function readStoredVault(ports: Ports): Promise<ReadResult> {
   if (encryptionKey === null) return { kind: 'unreadable', reason: 'missingKey' };
 
   const segmentListText = await decryptText(ports, manifest.segments, encryptionKey, MANIFEST_KEY);
-  const segments = await Promise.all(
+  const storedSegments = await Promise.all(
     parseJson(segmentListSchema, segmentListText).map((reference) =>
       readSegment(ports, reference, encryptionKey),
     ),
   );
-  return { kind: 'loaded', vault: buildVault(segments), snapshot: { encryptionKey, manifestText, segments } };
+  const { vault, segments } = buildVault(storedSegments);
+  return { kind: 'loaded', vault, snapshot: { encryptionKey, manifestText, segments } };
 }
 
 async function readSegment(
@@ -72,11 +74,19 @@ async function readSegment(
   return { reference, values: parseJson(v.array(v.unknown()), text) };
 }
 
-function buildVault(segments: readonly StoredSegment[]): Vault {
-  if (segments.length === 0) return EMPTY_VAULT;
-  const vault = joinSegments(new Map(segments.map(({ reference, values }) => [reference.name, values])));
-  if (vault === null) throw new CorruptedDataError('The decrypted segments do not match vaultSchema');
-  return vault;
+/** A save detects changes by object identity, so the returned segments hold the objects of the vault. */
+function buildVault(storedSegments: readonly StoredSegment[]): { vault: Vault; segments: StoredSegment[] } {
+  if (storedSegments.length === 0) return { vault: EMPTY_VAULT, segments: [] };
+  const { vault, segments } = parseSegments(
+    new Map(storedSegments.map(({ reference, values }) => [reference.name, values])),
+  );
+  return {
+    vault,
+    segments: storedSegments.map(({ reference }) => ({
+      reference,
+      values: segments.get(reference.name) ?? [],
+    })),
+  };
 }
 
 async function decryptText(

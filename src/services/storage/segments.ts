@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { compareText } from '../../domain/compareText';
 import { type Vault, vaultSchema } from '../../domain/vault/vault';
 
 /** The values of each segment by segment name. A segment is the unit of encryption and of rewriting. */
@@ -14,45 +15,43 @@ const HASHED_CHARACTER_COUNT = 3;
 
 type ListName = keyof typeof BUCKET_COUNTS;
 
+const settingsSchema = v.omit(vaultSchema, ['credentials', 'events']);
+
 /** Splits `vault` so that a change to one credential or event affects one segment. Omits empty buckets. */
 export function splitVault(vault: Vault): Segments {
-  const settings = [
-    vault.generatorSettings,
-    vault.generatorHistory,
-    vault.isLockEnabled,
-    vault.clipboardDeadline,
-  ];
   return new Map<string, readonly unknown[]>([
-    [SETTINGS_SEGMENT_NAME, settings],
+    [SETTINGS_SEGMENT_NAME, listSettings(vault)],
     ...splitList('credentials', vault.credentials),
     ...splitList('events', vault.events),
   ]);
 }
 
 /**
- * Reverses `splitVault`, with the events in chronological order. The values keep their object identity.
- * Returns null when the result does not match `vaultSchema`.
+ * Reverses `splitVault`, with the events in chronological order and the schema's fallbacks applied. The
+ * returned segments hold the same objects as the vault. Throws a `ValiError` when a value is invalid.
  */
-export function joinSegments(segments: Segments): Vault | null {
+export function parseSegments(storedSegments: Segments): { vault: Vault; segments: Segments } {
   const [generatorSettings, generatorHistory, isLockEnabled, clipboardDeadline] =
-    segments.get(SETTINGS_SEGMENT_NAME) ?? [];
-  const vault: unknown = {
-    credentials: joinList('credentials', segments),
-    events: joinList('events', segments),
-    generatorSettings,
-    generatorHistory,
-    isLockEnabled,
-    clipboardDeadline,
+    storedSegments.get(SETTINGS_SEGMENT_NAME) ?? [];
+  const credentialSegments = parseList('credentials', vaultSchema.entries.credentials, storedSegments);
+  const eventSegments = parseList('events', vaultSchema.entries.events, storedSegments);
+  const vault: Vault = {
+    ...v.parse(settingsSchema, { generatorSettings, generatorHistory, isLockEnabled, clipboardDeadline }),
+    credentials: credentialSegments.flatMap(([, credentials]) => credentials),
+    events: eventSegments
+      .flatMap(([, events]) => events)
+      .sort((left, right) => compareText(left.at, right.at)),
   };
-  if (!v.is(vaultSchema, vault)) return null;
-  vault.events.sort((left, right) => Number(left.at > right.at) - Number(left.at < right.at));
-  return vault;
+  const segments = new Map<string, readonly unknown[]>([
+    [SETTINGS_SEGMENT_NAME, listSettings(vault)],
+    ...credentialSegments,
+    ...eventSegments,
+  ]);
+  return { vault, segments };
 }
 
-/** True when the segment `name` would pass the validation of a load. */
-export function isSegmentValid(segments: Segments, name: string): boolean {
-  const names = [SETTINGS_SEGMENT_NAME, name];
-  return joinSegments(new Map(names.map((selected) => [selected, segments.get(selected) ?? []]))) !== null;
+function listSettings(vault: Vault): unknown[] {
+  return [vault.generatorSettings, vault.generatorHistory, vault.isLockEnabled, vault.clipboardDeadline];
 }
 
 function splitList(listName: ListName, items: readonly { id: string }[]): [string, unknown[]][] {
@@ -64,8 +63,14 @@ function splitList(listName: ListName, items: readonly { id: string }[]): [strin
     .filter(([, bucket]) => bucket.length > 0);
 }
 
-function joinList(listName: ListName, segments: Segments): unknown[] {
-  return [...segments].filter(([name]) => name.startsWith(`${listName}.`)).flatMap(([, values]) => values);
+function parseList<Item>(
+  listName: ListName,
+  listSchema: v.GenericSchema<unknown, Item[]>,
+  segments: Segments,
+): [string, Item[]][] {
+  return [...segments]
+    .filter(([name]) => name.startsWith(`${listName}.`))
+    .map(([name, values]) => [name, v.parse(listSchema, values)]);
 }
 
 function hashId(id: string): number {

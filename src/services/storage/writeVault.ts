@@ -1,6 +1,6 @@
 import type { Vault } from '../../domain/vault/vault';
 import type { Adapters } from '../../ports';
-import { isSegmentValid, splitVault } from './segments';
+import { splitVault } from './segments';
 import {
   buildAssociatedData,
   buildSegmentKey,
@@ -43,13 +43,8 @@ export async function writeVault(ports: Ports, snapshot: Snapshot, vault: Vault)
   // One segment at a time bounds the memory that a large import needs, and the time that it blocks the thread.
   const storedSegments: StoredSegment[] = [];
   for (const [name, values] of segments) {
-    const unchangedSegment = unchangedSegments.get(name);
-    // One invalid value, such as NaN, would make the whole vault unreadable at the next launch.
-    if (!unchangedSegment && !isSegmentValid(segments, name)) {
-      throw new TypeError(`The segment ${name} does not match vaultSchema`);
-    }
     storedSegments.push(
-      unchangedSegment ?? (await writeSegment(ports, snapshot.encryptionKey, name, values)),
+      unchangedSegments.get(name) ?? (await writeSegment(ports, snapshot.encryptionKey, name, values)),
     );
   }
   return writeManifest(ports, snapshot.encryptionKey, storedSegments);
