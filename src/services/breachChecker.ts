@@ -1,13 +1,14 @@
 import pLimit from 'p-limit';
 import type { BreachResult } from '../domain/audit/checkResults';
 import { findBreachCount } from '../domain/audit/rangeResponse';
+import { groupByKey } from '../domain/groupByKey';
 import { MAX_CONCURRENT_RANGE_REQUESTS, type Adapters, type RangeResult } from '../ports';
 
 const PREFIX_LENGTH = 5;
 const HASH_BATCH_SIZE = 250;
 const MAX_CONSECUTIVE_FAILURES = 3;
 
-type BreachCheckOutcome = 'finished' | 'offline' | 'serviceError' | 'cancelled';
+export type BreachCheckOutcome = 'finished' | 'offline' | 'serviceError' | 'cancelled';
 
 interface BreachCheckOptions {
   signal: AbortSignal;
@@ -77,19 +78,18 @@ export function createBreachChecker(adapters: BreachCheckerAdapters): BreachChec
     run: CheckRun,
     passwords: readonly string[],
   ): Promise<Map<string, HashedPassword[]>> {
-    const groups = new Map<string, HashedPassword[]>();
+    const uncachedPasswords: HashedPassword[] = [];
     for (let startIndex = 0; startIndex < passwords.length; startIndex += HASH_BATCH_SIZE) {
       if (startIndex > 0) await clock.yieldToEventLoop();
       const batch = passwords.slice(startIndex, startIndex + HASH_BATCH_SIZE);
       for (const { password, hash } of await Promise.all(batch.map(hashPassword))) {
-        if (run.controller.signal.aborted) return groups;
+        if (run.controller.signal.aborted) return new Map();
         const count = run.countByHash.get(hash);
-        const prefix = hash.slice(0, PREFIX_LENGTH);
         if (count !== undefined) run.onResult({ password, kind: 'checked', count });
-        else groups.set(prefix, [...(groups.get(prefix) ?? []), { password, hash }]);
+        else uncachedPasswords.push({ password, hash });
       }
     }
-    return groups;
+    return groupByKey(uncachedPasswords, ({ hash }) => hash.slice(0, PREFIX_LENGTH));
   }
 
   async function fetchRangeIfOnline(

@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import * as fc from 'fast-check';
 import {
   advanceTime,
@@ -19,11 +20,6 @@ import {
   type TestApp,
 } from '../../test/stores/testApp';
 import { EMPTY_VAULT } from '../domain/vault/vault';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const BANK = { ...buildLogin('Northbank', 'Summer2024'), note: 'Recovery code 4471-9920' };
 const LOGINS = [BANK, buildLogin('Shop', 'password1')];

@@ -54,7 +54,8 @@ export function createAppActions(
       case 'background':
         lockStore.getState().handleBackground();
         // The system may end the process at any time from here on.
-        return auditStore.getState().flushResults();
+        await auditStore.getState().flushResults();
+        return;
       case 'foreground':
         return lockStore.getState().handleForeground();
       case 'focus':

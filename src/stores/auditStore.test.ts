@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import { ZxcvbnFactory } from '@zxcvbn-ts/core';
 import {
   advanceTime,
@@ -14,11 +15,6 @@ import {
   waitUntilIdle,
   type TestApp,
 } from '../../test/stores/testApp';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const WEAK_LOGIN = buildLogin('Shop', 'password1');
 const MANY_LOGINS = Array.from({ length: 12 }, (_, index) =>

@@ -1,56 +1,55 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BreachResult } from '../domain/audit/checkResults';
 import type { Credential } from '../domain/credential/credential';
+import { isChecked } from '../domain/queue/queueItemState';
 import type { Adapters } from '../ports';
-import { createBreachChecker } from '../services/breachChecker';
+import { createBreachChecker, type BreachCheckOutcome } from '../services/breachChecker';
 import { createPatternChecker } from '../services/patternChecker';
+import { createProgressTracker, NO_PROGRESS, type AuditProgress } from './auditProgress';
 import { createCheckResultBuffer } from './checkResultBuffer';
+import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';
 
-export type AuditPhase = 'idle' | 'running' | 'finished' | 'offline' | 'serviceError' | 'cancelled';
+/** `idle` also follows an audit in which a check threw or the last save failed. Both show a notice. */
+export type AuditPhase = 'idle' | 'running' | BreachCheckOutcome;
 
-/** The counts are logins, not distinct passwords. */
-interface AuditProgress {
-  checkedCount: number;
-  totalCount: number;
-  /** Includes the results that are not saved yet. */
-  breachedCount: number;
-  /** Extrapolated from the rate so far; null before the first result. */
-  remainingMs: number | null;
-}
-
+/** No action rejects when a check throws: the entries stay unchecked, and a notice says so. */
 interface AuditState {
   phase: AuditPhase;
   progress: AuditProgress;
   /** The number of `checkPassword` calls in flight. */
   singleCheckCount: number;
-  /** Checks the unchecked entries, or all entries without the cache. Replaces a running audit. */
+  /**
+   * `all` checks every entry without the cache. `unchecked` checks the unchecked entries and those that the
+   * last `all` did not reach. Replaces a running audit.
+   */
   runAudit(scope: 'unchecked' | 'all'): Promise<void>;
   /** Stops the breach check and retains its results so far. The local pattern check continues. */
   cancelAudit(): void;
-  /** Checks one changed password beside any running audit. */
+  /** Checks one changed password beside any running audit, and saves both results together. */
   checkPassword(password: string): Promise<void>;
-  /** Runs the pattern check on the entries that lack it. Makes no request. */
-  checkPendingPatterns(): Promise<void>;
-  flushResults(): Promise<void>;
+  /** As `checkPassword`, unless the entry is checked or deleted. An undo can restore an unchecked entry. */
+  checkCredential(credentialId: string): Promise<void>;
+  /** Runs the pattern check on the entries that lack it. Makes no request. Resolves to false when it threw. */
+  checkPendingPatterns(): Promise<boolean>;
+  /** Resolves to false when the save fails. */
+  flushResults(): Promise<boolean>;
   /** Stops every check and discards unsaved results and the cache. */
   resetAudit(): void;
 }
 
 export type AuditStore = StoreApi<AuditState>;
 
-const NO_PROGRESS: AuditProgress = { checkedCount: 0, totalCount: 0, breachedCount: 0, remainingMs: null };
-
-/** The keys retain the order of `credentials`. */
-function countLoginsByPassword(credentials: readonly Credential[]): Map<string, number> {
-  const loginCounts = new Map<string, number>();
-  for (const { password } of credentials) loginCounts.set(password, (loginCounts.get(password) ?? 0) + 1);
-  return loginCounts;
+/** `isComplete` is true when every entry has both results stored. */
+function getFinalPhase(outcome: BreachCheckOutcome | 'exception', isComplete: boolean): AuditPhase {
+  if (outcome === 'exception') return 'idle';
+  return outcome === 'finished' && !isComplete ? 'idle' : outcome;
 }
 
 export function createAuditStore(
   adapters: Pick<Adapters, 'breachSource' | 'clock' | 'cryptoProvider' | 'networkMonitor'>,
   vaultStore: VaultStore,
+  noticeStore: NoticeStore,
 ): AuditStore {
   const { clock } = adapters;
   const breachChecker = createBreachChecker(adapters);
@@ -59,9 +58,46 @@ export function createAuditStore(
   let auditController = new AbortController();
   let patternController = new AbortController();
   let singleCheckController = new AbortController();
+  /** The passwords that the last re-run has no result for. Their entries still hold the earlier result. */
+  let stalePasswords = new Set<string>();
 
   const listCredentialsByRisk = (): Credential[] =>
     vaultStore.getState().queue.map(({ credential }) => credential);
+
+  const needsBreachCheck = ({ breachState, password }: Credential): boolean =>
+    breachState !== 'checked' || stalePasswords.has(password);
+
+  function reportException(): 'exception' {
+    noticeStore.getState().showNotice({
+      kind: 'warning',
+      message: 'Couldn’t finish checking your passwords. Try again from Settings.',
+    });
+    return 'exception';
+  }
+
+  function runBreachCheck(
+    ...checkArguments: Parameters<typeof breachChecker.checkPasswords>
+  ): Promise<BreachCheckOutcome | 'exception'> {
+    return breachChecker.checkPasswords(...checkArguments).catch(reportException);
+  }
+
+  /** Replaces a running pattern check, and leaves the last results in the buffer. */
+  async function runPatternCheck(): Promise<void | 'exception'> {
+    patternController.abort();
+    patternController = new AbortController();
+    const { signal } = patternController;
+    // Buffered results are saved first, so that no password is checked twice.
+    await resultBuffer.flushResults();
+    // The queue renders before the dictionaries load.
+    await clock.yieldToEventLoop();
+    if (signal.aborted) return;
+    const passwords = listCredentialsByRisk()
+      .filter(({ patternResult }) => patternResult === 'pending')
+      .map(({ password }) => password);
+    return patternChecker
+      .checkPasswords(passwords, { signal, onResult: resultBuffer.addPatternResult })
+      .catch(reportException);
+  }
 
   return createStore<AuditState>((set, get) => ({
     phase: 'idle',
@@ -70,50 +106,29 @@ export function createAuditStore(
 
     async runAudit(scope) {
       auditController.abort();
-      const controller = new AbortController();
-      auditController = controller;
-      if (scope === 'all') breachChecker.clearCache();
-
+      auditController = new AbortController();
+      const { signal } = auditController;
       const credentials = listCredentialsByRisk();
-      const isInScope = ({ breachState }: Credential): boolean =>
-        scope === 'all' || breachState !== 'checked';
-      const loginCounts = countLoginsByPassword(credentials.filter(isInScope));
-      const settledCredentials = credentials.filter((credential) => !isInScope(credential));
-      const progress: AuditProgress = {
-        checkedCount: settledCredentials.length,
-        totalCount: credentials.length,
-        breachedCount: settledCredentials.filter(({ breachCount }) => breachCount > 0).length,
-        remainingMs: null,
-      };
-      set({ phase: 'running', progress });
+      if (scope === 'all') {
+        breachChecker.clearCache();
+        stalePasswords = new Set(credentials.map(({ password }) => password));
+      }
+      const tracker = createProgressTracker(credentials, needsBreachCheck, clock);
+      set({ phase: 'running', progress: tracker.getProgress() });
 
-      const startTime = clock.getMonotonicTime();
-      let resultCount = 0;
       function recordResult(result: BreachResult): void {
         resultBuffer.addBreachResult(result);
         if (result.kind !== 'checked') return;
-        const loginCount = loginCounts.get(result.password) ?? 0;
-        const { checkedCount, breachedCount } = get().progress;
-        resultCount += 1;
-        const averageMs = (clock.getMonotonicTime() - startTime) / resultCount;
-        set({
-          progress: {
-            checkedCount: checkedCount + loginCount,
-            totalCount: credentials.length,
-            breachedCount: breachedCount + (result.count > 0 ? loginCount : 0),
-            remainingMs: averageMs * (loginCounts.size - resultCount),
-          },
-        });
+        stalePasswords.delete(result.password);
+        tracker.recordResult(result.password, result.count);
+        set({ progress: tracker.getProgress() });
       }
 
       const patternCheck = get().checkPendingPatterns();
-      const outcome = await breachChecker.checkPasswords([...loginCounts.keys()], {
-        signal: controller.signal,
-        onResult: recordResult,
-      });
-      if (outcome === 'finished') await patternCheck;
-      await resultBuffer.flushResults();
-      if (!controller.signal.aborted) set({ phase: outcome });
+      const outcome = await runBreachCheck(tracker.passwords, { signal, onResult: recordResult });
+      const areChecksComplete = outcome === 'finished' && (await patternCheck);
+      const isSaved = await resultBuffer.flushResults();
+      if (!signal.aborted) set({ phase: getFinalPhase(outcome, areChecksComplete && isSaved) });
       await patternCheck;
     },
 
@@ -125,8 +140,8 @@ export function createAuditStore(
     async checkPassword(password) {
       set(({ singleCheckCount }) => ({ singleCheckCount: singleCheckCount + 1 }));
       await Promise.all([
-        get().checkPendingPatterns(),
-        breachChecker.checkPasswords([password], {
+        runPatternCheck(),
+        runBreachCheck([password], {
           signal: singleCheckController.signal,
           onResult: resultBuffer.addBreachResult,
         }),
@@ -135,24 +150,15 @@ export function createAuditStore(
       set(({ singleCheckCount }) => ({ singleCheckCount: singleCheckCount - 1 }));
     },
 
+    async checkCredential(credentialId) {
+      const item = vaultStore.getState().queue.find(({ credential }) => credential.id === credentialId);
+      if (item && !isChecked(item)) await get().checkPassword(item.credential.password);
+    },
+
     async checkPendingPatterns() {
-      patternController.abort();
-      patternController = new AbortController();
-      const { signal } = patternController;
-      // Buffered results are saved first, so that no password is checked twice.
+      const outcome = await runPatternCheck();
       await resultBuffer.flushResults();
-      // The queue renders before the dictionaries load.
-      await clock.yieldToEventLoop();
-      if (signal.aborted) return;
-      const pendingCredentials = listCredentialsByRisk().filter(
-        ({ patternResult }) => patternResult === 'pending',
-      );
-      const passwords = new Set(pendingCredentials.map(({ password }) => password));
-      await patternChecker.checkPasswords([...passwords], {
-        signal,
-        onResult: resultBuffer.addPatternResult,
-      });
-      await resultBuffer.flushResults();
+      return outcome !== 'exception';
     },
 
     flushResults: resultBuffer.flushResults,
@@ -162,6 +168,7 @@ export function createAuditStore(
       patternController.abort();
       singleCheckController.abort();
       singleCheckController = new AbortController();
+      stalePasswords.clear();
       resultBuffer.discardResults();
       breachChecker.clearCache();
       set({ phase: 'idle', progress: NO_PROGRESS });

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {
   applyBreachResults,
   applyPatternResults,
@@ -12,10 +13,16 @@ const MIN_FLUSH_INTERVAL_MS = 1_000;
 /** A flush re-sorts and re-encrypts most of the vault, so the interval grows with the vault. */
 const FLUSH_INTERVAL_PER_CREDENTIAL_MS = 2;
 
+interface BufferedResults {
+  breachResults: BreachResult[];
+  patternResults: PatternResult[];
+}
+
 interface CheckResultBuffer {
   addBreachResult(result: BreachResult): void;
   addPatternResult(result: PatternResult): void;
-  flushResults(): Promise<void>;
+  /** Resolves to false when the save fails. The results then stay buffered for the next flush. */
+  flushResults(): Promise<boolean>;
   discardResults(): void;
 }
 
@@ -24,26 +31,35 @@ export function createCheckResultBuffer(
   { clock }: Pick<Adapters, 'clock'>,
   vaultStore: VaultStore,
 ): CheckResultBuffer {
-  let breachResults: BreachResult[] = [];
-  let patternResults: PatternResult[] = [];
+  // A flush starts after the previous one has ended, so that it includes the results that one failed to save.
+  const runSerially = pLimit(1);
+  let buffer: BufferedResults = { breachResults: [], patternResults: [] };
   let cancelTimer: (() => void) | undefined;
 
-  function discardResults(): void {
+  function cancelScheduledFlush(): void {
     cancelTimer?.();
     cancelTimer = undefined;
-    breachResults = [];
-    patternResults = [];
   }
 
-  async function flushResults(): Promise<void> {
-    const batch = { breachResults, patternResults };
-    discardResults();
-    await vaultStore.getState().updateVault((vault, { now }) => {
-      if (batch.breachResults.length + batch.patternResults.length === 0) return vault;
-      const credentials = applyBreachResults(vault.credentials, batch.breachResults, now);
-      return { ...vault, credentials: applyPatternResults(credentials, batch.patternResults) };
+  async function saveBufferedResults(): Promise<boolean> {
+    cancelScheduledFlush();
+    const { breachResults, patternResults } = buffer;
+    const breachBatch = breachResults.slice();
+    const patternBatch = patternResults.slice();
+    if (breachBatch.length + patternBatch.length === 0) return true;
+
+    const isSaved = await vaultStore.getState().updateVault((vault, { now }) => {
+      const credentials = applyBreachResults(vault.credentials, breachBatch, now);
+      return { ...vault, credentials: applyPatternResults(credentials, patternBatch) };
     });
+    if (!isSaved) return false;
+    // Results that arrived during the save remain. After `discardResults`, these arrays are no longer in use.
+    breachResults.splice(0, breachBatch.length);
+    patternResults.splice(0, patternBatch.length);
+    return true;
   }
+
+  const flushResults = (): Promise<boolean> => runSerially(saveBufferedResults);
 
   function scheduleFlush(): void {
     cancelTimer ??= clock.startTimer(
@@ -54,14 +70,17 @@ export function createCheckResultBuffer(
 
   return {
     addBreachResult(result) {
-      breachResults.push(result);
+      buffer.breachResults.push(result);
       scheduleFlush();
     },
     addPatternResult(result) {
-      patternResults.push(result);
+      buffer.patternResults.push(result);
       scheduleFlush();
     },
     flushResults,
-    discardResults,
+    discardResults() {
+      cancelScheduledFlush();
+      buffer = { breachResults: [], patternResults: [] };
+    },
   };
 }

@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import type { FakePlatform } from '../../test/fakes/fakePlatform';
 import {
   advanceTime,
@@ -10,11 +11,6 @@ import {
   waitUntilIdle,
   type TestApp,
 } from '../../test/stores/testApp';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const SECRET = 'tK7$wq2Rm#xH9vLe';
 

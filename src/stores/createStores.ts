@@ -30,7 +30,7 @@ export interface Stores {
 export function createStores(adapters: Adapters): Stores {
   const noticeStore = createNoticeStore(adapters);
   const vaultStore = createVaultStore(adapters, noticeStore);
-  const auditStore = createAuditStore(adapters, vaultStore);
+  const auditStore = createAuditStore(adapters, vaultStore, noticeStore);
   const clipboardStore = createClipboardStore(adapters, vaultStore, noticeStore);
   const lockStore = createLockStore(adapters, vaultStore, noticeStore);
   const generatorStore = createGeneratorStore(adapters, vaultStore, clipboardStore);

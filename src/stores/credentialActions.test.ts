@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import {
   buildLogin,
   getCredential,
@@ -10,11 +11,6 @@ import {
   setUpApp,
   waitUntilIdle,
 } from '../../test/stores/testApp';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const LOGINS = [buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'Summer2024')];
 const HEALTHY_LOGIN = buildLogin('Mail', 'tK7$wq2Rm#xH9vLe');

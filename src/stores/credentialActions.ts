@@ -60,9 +60,11 @@ export function createCredentialActions(vaultStore: VaultStore, auditStore: Audi
       updateVaultWithUndo((vault) => reopenAccount(vault, id), { message: `${name} moved to To do` }),
 
     deleteCredential: ({ id, name }) =>
-      updateVaultWithUndo((vault, context) => deleteCredential(vault, id, context), {
-        message: `${name} deleted`,
-      }),
+      updateVaultWithUndo(
+        (vault, context) => deleteCredential(vault, id, context),
+        { message: `${name} deleted` },
+        () => void auditStore.getState().checkCredential(id),
+      ),
 
     editCredential: (credentialId, edits) =>
       updateVault((vault, { now }) => editCredential(vault, credentialId, edits, now)),

@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import { encodeText, parseExport } from '../../test/fixtures/exportFiles';
 import {
   buildLogin,
@@ -7,11 +8,6 @@ import {
   setUpApp,
   type TestApp,
 } from '../../test/stores/testApp';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 async function setUpRefreshedApp(): Promise<TestApp> {
   const app = await setUpApp([buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'password1')]);

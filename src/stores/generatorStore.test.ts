@@ -1,9 +1,5 @@
+import '../../test/stores/mockDictionary';
 import { getVault, restartApp, setUpApp, type TestApp } from '../../test/stores/testApp';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 async function copyGeneratedPasswords({ generatorStore }: TestApp, count: number): Promise<void> {
   for (let index = 0; index < count; index += 1) {

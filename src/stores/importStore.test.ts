@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import {
   advanceTime,
   buildLogin,
@@ -15,11 +16,6 @@ import {
   type TestApp,
 } from '../../test/stores/testApp';
 import { MAX_CSV_BYTE_COUNT, MAX_ZIP_BYTE_COUNT } from '../domain/import/importLimits';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const BANK = buildLogin('Bank', 'Summer2024');
 const BANK_APP = buildLogin('App.Bank', 'Summer2024');

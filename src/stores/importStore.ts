@@ -7,6 +7,7 @@ import { readExportFile } from '../domain/import/readExportFile';
 import { applyImport, type ImportMode } from '../domain/vault/applyImport';
 import type { Adapters, PickedFile } from '../ports';
 import type { AuditStore } from './auditStore';
+import { createChangeContext } from './createChangeContext';
 import type { LockStore } from './lockStore';
 import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';
@@ -52,7 +53,7 @@ export function createImportStore(
   function findMatches(parsedExport: ParsedExport): MergeOutcome[] {
     const { credentials } = vaultStore.getState().vault;
     if (credentials.length === 0) return [];
-    const context = { now: new Date(clock.getTime()).toISOString(), createId: cryptoProvider.createId };
+    const context = createChangeContext({ clock, cryptoProvider });
     return mergeCredentials(credentials, parsedExport, context).outcomes.filter(
       ({ kind }) => kind !== 'added',
     );

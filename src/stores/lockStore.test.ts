@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import {
   advanceTime,
@@ -13,11 +14,6 @@ import {
   setUpApp,
   type TestApp,
 } from '../../test/stores/testApp';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const LOGINS = [buildLogin('Bank', 'Summer2024')];
 

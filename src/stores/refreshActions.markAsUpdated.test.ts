@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import {
   advanceTime,
   buildLogin,
@@ -12,11 +13,6 @@ import {
   type TestApp,
 } from '../../test/stores/testApp';
 import { listPasswords } from '../domain/credential/passwordHistory';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const LOGINS = [buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'Summer2024')];
 
@@ -111,6 +107,7 @@ describe('markAsUpdated', () => {
 describe('the undo of markAsUpdated', () => {
   it('returns to the state before the mark, without its event', async () => {
     const app = await setUpApp(LOGINS);
+    await showNewPassword(app, 'Shop');
     await copyNewPassword(app, 'Bank');
     const { credentials } = getVault(app);
     await refreshPassword(app, 'Bank');

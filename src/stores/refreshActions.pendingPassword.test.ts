@@ -1,3 +1,4 @@
+import '../../test/stores/mockDictionary';
 import {
   buildLogin,
   copyNewPassword,
@@ -10,11 +11,6 @@ import {
   type TestApp,
 } from '../../test/stores/testApp';
 import { findInterruptedItem } from '../domain/refresh/nextItem';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../../test/stores/smallDictionary').smallDictionary,
-);
 
 const LOGINS = [buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'Summer2024')];
 

@@ -1,13 +1,15 @@
 import type { Credential, PasswordPolicy, PendingPassword } from '../domain/credential/credential';
 import { isDoubleTap } from '../domain/refresh/doubleTap';
 import { markAsUpdated } from '../domain/refresh/markAsUpdated';
+import { findNextItem } from '../domain/refresh/nextItem';
 import {
   applyPasswordPolicy,
   ensurePendingPassword,
   recordCandidate,
   regeneratePendingPassword,
 } from '../domain/refresh/pendingPassword';
-import { findCredential } from '../domain/vault/vaultChanges';
+import type { Vault } from '../domain/vault/vault';
+import { findAccount, findCredential } from '../domain/vault/vaultChanges';
 import type { Adapters } from '../ports';
 import type { AuditStore } from './auditStore';
 import type { ClipboardStore } from './clipboardStore';
@@ -62,6 +64,18 @@ export function createRefreshActions(
     return (await updateVault(...update)) && hasCredential(credentialId);
   }
 
+  /**
+   * Adds the pending password of the entry that follows the account of `updatedId`, so that showing it needs no
+   * save of its own. When the update reorders the queue, `preparePassword` covers the entry that is shown.
+   */
+  function prepareNextPassword(vault: Vault, updatedId: string, now: string): Vault {
+    const updatedIds = findAccount(vault, updatedId).map(({ id }) => id);
+    const nextItem = findNextItem(
+      vaultStore.getState().queue.filter(({ credential }) => !updatedIds.includes(credential.id)),
+    );
+    return nextItem ? ensurePendingPassword(vault, nextItem.credential.id, getRandomUint32, now) : vault;
+  }
+
   return {
     preparePassword: (credentialId) =>
       updateCredential(
@@ -100,11 +114,13 @@ export function createRefreshActions(
       if (isMarking || isDoubleTap(lastMarkTime, clock.getMonotonicTime())) return false;
       isMarking = true;
       const isSaved = await updateVaultWithUndo(
-        (vault, context) => markAsUpdated(vault, id, shownPassword, context),
-        {
-          message: `${name} updated`,
-          resumedCredentialId: id,
+        (vault, context) => {
+          const change = markAsUpdated(vault, id, shownPassword, context);
+          if (change.vault === vault) return change;
+          return { ...change, vault: prepareNextPassword(change.vault, id, context.now) };
         },
+        { message: `${name} updated`, resumedCredentialId: id },
+        () => void auditStore.getState().checkCredential(id),
       );
       isMarking = false;
       lastMarkTime = isSaved ? clock.getMonotonicTime() : null;

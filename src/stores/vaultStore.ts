@@ -8,6 +8,7 @@ import { EMPTY_VAULT, type Vault } from '../domain/vault/vault';
 import { dissolveDivergedGroups, type UndoableChange, type VaultChange } from '../domain/vault/vaultChanges';
 import type { Adapters } from '../ports';
 import { createVaultRepository, type UnreadableReason } from '../services/storage/vaultRepository';
+import { createChangeContext } from './createChangeContext';
 import type { Notice, NoticeStore } from './noticeStore';
 
 export type { UnreadableReason };
@@ -36,10 +37,14 @@ export interface VaultState extends VaultSnapshot {
     change: (vault: Vault, context: ChangeContext) => Vault,
     options?: SaveOptions,
   ): Promise<boolean>;
-  /** As `updateVault`, then shows `notice` with Undo unless `change` returned the same vault. */
+  /**
+   * As `updateVault`, then shows `notice` with Undo unless `change` returned the same vault.
+   * Calls `onUndone` once the undo is stored.
+   */
   updateVaultWithUndo(
     change: (vault: Vault, context: ChangeContext) => UndoableChange,
     notice: Pick<Notice, 'message' | 'resumedCredentialId'>,
+    onUndone?: () => void,
   ): Promise<boolean>;
   /**
    * Runs `task` with saves suspended. Every update that ends meanwhile resolves to false, including one that
@@ -72,7 +77,6 @@ export function createVaultStore(
   adapters: Pick<Adapters, 'clock' | 'cryptoProvider' | 'keyStore' | 'storage'>,
   noticeStore: NoticeStore,
 ): VaultStore {
-  const { clock, cryptoProvider } = adapters;
   const { showNotice } = noticeStore.getState();
   const repository = createVaultRepository(adapters);
   const runSerially = pLimit(1);
@@ -95,8 +99,7 @@ export function createVaultStore(
         runSerially(async () => {
           const previous = get();
           if (previous.loadState !== 'loaded' || suspensionCount > 0) return false;
-          const now = new Date(clock.getTime()).toISOString();
-          const vault = change(previous.vault, { now, createId: cryptoProvider.createId });
+          const vault = change(previous.vault, createChangeContext(adapters));
           if (vault === previous.vault) return true;
 
           const next = buildNextSnapshot(previous, vault, isUndo);
@@ -111,7 +114,7 @@ export function createVaultStore(
           return isSaved && suspensionCount === 0;
         }),
 
-      async updateVaultWithUndo(change, notice) {
+      async updateVaultWithUndo(change, notice, onUndone) {
         const { updateVault } = get();
         let undoChange: VaultChange = (vault) => vault;
         let hasChanged = false;
@@ -129,7 +132,8 @@ export function createVaultStore(
           if (noticeStore.getState().notice?.undo !== undo) return false;
           noticeStore.getState().dismissNotice();
           const isUndone = await updateVault(undoChange, { isUndo: true, isSilent: true });
-          if (!isUndone && suspensionCount === 0)
+          if (isUndone) onUndone?.();
+          else if (suspensionCount === 0)
             showNotice({
               ...notice,
               kind: 'warning',
