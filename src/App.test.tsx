@@ -78,7 +78,8 @@ describe('app lock', () => {
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
     await launchLockedApp('cancelled');
 
-    await fireEvent(getHeading('Locked'), 'requestClose');
+    const modals = screen.container.queryAll(({ type }) => type === 'Modal');
+    await Promise.all(modals.map((modal) => fireEvent(modal, 'requestClose')));
 
     expect(exitApp).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });

@@ -132,5 +132,15 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     },
     expectedText: 'Check stopped',
   },
+  'audit-save-failed': {
+    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
+    async runSteps(driver, { breachSource, storage }) {
+      await startAudit(driver);
+      await driver.waitForText('Checking your passwords');
+      storage.failWrites();
+      breachSource.releaseResponses();
+    },
+    expectedText: 'The check didn’t finish',
+  },
   'audit-finished': { runSteps: startAudit, expectedText: 'Check complete' },
 };

@@ -167,6 +167,16 @@ describe('the clipboard on android only', () => {
     });
   });
 
+  it('retains text that another app copied while it is unreadable', async () => {
+    const app = await setUpCopy('android');
+    await leaveApp(app);
+    app.adapters.clipboard.copyFromOtherApp('shopping list');
+
+    await advanceTime(app, 60_000);
+
+    expect(app.adapters.clipboard.getText()).toBe('shopping list');
+  });
+
   it('is cleared while the app is still locked', async () => {
     const app = await setUpCopy('android');
     await app.lockStore.getState().setLockEnabled(true);

@@ -1,11 +1,7 @@
+import '../stores/mockDictionary';
 import * as fc from 'fast-check';
 import { runSequence } from './runSequence';
 import { sequenceArbitrary } from './sequence';
-
-jest.mock(
-  '@zxcvbn-ts/language-common',
-  () => jest.requireActual('../stores/smallDictionary').smallDictionary,
-);
 
 const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 200);
 const SEED = Number(process.env.MODEL_SEED ?? 1);

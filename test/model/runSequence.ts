@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
 import type { Vault } from '../../src/domain/vault/vault';
 import { createVaultRepository } from '../../src/services/storage/vaultRepository';
@@ -35,9 +36,9 @@ function sortById<Item extends { id: string }>(items: readonly Item[]): Item[] {
   return [...items].sort((left, right) => Number(left.id) - Number(right.id));
 }
 
-function serializeState({ credentials, events, ...settings }: Vault, queue: readonly QueueItem[]): string {
+function normalizeState({ credentials, events, ...settings }: Vault, queue: readonly QueueItem[]): unknown {
   const ranking = queue.map(({ credential, findings }) => [credential.id, findings]);
-  return JSON.stringify([sortById(credentials), sortById(events), settings, ranking]);
+  return JSON.parse(JSON.stringify([sortById(credentials), sortById(events), settings, ranking]));
 }
 
 async function compareWithStorage(app: TestApp, model: PasswordModel): Promise<void> {
@@ -45,7 +46,8 @@ async function compareWithStorage(app: TestApp, model: PasswordModel): Promise<v
   if (result.kind !== 'loaded')
     return model.reportViolation(`The stored data is unreadable: ${result.reason}`);
   const { vault, queue } = app.vaultStore.getState();
-  if (serializeState(vault, queue) !== serializeState(result.vault, buildQueue(result.vault.credentials))) {
+  const storedState = normalizeState(result.vault, buildQueue(result.vault.credentials));
+  if (!isDeepStrictEqual(normalizeState(vault, queue), storedState)) {
     model.reportViolation('The published state differs from the stored one');
   }
 }

@@ -2,7 +2,13 @@ import type { AuditPhase } from '../../../stores/auditStore';
 import type { StatusMessageProps } from '../../components/StatusMessage';
 
 export const AUDIT_MESSAGES: Record<AuditPhase, StatusMessageProps> = {
-  idle: { icon: 'scan', title: 'Ready to check', message: 'The breach check needs a connection.' },
+  // The screen is open in this phase only after a failed save or an exception.
+  idle: {
+    icon: 'alert',
+    tone: 'warning',
+    title: 'The check didn’t finish',
+    message: 'Your logins are saved, but some results aren’t. Try again.',
+  },
   running: { icon: 'scan', title: 'Checking your passwords', message: 'The riskiest ones go first.' },
   finished: { icon: 'check', title: 'Check complete', message: 'Your queue is sorted, riskiest first.' },
   offline: {
