@@ -3,8 +3,6 @@ import { expect, type Page } from '@playwright/test';
 /** Longer than the slowest transition, so that what is measured or captured has stopped moving. */
 const ANIMATION_TIMEOUT_MS = 450;
 
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
-
 export async function openScenario(page: Page, name: string) {
   await page.goto(`/?scenario=${name}&paused`);
   await page.addStyleTag({ content: '#preview-panel { display: none }' });
@@ -14,7 +12,7 @@ export async function openScenario(page: Page, name: string) {
 }
 
 /** Switches the theme of the open page, as the system's setting does. */
-export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
+export async function switchToDarkTheme(page: Page) {
+  await page.emulateMedia({ colorScheme: 'dark' });
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
 }

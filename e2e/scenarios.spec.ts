@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios/scenarios';
-import { openScenario, setColorScheme } from './openScenario';
+import { openScenario, switchToDarkTheme } from './openScenario';
 
 /** React reports each error that a boundary catches, and one scenario exists to throw this one. */
 const INJECTED_ERROR_PATTERN = /Injected start-up failure/;
@@ -29,7 +29,7 @@ for (const name of Object.keys(SCENARIOS)) {
 
     await openScenario(page, name);
     const lightViolations = await findSeriousViolations(page);
-    await setColorScheme(page, 'dark');
+    await switchToDarkTheme(page);
     const darkViolations = await findSeriousViolations(page);
 
     expect([...warnings, ...lightViolations, ...darkViolations]).toEqual([]);

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { test } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios/scenarios';
-import { COLOR_SCHEMES, openScenario, setColorScheme } from './openScenario';
+import { openScenario, switchToDarkTheme } from './openScenario';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 
@@ -11,19 +11,16 @@ const PHONES = [
 ];
 
 for (const name of Object.keys(SCENARIOS)) {
-  test(name, async ({ page, context }) => {
-    const session = await context.newCDPSession(page);
-    await openScenario(page, name);
-
-    for (const { viewport, insets } of PHONES) {
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  for (const { viewport, insets } of PHONES) {
+    test(`${name} at ${viewport.width}`, async ({ page, context }) => {
       await page.setViewportSize(viewport);
-      for (const colorScheme of COLOR_SCHEMES) {
-        await setColorScheme(page, colorScheme);
-        await page.screenshot({
-          path: path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`),
-        });
-      }
-    }
-  });
+      await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await openScenario(page, name);
+
+      const filePrefix = path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}`);
+      await page.screenshot({ path: `${filePrefix}-light.png` });
+      await switchToDarkTheme(page);
+      await page.screenshot({ path: `${filePrefix}-dark.png` });
+    });
+  }
 }

@@ -57,11 +57,7 @@ export function ClipboardCountdown({ password }: { password: string }): ReactEle
 
 /** States the limit of a platform that cannot clear the clipboard from the background. */
 export function ClipboardLimitNote(): ReactElement | null {
-  const isShown = useStore(
-    useStores().clipboardStore,
-    ({ deadline, clearsInBackground }) => deadline !== null && !clearsInBackground,
-  );
-  if (!isShown) return null;
+  if (useStores().clipboardStore.getState().clearsInBackground) return null;
   return (
     <Text variant="footnote" color="textMuted">
       If you’re in another app when time runs out, the clipboard clears when you come back here.

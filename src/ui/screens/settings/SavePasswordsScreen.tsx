@@ -27,7 +27,7 @@ function describeState(result: FileSaveResult | null, exportedCount: number): St
     return {
       icon: 'check',
       title: 'File saved',
-      message: 'Now import it into your browser, then delete it.',
+      message: 'Import it into your browser, then delete it.',
     };
   if (result === 'failed')
     return {
