@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios/scenarios';
 import { openScenario, switchToDarkTheme } from './openScenario';
