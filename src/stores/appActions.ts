@@ -1,11 +1,5 @@
 import type { Adapters, LifecycleEvent } from '../ports';
-import type { AuditStore } from './auditStore';
-import type { ClipboardStore } from './clipboardStore';
-import type { GeneratorStore } from './generatorStore';
-import type { ImportStore } from './importStore';
-import type { LockStore } from './lockStore';
-import type { NoticeStore } from './noticeStore';
-import type { VaultStore } from './vaultStore';
+import type { StateStores } from './createStores';
 
 export interface AppActions {
   /** Loads the stored data and resumes what a restart interrupted. Also the Retry for unreadable data. */
@@ -14,16 +8,6 @@ export interface AppActions {
   subscribeToLifecycle(): void;
   /** Resolves to false when stored data, a temporary file or a copied password may remain. */
   deleteAllData(): Promise<boolean>;
-}
-
-interface Dependencies {
-  auditStore: AuditStore;
-  clipboardStore: ClipboardStore;
-  generatorStore: GeneratorStore;
-  importStore: ImportStore;
-  lockStore: LockStore;
-  noticeStore: NoticeStore;
-  vaultStore: VaultStore;
 }
 
 export function createAppActions(
@@ -36,7 +20,7 @@ export function createAppActions(
     lockStore,
     noticeStore,
     vaultStore,
-  }: Dependencies,
+  }: StateStores,
 ): AppActions {
   async function protectScreen(): Promise<void> {
     try {

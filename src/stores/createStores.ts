@@ -11,8 +11,8 @@ import { createNoticeStore, type NoticeStore } from './noticeStore';
 import { createRefreshActions, type RefreshActions } from './refreshActions';
 import { createVaultStore, type VaultStore } from './vaultStore';
 
-/** A store holds state that the UI subscribes to. Actions hold none and coordinate the stores. */
-export interface Stores {
+/** Each holds state that the UI subscribes to. */
+export interface StateStores {
   auditStore: AuditStore;
   clipboardStore: ClipboardStore;
   generatorStore: GeneratorStore;
@@ -20,6 +20,10 @@ export interface Stores {
   lockStore: LockStore;
   noticeStore: NoticeStore;
   vaultStore: VaultStore;
+}
+
+/** Actions hold no such state; they coordinate the stores. */
+export interface Stores extends StateStores {
   appActions: AppActions;
   credentialActions: CredentialActions;
   exportActions: ExportActions;

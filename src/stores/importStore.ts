@@ -6,11 +6,8 @@ import type { ParsedExport } from '../domain/import/parsedExport';
 import { readExportFile } from '../domain/import/readExportFile';
 import { applyImport, type ImportMode } from '../domain/vault/applyImport';
 import type { Adapters, PickedFile } from '../ports';
-import type { AuditStore } from './auditStore';
 import { createChangeContext } from './createChangeContext';
-import type { LockStore } from './lockStore';
-import type { NoticeStore } from './noticeStore';
-import type { VaultStore } from './vaultStore';
+import type { StateStores } from './createStores';
 
 export interface ImportPreview {
   kind: 'preview';
@@ -37,18 +34,16 @@ interface ImportState {
 
 export type ImportStore = StoreApi<ImportState>;
 
-interface Dependencies {
-  auditStore: AuditStore;
-  lockStore: LockStore;
-  noticeStore: NoticeStore;
-  vaultStore: VaultStore;
-}
-
 const UNREADABLE_FILE_STEP: ImportStep = { kind: 'refused', error: { kind: 'unreadableFile' } };
 
 export function createImportStore(
   { clock, cryptoProvider, filePicker }: Pick<Adapters, 'clock' | 'cryptoProvider' | 'filePicker'>,
-  { auditStore, lockStore, noticeStore, vaultStore }: Dependencies,
+  {
+    auditStore,
+    lockStore,
+    noticeStore,
+    vaultStore,
+  }: Pick<StateStores, 'auditStore' | 'lockStore' | 'noticeStore' | 'vaultStore'>,
 ): ImportStore {
   function findMatches(parsedExport: ParsedExport): MergeOutcome[] {
     const { credentials } = vaultStore.getState().vault;

@@ -11,10 +11,7 @@ import {
 import type { Vault } from '../domain/vault/vault';
 import { findAccount, findCredential } from '../domain/vault/vaultChanges';
 import type { Adapters } from '../ports';
-import type { AuditStore } from './auditStore';
-import type { ClipboardStore } from './clipboardStore';
-import type { NoticeStore } from './noticeStore';
-import type { VaultStore } from './vaultStore';
+import type { StateStores } from './createStores';
 
 /**
  * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on
@@ -32,13 +29,6 @@ export interface RefreshActions {
   openSite(url: string): Promise<void>;
 }
 
-interface Dependencies {
-  auditStore: AuditStore;
-  clipboardStore: ClipboardStore;
-  noticeStore: NoticeStore;
-  vaultStore: VaultStore;
-}
-
 export function createRefreshActions(
   {
     clock,
@@ -46,7 +36,12 @@ export function createRefreshActions(
     haptics,
     urlOpener,
   }: Pick<Adapters, 'clock' | 'cryptoProvider' | 'haptics' | 'urlOpener'>,
-  { auditStore, clipboardStore, noticeStore, vaultStore }: Dependencies,
+  {
+    auditStore,
+    clipboardStore,
+    noticeStore,
+    vaultStore,
+  }: Pick<StateStores, 'auditStore' | 'clipboardStore' | 'noticeStore' | 'vaultStore'>,
 ): RefreshActions {
   const { updateVault, updateVaultWithUndo } = vaultStore.getState();
   const { getRandomUint32 } = cryptoProvider;
