@@ -32,7 +32,9 @@ function findInconsistency(credential: Credential, credentials: readonly Credent
 
 /** True when an import gave the entry a password that is new to it, which does not prove that the site has it. */
 function isOverwrittenByImport(previous: Credential, current: Credential): boolean {
-  return current.status === 'todo' && !listRetrievablePasswords(previous).includes(current.password);
+  // The pending password is not new to the entry. It completes a refresh, which reuse can reopen at once.
+  const knownPasswords = [...listRetrievablePasswords(previous), previous.pendingPassword?.value];
+  return current.status === 'todo' && !knownPasswords.includes(current.password);
 }
 
 /** True when a refresh, a restore or an undo has established which password the site has. */
