@@ -30,10 +30,13 @@ function findInconsistency(credential: Credential, credentials: readonly Credent
   return members.some((member) => member.password !== password) ? 'differs from its group' : undefined;
 }
 
-/** True when an import gave the entry a password that is new to it, which does not prove that the site has it. */
-function isOverwrittenByImport(previous: Credential, current: Credential): boolean {
-  // The pending password is not new to the entry. It completes a refresh, which reuse can reopen at once.
-  const knownPasswords = [...listRetrievablePasswords(previous), previous.pendingPassword?.value];
+/** True when an import gave the entry a password that is new to its account, which does not prove that the site has it. */
+function isOverwrittenByImport(previousMembers: readonly Credential[], current: Credential): boolean {
+  // A password that the account already had comes from a restore, or from a refresh that reuse has reopened.
+  const knownPasswords = previousMembers.flatMap((member) => [
+    ...listRetrievablePasswords(member),
+    member.pendingPassword?.value,
+  ]);
   return current.status === 'todo' && !knownPasswords.includes(current.password);
 }
 
@@ -60,7 +63,11 @@ export function createPasswordModel(): PasswordModel {
   }
 
   function trackOverwrittenPasswords(previous: Credential, current: Credential): void {
-    if (isOverwrittenByImport(previous, current)) {
+    const previousMembers = previousCredentials.filter(
+      ({ id, accountGroupId }) =>
+        id === previous.id || (accountGroupId !== null && accountGroupId === previous.accountGroupId),
+    );
+    if (isOverwrittenByImport(previousMembers, current)) {
       overwrittenPasswordsById.set(current.id, listPossibleSitePasswords(previous));
     } else if (isPasswordConfirmed(previous, current)) {
       overwrittenPasswordsById.delete(current.id);
