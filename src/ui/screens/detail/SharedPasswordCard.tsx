@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/ChoiceRows';
 import { getAddressLabel, getUsernameLabel } from '../../components/credentialLabels';
 import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStores, useVaultState } from '../../hooks/useStores';
 
 const PAGE_SIZE = 10;
@@ -15,6 +16,7 @@ const PAGE_SIZE = 10;
 export function SharedPasswordCard({ credential }: { credential: Credential }): ReactElement | null {
   const { credentialActions } = useStores();
   const credentials = useVaultState(({ vault }) => vault.credentials);
+  const isNarrowLayout = useIsNarrowLayout();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const others = credentials.filter(
     ({ id, password }) => password === credential.password && id !== credential.id,
@@ -34,7 +36,7 @@ export function SharedPasswordCard({ credential }: { credential: Credential }): 
         {others.slice(0, visibleCount).map((other) => (
           <SwitchRow
             key={other.id}
-            leading={<Monogram credential={other} size={36} />}
+            leading={!isNarrowLayout && <Monogram credential={other} size={36} />}
             title={getAddressLabel(other)}
             subtitle={`${getUsernameLabel(other)}\n${members.has(other) ? 'Same account' : 'Different account'}`}
             isChecked={members.has(other)}
