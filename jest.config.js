@@ -20,22 +20,45 @@ const ESM_PACKAGES = [
   'yocto-queue',
 ];
 
-function createProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+/** These import React Native or a device module, so they run on both presets. The others run once. */
+const PLATFORM_TESTS = [
+  'src/App.test.tsx',
+  'src/adapters/device*.test.ts',
+  'src/ui/**/[A-Z]*.test.{ts,tsx}',
+  'test/{acceptance,integration}/**/*.test.{ts,tsx}',
+];
+
+const getBabelTransform = (platform) => require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+
+const COMMON_OPTIONS = {
+  setupFilesAfterEnv: ['<rootDir>/test/setUpConsoleGuard.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createPlatformProject(platform) {
   return {
+    ...COMMON_OPTIONS,
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testMatch: PLATFORM_TESTS.map((pattern) => `<rootDir>/${pattern}`),
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setUpNativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setUpConsoleGuard.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [
-      `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
-      '/node_modules/react-native-reanimated/plugin/',
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    transform: { '\\.mjs$': getBabelTransform(platform) },
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+const NODE_PROJECT = {
+  ...COMMON_OPTIONS,
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts', ...PLATFORM_TESTS.map((pattern) => `!**/${pattern}`)],
+  transform: { '\\.(?:[jt]sx?|mjs)$': getBabelTransform('ios') },
+};
+
+module.exports = {
+  projects: [NODE_PROJECT, createPlatformProject('ios'), createPlatformProject('android')],
+  testTimeout: 60_000,
+};
