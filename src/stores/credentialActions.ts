@@ -6,12 +6,12 @@ import {
   restorePassword,
   type CredentialEdits,
 } from '../domain/credential/credentialChanges';
-import { formatCount } from '../domain/formatCount';
 import type { QueueItem } from '../domain/queue/buildQueue';
 import { isHealthy } from '../domain/queue/queueItemState';
 import { lacksOnlySymbol, listKeepableCredentials } from '../domain/refresh/keepableItems';
 import { keepCredentials, reopenAccount, skipAccount } from '../domain/refresh/statusChanges';
 import { findAccount } from '../domain/vault/vaultChanges';
+import { formatCount } from '../ui/formatCount';
 import type { AuditStore } from './auditStore';
 import type { VaultStore } from './vaultStore';
 

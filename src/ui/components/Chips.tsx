@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../domain/formatCount';
+import { formatNumber } from '../formatCount';
 import { useColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Text } from './Text';

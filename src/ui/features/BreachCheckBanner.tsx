@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { formatCount } from '../../domain/formatCount';
 import type { AuditPhase } from '../../stores/auditStore';
+import { Button } from '../components/Button';
+import { Callout } from '../components/Callout';
+import { Card } from '../components/Card';
+import { Touchable } from '../components/Touchable';
+import { formatCount } from '../formatCount';
 import { useStores, useVaultState } from '../hooks/useStores';
-import { Button } from './Button';
-import { Callout } from './Callout';
-import { Card } from './Card';
 import { CheckProgressBar } from './CheckProgressBar';
-import { Touchable } from './Touchable';
 
 const CAUSES: Partial<Record<AuditPhase, string>> = {
   offline: 'You’re offline.',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { ListCardSegment } from '../components/Card';
 import { SPACING } from '../theme/tokens';
-import { ListCardSegment } from './Card';
 import { SCROLL_PROPS } from './Screen';
 
 interface Props<Item> {

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { formatNumber } from '../../domain/formatCount';
+import { Column, Row } from '../components/Stack';
+import { Text } from '../components/Text';
+import { formatNumber } from '../formatCount';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { RADIUS } from '../theme/tokens';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 function formatRemainingTime(remainingMs: number): string {
   const seconds = Math.max(1, Math.round(remainingMs / 1000));

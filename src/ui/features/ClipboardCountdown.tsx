@@ -1,10 +1,10 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../../domain/clipboard/clipboardTimeout';
+import { Badge } from '../components/Badge';
+import { ProgressRing } from '../components/ProgressRing';
+import { Text } from '../components/Text';
 import { useIsOnClipboard, useStores } from '../hooks/useStores';
-import { Badge } from './Badge';
-import { ProgressRing } from './ProgressRing';
-import { Text } from './Text';
 
 const TICK_INTERVAL_MS = 250;
 

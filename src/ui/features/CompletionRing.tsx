@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatNumber } from '../../domain/formatCount';
 import { computePercent } from '../../domain/progress/progress';
 import type { QueueSummary } from '../../domain/queue/summarizeQueue';
-import { ProgressRing } from './ProgressRing';
-import { Text } from './Text';
+import { ProgressRing } from '../components/ProgressRing';
+import { Text } from '../components/Text';
+import { formatNumber } from '../formatCount';
 
 /** The ring has a fixed diameter, so its text grows only this much; the label carries the same values. */
 const MAX_FONT_SCALE = 1.15;

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Button } from './Button';
+import { Button } from '../components/Button';
+import { Column } from '../components/Stack';
 import { Sheet } from './Sheet';
-import { Column } from './Stack';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Credential } from '../../domain/credential/credential';
+import { Column, Row } from '../components/Stack';
+import { Text } from '../components/Text';
 import { SPACING } from '../theme/tokens';
 import { Monogram } from './Monogram';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 export function CredentialHeading({
   credential,

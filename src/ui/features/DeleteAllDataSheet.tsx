@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { formatCount } from '../../domain/formatCount';
+import { Callout } from '../components/Callout';
+import { TextField } from '../components/TextField';
+import { formatCount } from '../formatCount';
 import { useStores, useVaultState } from '../hooks/useStores';
-import { Callout } from './Callout';
 import { ConfirmationSheet } from './ConfirmationSheet';
-import { TextField } from './TextField';
 import { UnsavedPasswordsWarning } from './UnsavedPasswordsWarning';
 
 const CONFIRMATION_WORD = 'DELETE';

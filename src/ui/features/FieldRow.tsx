@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import { PasswordText } from '../components/PasswordText';
+import { Column, Row } from '../components/Stack';
+import { Text } from '../components/Text';
 import { useRevealState } from '../hooks/useRevealState';
 import { useStores } from '../hooks/useStores';
 import { SPACING } from '../theme/tokens';
-import { IconButton } from './IconButton';
-import { PasswordText } from './PasswordText';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { QueueItem } from '../../domain/queue/buildQueue';
-import { Badge } from './Badge';
+import { Badge } from '../components/Badge';
+import { Row } from '../components/Stack';
 import { listBadges } from './findingAppearance';
-import { Row } from './Stack';
 
 export function FindingBadges({ item }: { item: QueueItem }): ReactElement {
   return (

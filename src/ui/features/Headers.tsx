@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import type { IconName } from '../components/icons';
+import { Row } from '../components/Stack';
+import { Text } from '../components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
-import { IconButton } from './IconButton';
-import type { IconName } from './icons';
-import { Row } from './Stack';
-import { Text } from './Text';
 
 interface Props {
   title: string;

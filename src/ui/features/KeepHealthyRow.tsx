@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatCount } from '../../domain/formatCount';
+import { ListRow } from '../components/ListRow';
+import { formatCount } from '../formatCount';
 import { useStores } from '../hooks/useStores';
-import { ListRow } from './ListRow';
 
 export function KeepHealthyRow({ healthyCount }: { healthyCount: number }): ReactElement {
   const { credentialActions } = useStores();

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDomainWithoutSuffix } from 'tldts';
 import type { Credential } from '../../domain/credential/credential';
+import { Text } from '../components/Text';
 import { useMonogramColors } from '../theme/colors';
-import { Text } from './Text';
 
 export const MONOGRAM_SIZE = 44;
 

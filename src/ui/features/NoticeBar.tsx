@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Notice } from '../../stores/noticeStore';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, MOTION_MS, RADIUS, SPACING } from '../theme/tokens';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 function NoticeContent({ notice }: { notice: Notice }): ReactElement {
   const navigation = useNavigation();

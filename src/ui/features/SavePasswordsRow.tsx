@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatNumber } from '../../domain/formatCount';
-import { ListRow } from './ListRow';
+import { ListRow } from '../components/ListRow';
+import { formatNumber } from '../formatCount';
 
 export function SavePasswordsRow({ notInBrowserCount }: { notInBrowserCount: number }): ReactElement {
   const navigation = useNavigation();

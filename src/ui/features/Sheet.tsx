@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../components/Stack';
+import { Text } from '../components/Text';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useIsContentHidden } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { MOTION_MS, SPACING } from '../theme/tokens';
-import { Column } from './Stack';
-import { Text } from './Text';
 
 const ENTRY_OFFSET = 48;
 

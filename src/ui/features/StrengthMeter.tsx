@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { computeEntropyBits } from '../../domain/audit/entropy';
 import { getStrength } from '../../domain/generator/strength';
+import { Column, Row } from '../components/Stack';
+import { Text } from '../components/Text';
 import { useColors } from '../theme/colors';
 import { RADIUS } from '../theme/tokens';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 
 const LEVELS = [1, 2, 3, 4];
 

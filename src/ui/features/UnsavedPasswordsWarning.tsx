@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Credential } from '../../domain/credential/credential';
 import { hasUnsavedPassword } from '../../domain/credential/passwordHistory';
-import { formatCount } from '../../domain/formatCount';
-import { Callout } from './Callout';
+import { Callout } from '../components/Callout';
+import { formatCount } from '../formatCount';
 
 /** Says how many refreshed or copied passwords of `credentials` a deletion would destroy. */
 export function UnsavedPasswordsWarning({

@@ -1,10 +1,10 @@
 import { listFindingKinds, type FindingKind, type Findings } from '../../domain/audit/findings';
-import { formatCompactNumber } from '../../domain/formatCount';
 import type { QueueItem } from '../../domain/queue/buildQueue';
 import { isChecked, isHealthy } from '../../domain/queue/queueItemState';
+import type { BadgeProps } from '../components/Badge';
+import type { IconName } from '../components/icons';
+import { formatCompactNumber } from '../formatCount';
 import type { Tone } from '../theme/colors';
-import type { BadgeProps } from './Badge';
-import type { IconName } from './icons';
 
 export const FINDING_APPEARANCE: Record<FindingKind, { label: string; icon: IconName; tone: Tone }> = {
   breached: { label: 'Breached', icon: 'breach', tone: 'danger' },

@@ -4,11 +4,11 @@ import type { Credential } from '../../../domain/credential/credential';
 import { isAcceptableUrl } from '../../../domain/credential/credentialChanges';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { CredentialHeading } from '../../components/CredentialHeading';
-import { StackHeader } from '../../components/Headers';
-import { Screen, ScrollContent } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { ConfirmationSheet } from '../../features/ConfirmationSheet';
+import { CredentialHeading } from '../../features/CredentialHeading';
+import { StackHeader } from '../../features/Headers';
+import { Screen, ScrollContent } from '../../features/Screen';
 import { useQueueItem, useStores } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { Credential } from '../../../domain/credential/credential';
 import { parseSite } from '../../../domain/site/site';
 import { ListCard } from '../../components/Card';
-import { getUsernameLabel } from '../../components/credentialLabels';
-import { CopyButton, FieldRow, PasswordRow } from '../../components/FieldRow';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { getUsernameLabel } from '../../features/credentialLabels';
+import { CopyButton, FieldRow, PasswordRow } from '../../features/FieldRow';
 import { useStores } from '../../hooks/useStores';
 
 function AddressRow({ url }: { url: string }): ReactElement {

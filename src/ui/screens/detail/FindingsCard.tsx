@@ -3,8 +3,8 @@ import { listFindingKinds } from '../../../domain/audit/findings';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { isChecked, isHealthy } from '../../../domain/queue/queueItemState';
 import { ListCard, SectionLabel } from '../../components/Card';
-import { FINDING_APPEARANCE, getFindingLabel } from '../../components/findingAppearance';
 import { ListRow } from '../../components/ListRow';
+import { FINDING_APPEARANCE, getFindingLabel } from '../../features/findingAppearance';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { describeFinding } from './findingDescriptions';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { findAccountMembers } from '../../../domain/accounts/accountGroups';
 import type { Credential } from '../../../domain/credential/credential';
-import { formatNumber } from '../../../domain/formatCount';
 import { ListCard, SectionLabel } from '../../components/Card';
 import { SwitchRow } from '../../components/ChoiceRows';
-import { getAddressLabel, getUsernameLabel } from '../../components/credentialLabels';
 import { ListRow } from '../../components/ListRow';
-import { Monogram } from '../../components/Monogram';
+import { getAddressLabel, getUsernameLabel } from '../../features/credentialLabels';
+import { Monogram } from '../../features/Monogram';
+import { formatNumber } from '../../formatCount';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStores, useVaultState } from '../../hooks/useStores';
 

@@ -1,6 +1,6 @@
 import type { FindingKind, Findings, GuessableReason } from '../../../domain/audit/findings';
 import { MIN_ENTROPY_BITS } from '../../../domain/audit/passwordStrength';
-import { formatCount } from '../../../domain/formatCount';
+import { formatCount } from '../../formatCount';
 
 const GUESSABLE_DESCRIPTIONS: Record<GuessableReason, string> = {
   commonPattern: 'It follows a common pattern that guessing tools try early.',

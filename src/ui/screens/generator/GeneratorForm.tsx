@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import type { GeneratorSettings } from '../../../domain/generator/generatorSettings';
 import { isPresetActive, PRESETS } from '../../../domain/generator/presets';
 import { Chips } from '../../components/Chips';
-import { ScrollContent } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { ScrollContent } from '../../features/Screen';
 import { useStores } from '../../hooks/useStores';
 import { PassphraseOptions, PasswordOptions } from './GeneratorOptions';
 

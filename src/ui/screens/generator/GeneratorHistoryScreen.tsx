@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { formatCount } from '../../../domain/formatCount';
 import { Button } from '../../components/Button';
 import { ListCard, SectionLabel } from '../../components/Card';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { PasswordRow } from '../../components/FieldRow';
-import { StackHeader } from '../../components/Headers';
-import { Screen, ScrollContent } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
+import { ConfirmationSheet } from '../../features/ConfirmationSheet';
+import { PasswordRow } from '../../features/FieldRow';
+import { StackHeader } from '../../features/Headers';
+import { Screen, ScrollContent } from '../../features/Screen';
+import { formatCount } from '../../formatCount';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Callout } from '../../components/Callout';
-import { CardList } from '../../components/CardList';
-import { StackHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
+import { CardList } from '../../features/CardList';
+import { StackHeader } from '../../features/Headers';
+import { Screen } from '../../features/Screen';
 import { useStores } from '../../hooks/useStores';
 import type { ImportRowGroup, StackScreenProps } from '../../navigation/routes';
 import { getGroupTitle, groupImportRows, type DescribedRow } from './importRowGroups';

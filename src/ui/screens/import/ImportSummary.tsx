@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount, formatNumber } from '../../../domain/formatCount';
 import { getFormatLabel } from '../../../domain/import/exportFormats';
 import type { ImportPreview } from '../../../stores/importStore';
 import { Badge } from '../../components/Badge';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { formatCount, formatNumber } from '../../formatCount';
 import type { ImportRowGroup } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { getGroupTitle, groupImportRows, summarizeSkippedRows } from './importRowGroups';

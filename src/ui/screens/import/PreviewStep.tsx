@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { formatCount } from '../../../domain/formatCount';
 import type { ImportMode } from '../../../domain/vault/applyImport';
 import type { ImportPreview } from '../../../stores/importStore';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ListCard, SectionLabel } from '../../components/Card';
 import { RadioRow } from '../../components/ChoiceRows';
-import { StackHeader } from '../../components/Headers';
-import { Screen, ScrollContent } from '../../components/Screen';
 import { Column } from '../../components/Stack';
+import { StackHeader } from '../../features/Headers';
+import { Screen, ScrollContent } from '../../features/Screen';
+import { formatCount } from '../../formatCount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { ImportSummary } from './ImportSummary';

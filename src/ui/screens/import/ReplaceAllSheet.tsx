@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { hasUnsavedPassword } from '../../../domain/credential/passwordHistory';
-import { formatCount } from '../../../domain/formatCount';
 import type { ImportMode } from '../../../domain/vault/applyImport';
 import { RadioRow } from '../../components/ChoiceRows';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { UnsavedPasswordsWarning } from '../../components/UnsavedPasswordsWarning';
+import { ConfirmationSheet } from '../../features/ConfirmationSheet';
+import { UnsavedPasswordsWarning } from '../../features/UnsavedPasswordsWarning';
+import { formatCount } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
 
 interface Props {

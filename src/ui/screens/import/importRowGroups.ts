@@ -1,8 +1,8 @@
-import { formatCount, formatNumber } from '../../../domain/formatCount';
 import type { MergeOutcome } from '../../../domain/import/mergeCredentials';
 import { describeSkipReason } from '../../../domain/import/parsedExport';
 import type { ImportPreview } from '../../../stores/importStore';
-import { getUsernameLabel } from '../../components/credentialLabels';
+import { getUsernameLabel } from '../../features/credentialLabels';
+import { formatCount, formatNumber } from '../../formatCount';
 import type { ImportRowGroup } from '../../navigation/routes';
 
 export interface DescribedRow {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount, formatNumber } from '../../../domain/formatCount';
 import type { QueueSummary } from '../../../domain/queue/summarizeQueue';
 import { Card } from '../../components/Card';
-import { CompletionRing } from '../../components/CompletionRing';
 import { HeroRings } from '../../components/HeroRings';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { CompletionRing } from '../../features/CompletionRing';
+import { formatCount, formatNumber } from '../../formatCount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';

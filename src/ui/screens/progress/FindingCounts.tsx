@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FINDING_KINDS, type FindingKind } from '../../../domain/audit/findings';
-import { formatNumber } from '../../../domain/formatCount';
 import { Card, SectionLabel } from '../../components/Card';
-import { FINDING_APPEARANCE } from '../../components/findingAppearance';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { FINDING_APPEARANCE } from '../../features/findingAppearance';
+import { formatNumber } from '../../formatCount';
 import { SPACING } from '../../theme/tokens';
 
 /** Two tiles fit in a row on every phone, until enlarged text widens them. */

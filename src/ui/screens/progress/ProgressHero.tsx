@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../../domain/formatCount';
 import { computePercent, getMotivation } from '../../../domain/progress/progress';
 import type { QueueSummary } from '../../../domain/queue/summarizeQueue';
 import { Card } from '../../components/Card';
-import { CompletionRing } from '../../components/CompletionRing';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { CompletionRing } from '../../features/CompletionRing';
+import { formatNumber } from '../../formatCount';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../theme/tokens';
 

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { formatCount } from '../../../domain/formatCount';
 import { computeStreak, countRecentUpdates } from '../../../domain/progress/streak';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { formatCount } from '../../formatCount';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useVaultState } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';

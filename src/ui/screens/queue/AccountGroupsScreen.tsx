@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import type { Credential } from '../../../domain/credential/credential';
-import { formatCount } from '../../../domain/formatCount';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
 import { SwitchRow } from '../../components/ChoiceRows';
-import { getAddressLabel, getUsernameLabel } from '../../components/credentialLabels';
-import { StackHeader } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
+import { CardList } from '../../features/CardList';
+import { getAddressLabel, getUsernameLabel } from '../../features/credentialLabels';
+import { StackHeader } from '../../features/Headers';
+import { Screen } from '../../features/Screen';
+import { formatCount } from '../../formatCount';
 import { useStores } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAccountSuggestions } from './useAccountSuggestions';

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { formatCount, formatNumber } from '../../../domain/formatCount';
 import type { QueueSummary } from '../../../domain/queue/summarizeQueue';
 import { findFirstRiskyItem } from '../../../domain/refresh/nextItem';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CompletionRing } from '../../components/CompletionRing';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { CompletionRing } from '../../features/CompletionRing';
+import { formatCount, formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
 
 /** With less room than this for the text, the button wraps to its own line. */

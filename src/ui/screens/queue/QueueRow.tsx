@@ -5,12 +5,12 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import type { Credential } from '../../../domain/credential/credential';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCardSegment, type ListPosition } from '../../components/Card';
-import { getStatusLabel, getUsernameLabel } from '../../components/credentialLabels';
-import { listBadges } from '../../components/findingAppearance';
-import { FindingBadges } from '../../components/FindingBadges';
-import { Monogram, MONOGRAM_SIZE } from '../../components/Monogram';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
+import { listBadges } from '../../features/findingAppearance';
+import { FindingBadges } from '../../features/FindingBadges';
+import { Monogram, MONOGRAM_SIZE } from '../../features/Monogram';
 import { useColors } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { SWIPE_ACTION_WIDTH, SwipeAction } from './SwipeAction';

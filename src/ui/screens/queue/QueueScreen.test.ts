@@ -17,7 +17,7 @@ import {
   runRowAction,
   selectOption,
 } from '../../../../test/app/userSteps';
-import * as monogramModule from '../../components/Monogram';
+import * as monogramModule from '../../features/Monogram';
 
 const SEARCH_LABEL = 'Search sites and usernames';
 const SKIPPED_LOGIN = buildLogin('Airline', { password: 'k2j9d8s7f6g5h4', status: 'skipped' });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { TabHeader } from '../../components/Headers';
-import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../features/Headers';
+import { Screen } from '../../features/Screen';
 import { useVaultState } from '../../hooks/useStores';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
 import { QueueList } from './QueueList';

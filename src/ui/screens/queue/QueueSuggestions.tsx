@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { findPrimaryEmailCredential } from '../../../domain/accounts/primaryEmail';
-import { formatCount, formatNumber } from '../../../domain/formatCount';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { findInterruptedItem } from '../../../domain/refresh/nextItem';
 import { ListCard } from '../../components/Card';
-import { KeepHealthyRow } from '../../components/KeepHealthyRow';
 import { ListRow } from '../../components/ListRow';
-import { SavePasswordsRow } from '../../components/SavePasswordsRow';
+import { KeepHealthyRow } from '../../features/KeepHealthyRow';
+import { SavePasswordsRow } from '../../features/SavePasswordsRow';
+import { formatCount, formatNumber } from '../../formatCount';
 import { useNotInBrowserCount } from '../../hooks/useNotInBrowserCount';
 import { useVaultState } from '../../hooks/useStores';
 import { useAccountSuggestions } from './useAccountSuggestions';

@@ -4,10 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 import type { Credential, PendingPassword } from '../../../domain/credential/credential';
 import { getChangePasswordUrl, parseSite, type Site } from '../../../domain/site/site';
 import { Button } from '../../components/Button';
-import { ClipboardCountdown, ClipboardLimitNote } from '../../components/ClipboardCountdown';
 import { Link } from '../../components/Link';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { ClipboardCountdown, ClipboardLimitNote } from '../../features/ClipboardCountdown';
 import { useIsOnClipboard, useStores } from '../../hooks/useStores';
 import { StepCard } from './StepCard';
 

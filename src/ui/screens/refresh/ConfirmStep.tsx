@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import type { PendingPassword } from '../../../domain/credential/credential';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { StepMarker } from '../../components/NumberedSteps';
 import { PasswordText } from '../../components/PasswordText';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { ConfirmationSheet } from '../../features/ConfirmationSheet';
 import { StepCard } from './StepCard';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { StrengthMeter } from '../../components/StrengthMeter';
 import { TextField } from '../../components/TextField';
+import { ConfirmationSheet } from '../../features/ConfirmationSheet';
+import { StrengthMeter } from '../../features/StrengthMeter';
 
 /** Both keyboards type exactly the keys pressed: no smart quotes on iOS, no learned words on Android. */
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { findAccountMembers } from '../../../domain/accounts/accountGroups';
 import type { Credential } from '../../../domain/credential/credential';
-import { formatCount } from '../../../domain/formatCount';
 import { lacksOnlySymbol, listKeepableCredentials } from '../../../domain/refresh/keepableItems';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { getAddressLabel } from '../../components/credentialLabels';
+import { getAddressLabel } from '../../features/credentialLabels';
+import { formatCount } from '../../formatCount';
 import { useStores, useVaultState } from '../../hooks/useStores';
 
 export function SameAccountNote({ credential }: { credential: Credential }): ReactElement | null {

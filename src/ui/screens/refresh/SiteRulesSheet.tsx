@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import type { Credential, PasswordPolicy } from '../../../domain/credential/credential';
 import { extractSymbols, SYMBOL_SETS } from '../../../domain/generator/characterClasses';
 import { POLICY_LENGTH_RANGE } from '../../../domain/generator/passwordPolicy';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Link } from '../../components/Link';
 import { Stepper } from '../../components/Stepper';
 import { TextField } from '../../components/TextField';
+import { ConfirmationSheet } from '../../features/ConfirmationSheet';
 import { useStores } from '../../hooks/useStores';
 
 const INITIAL_POLICY: PasswordPolicy = { maxLength: 16, symbols: SYMBOL_SETS.common };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { formatNumber } from '../../../domain/formatCount';
 import { needsRefresh } from '../../../domain/refresh/nextItem';
+import { formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
 
 /** Returns, for example, "3 of 38". Entries finished since the screen opened still count, so it counts up. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ListCard, SectionLabel } from '../../components/Card';
-import { StackHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
-import { Screen, ScrollContent } from '../../components/Screen';
+import { StackHeader } from '../../features/Headers';
+import { Screen, ScrollContent } from '../../features/Screen';
 import { PrivacyCard } from './PrivacyCard';
 
 export function PrivacyScreen(): ReactElement {

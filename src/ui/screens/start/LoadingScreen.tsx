@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScreenFrame, ScrollContent } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
+import { ScreenFrame, ScrollContent } from '../../features/Screen';
 
 /** Also the cover that the app switcher shows. */
 export function LoadingScreen(): ReactElement {

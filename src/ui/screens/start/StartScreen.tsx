@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScreenFrame, ScrollContent } from '../../components/Screen';
 import { StatusMessage, type StatusMessageProps } from '../../components/StatusMessage';
+import { ScreenFrame, ScrollContent } from '../../features/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** The layout of the screens that stand in for the navigator. */

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { UnreadableReason } from '../../../stores/vaultStore';
 import { Button } from '../../components/Button';
-import { DeleteAllDataSheet } from '../../components/DeleteAllDataSheet';
 import { Text } from '../../components/Text';
+import { DeleteAllDataSheet } from '../../features/DeleteAllDataSheet';
 import { useStores } from '../../hooks/useStores';
 import { StartScreen } from './StartScreen';
 
