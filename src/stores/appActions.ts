@@ -26,10 +26,7 @@ export function createAppActions(
     try {
       await screenPrivacy.enableProtection();
     } catch {
-      noticeStore.getState().showNotice({
-        kind: 'warning',
-        message: 'This phone may show the app’s content in the app switcher.',
-      });
+      noticeStore.getState().showWarning('screenProtectionFailed');
     }
   }
 
@@ -52,7 +49,7 @@ export function createAppActions(
     const isErased = await vaultStore.getState().eraseVault();
     auditStore.getState().resetAudit();
     importStore.getState().discardImport();
-    noticeStore.getState().dismissNotice();
+    noticeStore.getState().clearNotices();
     const isClipboardCleared = await clipboardStore.getState().clearCopiedText();
     const areFilesDeleted = await importStore.getState().deleteTemporaryFiles();
     generatorStore.getState().resetGenerator();

@@ -68,10 +68,7 @@ export function createAuditStore(
     breachState !== 'checked' || stalePasswords.has(password);
 
   function reportException(): 'exception' {
-    noticeStore.getState().showNotice({
-      kind: 'warning',
-      message: 'Couldn’t finish checking your passwords. Try again from Settings.',
-    });
+    noticeStore.getState().showWarning('checkFailed');
     return 'exception';
   }
 

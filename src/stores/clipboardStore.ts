@@ -36,7 +36,7 @@ export function createClipboardStore(
   vaultStore: VaultStore,
   noticeStore: NoticeStore,
 ): ClipboardStore {
-  const { showNotice } = noticeStore.getState();
+  const { showNotice, showWarning } = noticeStore.getState();
   // A clear that is still comparing must not erase a copy that was made after it started.
   const runSerially = pLimit(1);
   let cancelTimer: (() => void) | undefined;
@@ -61,10 +61,7 @@ export function createClipboardStore(
       try {
         await clipboard.clear();
       } catch {
-        showNotice({
-          kind: 'warning',
-          message: 'Couldn’t clear the clipboard. Copy any other text to replace it.',
-        });
+        showWarning('clipboardClearFailed');
         return false;
       }
       await setDeadline(null);
@@ -105,7 +102,7 @@ export function createClipboardStore(
           try {
             await clipboard.writeText(text, deadline.copiedAt + CLIPBOARD_TIMEOUT_MS);
           } catch {
-            showNotice({ kind: 'warning', message: 'Couldn’t copy. Try again.' });
+            showWarning('copyFailed');
             return false;
           }
           startExpiryTimer(deadline, CLIPBOARD_TIMEOUT_MS);

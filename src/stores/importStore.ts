@@ -114,7 +114,7 @@ export function createImportStore(
           return false;
         }
         // An earlier Undo refers to entries that the import may have replaced.
-        noticeStore.getState().dismissNotice();
+        noticeStore.getState().clearNotices();
         void auditStore.getState().runAudit('unchecked');
         return true;
       },
@@ -126,11 +126,7 @@ export function createImportStore(
           await filePicker.deleteTemporaryFiles();
           return true;
         } catch {
-          noticeStore.getState().showNotice({
-            kind: 'warning',
-            message:
-              'Couldn’t remove the app’s temporary copy of your file. It will try again next time it opens.',
-          });
+          noticeStore.getState().showWarning('temporaryFileRemains');
           return false;
         }
       },

@@ -84,10 +84,7 @@ export function createLockStore(
           hasScreenLock: result === 'succeeded',
         });
         if (result === 'unavailable') {
-          noticeStore.getState().showNotice({
-            kind: 'warning',
-            message: 'App lock is off because this phone has no screen lock.',
-          });
+          noticeStore.getState().showWarning('noScreenLock');
         }
       },
 
@@ -99,9 +96,7 @@ export function createLockStore(
       async authenticateUser(promptMessage) {
         const result = await authenticate(promptMessage);
         if (result === 'failed') {
-          noticeStore
-            .getState()
-            .showNotice({ kind: 'warning', message: 'Couldn’t confirm that it’s you. Try again.' });
+          noticeStore.getState().showWarning('authenticationFailed');
         }
         return result === 'succeeded' || result === 'unavailable';
       },

@@ -127,10 +127,7 @@ export function createRefreshActions(
 
     async openSite(url) {
       if (await urlOpener.openUrl(url)) return;
-      noticeStore.getState().showNotice({
-        kind: 'warning',
-        message: 'Couldn’t open the site. Open it in your browser yourself.',
-      });
+      noticeStore.getState().showWarning('openSiteFailed');
     },
   };
 }

@@ -9,7 +9,7 @@ import { dissolveDivergedGroups, type UndoableChange, type VaultChange } from '.
 import type { Adapters } from '../ports';
 import { createVaultRepository, type UnreadableReason } from '../services/storage/vaultRepository';
 import { createChangeContext } from './createChangeContext';
-import type { Notice, NoticeStore } from './noticeStore';
+import type { NoticeStore } from './noticeStore';
 
 export type { UnreadableReason };
 
@@ -43,7 +43,7 @@ export interface VaultState extends VaultSnapshot {
    */
   updateVaultWithUndo(
     change: (vault: Vault, context: ChangeContext) => UndoableChange,
-    notice: Pick<Notice, 'message' | 'resumedCredentialId'>,
+    notice: { message: string; resumedCredentialId?: string },
     onUndone?: () => void,
   ): Promise<boolean>;
   /**
@@ -77,7 +77,7 @@ export function createVaultStore(
   adapters: Pick<Adapters, 'clock' | 'cryptoProvider' | 'keyStore' | 'storage'>,
   noticeStore: NoticeStore,
 ): VaultStore {
-  const { showNotice } = noticeStore.getState();
+  const { showNotice, showWarning } = noticeStore.getState();
   const repository = createVaultRepository(adapters);
   const runSerially = pLimit(1);
   let suspensionCount = 0;
@@ -106,10 +106,7 @@ export function createVaultStore(
           const isSaved = (await repository.saveVault(next.vault)) === 'saved';
           if (isSaved) set(next);
           else if (!isSilent) {
-            showNotice({
-              kind: 'warning',
-              message: 'Couldn’t save, so nothing changed. Free up some space and try again.',
-            });
+            showWarning('saveFailed');
           }
           return isSaved && suspensionCount === 0;
         }),
@@ -128,21 +125,11 @@ export function createVaultStore(
         if (!isSaved || !hasChanged) return isSaved;
 
         async function undo(): Promise<boolean> {
-          // An undo is valid only while its notice shows, so a second tap cannot apply it twice.
-          if (noticeStore.getState().notice?.undo !== undo) return false;
-          noticeStore.getState().dismissNotice();
           const isUndone = await updateVault(undoChange, { isUndo: true, isSilent: true });
           if (isUndone) onUndone?.();
-          else if (suspensionCount === 0)
-            showNotice({
-              ...notice,
-              kind: 'warning',
-              message: 'Couldn’t undo that. Free up some space and try again.',
-              undo,
-            });
           return isUndone;
         }
-        showNotice({ ...notice, kind: 'confirmation', undo });
+        showNotice({ message: notice.message, kind: 'undoable', undo });
         return true;
       },
 

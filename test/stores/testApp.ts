@@ -3,6 +3,7 @@ import type { Credential, PendingPassword } from '../../src/domain/credential/cr
 import type { ImportMode } from '../../src/domain/vault/applyImport';
 import type { Vault } from '../../src/domain/vault/vault';
 import { createStores, type Stores } from '../../src/stores/createStores';
+import { getVisibleNotice, type WarningCode } from '../../src/stores/noticeStore';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
 import type { FakePlatform } from '../fakes/fakePlatform';
 import { CHROME_HEADER, formatCsv } from '../fixtures/exportFiles';
@@ -120,10 +121,9 @@ export async function groupLogins(app: TestApp, ...names: string[]): Promise<voi
   await app.credentialActions.groupCredentials([names.map((name) => getCredential(app, name))]);
 }
 
-export function getUndo({ noticeStore }: TestApp): () => Promise<boolean> {
-  const undo = noticeStore.getState().notice?.undo;
-  if (!undo) throw new Error('The current notice has no undo');
-  return undo;
+export function getWarningCode({ noticeStore }: TestApp): WarningCode | undefined {
+  const notice = getVisibleNotice(noticeStore.getState());
+  return notice?.kind === 'warning' ? notice.code : undefined;
 }
 
 export async function advanceTime({ adapters }: TestApp, durationMs: number): Promise<void> {

@@ -10,6 +10,7 @@ const exportFormatSchema = v.picklist([
   'protonPass',
   'keePassXc',
   'dashlane',
+  'generic',
 ]);
 
 const historyEntrySchema = v.object({

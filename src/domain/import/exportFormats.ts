@@ -14,7 +14,10 @@ export interface FormatDescription {
   hasUsernameInTitle?: boolean;
 }
 
-export type ExportField = 'name' | 'url' | 'username' | 'password' | 'note';
+export type ExportField = 'name' | 'url' | 'username' | 'password' | 'note' | 'httpRealm';
+
+/** Marks a file that this app saved. Browsers ignore a column that they do not know. */
+export const OWN_FILE_COLUMN = 'savedByPasswordRefreshCoach';
 
 const COMMON_FIELD_COLUMNS: Record<ExportField, string[]> = {
   name: ['name', 'title'],
@@ -22,6 +25,7 @@ const COMMON_FIELD_COLUMNS: Record<ExportField, string[]> = {
   username: ['username'],
   password: ['password'],
   note: ['note', 'notes'],
+  httpRealm: ['httprealm'],
 };
 
 const EXPORT_FORMATS: { [Format in ExportFormat]: FormatDescription & { format: Format } } = {

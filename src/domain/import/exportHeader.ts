@@ -55,6 +55,7 @@ function parseHeaderLine(
     username: findIndexes('username'),
     password: findIndexes('password'),
     note: findIndexes('note'),
+    httpRealm: findIndexes('httpRealm'),
   };
   return { description, dialect, columnNames, fieldIndexes };
 }

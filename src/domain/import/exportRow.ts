@@ -45,6 +45,7 @@ export function readExportRow(
     username,
     password,
     note: location.note,
+    httpRealm: readField(cells, fieldIndexes.httpRealm),
   };
 }
 

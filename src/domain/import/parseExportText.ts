@@ -1,6 +1,6 @@
 import { createAbsorbedRowsCheck } from './absorbedRows';
 import { type CsvRecord, parseCells, splitRecords } from './csvRecords';
-import { deduplicateRows } from './deduplicateRows';
+import { OWN_FILE_COLUMN } from './exportFormats';
 import type { ExportHeader } from './exportHeader';
 import { readExportRow } from './exportRow';
 import { MAX_ROW_COUNT } from './importLimits';
@@ -35,7 +35,13 @@ export function parseExportText(text: string, header: ExportHeader): ReadResult 
   }
   return {
     kind: 'parsed',
-    parsedExport: { format: header.description.format, rowCount, skippedRows, ...deduplicateRows(rows) },
+    parsedExport: {
+      format: header.description.format,
+      isOwnFile: header.columnNames.includes(OWN_FILE_COLUMN.toLowerCase()),
+      rowCount,
+      rows,
+      skippedRows,
+    },
   };
 }
 

@@ -10,6 +10,8 @@ export interface ExportRow {
   username: string;
   password: string;
   note: string;
+  /** Firefox's realm of an HTTP authentication login; otherwise ''. */
+  httpRealm: string;
 }
 
 const SKIP_REASON_DESCRIPTIONS = {
@@ -32,13 +34,12 @@ export interface SkippedRow {
 
 export interface ParsedExport {
   format: ExportFormat;
-  /** The sum of the lengths of `rows`, `skippedRows` and `repeatedRows`. */
+  /** True for a file that this app saved, which is no evidence of what a browser holds. */
+  isOwnFile: boolean;
+  /** The sum of the lengths of `rows` and `skippedRows`. */
   rowCount: number;
-  /** No two have the same login key and password. */
   rows: ExportRow[];
   skippedRows: SkippedRow[];
-  /** Rows that were merged into an earlier row with the same login key and password. */
-  repeatedRows: { rowNumber: number; name: string }[];
 }
 
 export type ReadResult =

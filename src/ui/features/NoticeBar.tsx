@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import type { Notice } from '../../stores/noticeStore';
+import { getVisibleNotice, type Notice } from '../../stores/noticeStore';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
@@ -12,20 +12,13 @@ import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, MOTION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { getNoticeMessage } from './noticeMessages';
 
 function NoticeContent({ notice }: { notice: Notice }): ReactElement {
-  const navigation = useNavigation();
-  const { noticeStore } = useStores();
+  const { dismissNotice, undoNotice } = useStores().noticeStore.getState();
   const opacity = useAnimatedNumber(1, 0, MOTION_MS.fast);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isWarning = notice.kind === 'warning';
-
-  async function undoChange(): Promise<void> {
-    const isUndone = await notice.undo?.();
-    if (isUndone && notice.resumedCredentialId) {
-      navigation.navigate('Refresh', { credentialId: notice.resumedCredentialId }, { pop: true });
-    }
-  }
 
   return (
     <Animated.View style={[styles.bar, { backgroundColor: useColors().hero }, fadeStyle]}>
@@ -35,21 +28,16 @@ function NoticeContent({ notice }: { notice: Notice }): ReactElement {
         size={18}
       />
       <Text color="onHero" numberOfLines={isWarning ? undefined : 3} style={styles.message}>
-        {notice.message}
+        {getNoticeMessage(notice)}
       </Text>
-      {notice.undo ? (
-        <Touchable onPress={() => void undoChange()} style={styles.undoButton}>
+      {notice.kind === 'undoable' ? (
+        <Touchable onPress={() => void undoNotice(notice)} style={styles.undoButton}>
           <Text variant="bodyStrong" color="heroHighlight">
             Undo
           </Text>
         </Touchable>
       ) : (
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          color="onHeroMuted"
-          onPress={noticeStore.getState().dismissNotice}
-        />
+        <IconButton icon="close" label="Dismiss" color="onHeroMuted" onPress={dismissNotice} />
       )}
     </Animated.View>
   );
@@ -58,7 +46,7 @@ function NoticeContent({ notice }: { notice: Notice }): ReactElement {
 /** Takes its own space below a screen's content, so that it never covers a control. */
 export function NoticeBar(): ReactElement | null {
   const isFocused = useIsFocused();
-  const notice = useStore(useStores().noticeStore, (state) => state.notice);
+  const notice = useStore(useStores().noticeStore, getVisibleNotice);
   return isFocused && notice ? <NoticeContent notice={notice} /> : null;
 }
 

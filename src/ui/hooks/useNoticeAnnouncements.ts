@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { getVisibleNotice } from '../../stores/noticeStore';
+import { getNoticeMessage } from '../features/noticeMessages';
 import { useStores } from './useStores';
 
 /** Announces each notice once, however many screens go on to show it. */
@@ -7,8 +9,9 @@ export function useNoticeAnnouncements(): void {
   const { noticeStore } = useStores();
   useEffect(
     () =>
-      noticeStore.subscribe(({ notice }) => {
-        if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
+      noticeStore.subscribe((state) => {
+        const notice = getVisibleNotice(state);
+        if (notice) AccessibilityInfo.announceForAccessibility(getNoticeMessage(notice));
       }),
     [noticeStore],
   );
