@@ -29,7 +29,7 @@ export async function releaseResponses(
 ): Promise<void> {
   for (let releasedCount = 0; releasedCount < responseCount; releasedCount += 1) {
     while (breachSource.getHeldCount() === 0) await new Promise((resolve) => setTimeout(resolve));
-    clock.advance(150);
+    clock.advanceTime(150);
     breachSource.releaseNextResponse();
   }
 }

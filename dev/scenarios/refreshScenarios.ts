@@ -37,7 +37,7 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-new': buildEntryScenario(ENTRY_NAME, 'Copy & Open site'),
   'refresh-copied': buildRefreshScenario(
     copyNewPassword,
-    async (_driver, { clock }) => clock.advance(18_000),
+    async (_driver, { clock }) => clock.advanceTime(18_000),
     'Clears in 42 s',
   ),
   'refresh-copied-android': {
@@ -46,7 +46,7 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   },
   'refresh-countdown-ended': buildRefreshScenario(
     copyNewPassword,
-    async (_driver, { clock }) => clock.advance(61_000),
+    async (_driver, { clock }) => clock.advanceTime(61_000),
     'Clipboard cleared',
   ),
   'refresh-next-with-undo': buildRefreshScenario(

@@ -44,7 +44,7 @@ export async function runScenario(
     mountApp(device);
     await scenario.runSteps?.(driver, device);
     await driver.waitForText(scenario.expectedText);
-    if (!isClockPaused) setInterval(() => device.clock.advance(CLOCK_TICK_MS), CLOCK_TICK_MS);
+    if (!isClockPaused) setInterval(() => device.clock.advanceTime(CLOCK_TICK_MS), CLOCK_TICK_MS);
     dataset.scenario = 'ready';
   } catch (error) {
     dataset.scenario = `failed: ${String(error).split('\n')[0]}`;

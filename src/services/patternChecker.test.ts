@@ -86,7 +86,7 @@ describe('createPatternChecker', () => {
       signal: new AbortController().signal,
       onResult({ password }) {
         events.push(password);
-        clock.advance(resultDurationMs);
+        clock.advanceTime(resultDurationMs);
       },
     });
     return events;

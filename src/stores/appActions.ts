@@ -72,7 +72,7 @@ export function createAppActions(
       await lockStore.getState().lockAtLaunch();
       await Promise.all([
         clipboardStore.getState().restoreDeadline(),
-        lockStore.getState().unlock(),
+        lockStore.getState().unlockApp(),
         auditStore.getState().checkPendingPatterns(),
       ]);
     },

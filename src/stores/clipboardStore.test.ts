@@ -64,7 +64,7 @@ describe.each(PLATFORMS)('the clipboard on %s', (platform) => {
 
   it('retains a copy that starts while the previous one is being cleared', async () => {
     const app = await setUpCopy(platform);
-    app.adapters.clock.advance(60_000);
+    app.adapters.clock.advanceTime(60_000);
 
     await app.clipboardStore.getState().copyText('second');
     await waitUntilIdle();

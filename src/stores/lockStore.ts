@@ -16,7 +16,7 @@ interface LockState {
   hasScreenLock: boolean;
   hasAuthenticationFailed: boolean;
   lockAtLaunch(): Promise<void>;
-  unlock(): Promise<void>;
+  unlockApp(): Promise<void>;
   /** Both directions need authentication: turning the lock on proves that the user can pass it. */
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
   /** Resolves to true after authentication, or when the device has no screen lock to ask for. */
@@ -71,7 +71,7 @@ export function createLockStore(
         set({ lockStatus: isLockEnabled() ? 'locked' : 'unlocked' });
       },
 
-      async unlock() {
+      async unlockApp() {
         if (get().lockStatus !== 'locked' || systemUiCount > 0) return;
         const result = await authenticate('Unlock your passwords');
         if (result === 'cancelled' || result === 'failed') {
@@ -125,7 +125,7 @@ export function createLockStore(
         // One synchronous update, so that no frame shows content between the cover and the lock.
         set({ isInBackground: false, lockStatus: mustLock ? 'locked' : get().lockStatus });
         await refreshScreenLockState();
-        if (mustLock) await get().unlock();
+        if (mustLock) await get().unlockApp();
       },
     };
   });

@@ -38,7 +38,7 @@ export function runRowAction(name: string, actionName: 'skip' | 'delete'): Promi
 }
 
 export function advanceClock({ clock }: FakeAdapters, durationMs: number): Promise<void> {
-  return runAndSettle(() => clock.advance(durationMs));
+  return runAndSettle(() => clock.advanceTime(durationMs));
 }
 
 export function leaveApp({ appLifecycle }: FakeAdapters): Promise<void> {

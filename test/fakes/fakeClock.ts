@@ -4,7 +4,7 @@ const START_TIME = new Date(2027, 0, 10, 12).getTime();
 
 export interface FakeClock extends Clock {
   /** Moves both clocks forward by `durationMs` and fires the timers that become due, in order. */
-  advance(durationMs: number): void;
+  advanceTime(durationMs: number): void;
   /** Moves the wall clock only, as the device's settings do. No timer fires. */
   setTime(time: number): void;
   getTimerCount(): number;
@@ -39,7 +39,7 @@ export function createFakeClock(): FakeClock {
       };
     },
     yieldToEventLoop: () => Promise.resolve(),
-    advance(durationMs) {
+    advanceTime(durationMs) {
       const endTime = monotonicTime + durationMs;
       for (let timer = findDueTimer(endTime); timer; timer = findDueTimer(endTime)) {
         timers.delete(timer);

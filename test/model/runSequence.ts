@@ -70,7 +70,7 @@ async function runAction(app: TestApp, model: PasswordModel, action: Action): Pr
 
 async function runStep(app: TestApp, model: PasswordModel, { actions, writeLimit }: Step): Promise<void> {
   const { clock, storage } = app.adapters;
-  clock.advance(STEP_INTERVAL_MS);
+  clock.advanceTime(STEP_INTERVAL_MS);
   if (writeLimit !== null) storage.interruptAfterWrites(writeLimit);
   await Promise.all(actions.map((action) => runAction(app, model, action)));
   await waitUntilIdle();

@@ -127,7 +127,7 @@ export function getWarningCode({ noticeStore }: TestApp): WarningCode | undefine
 }
 
 export async function advanceTime({ adapters }: TestApp, durationMs: number): Promise<void> {
-  adapters.clock.advance(durationMs);
+  adapters.clock.advanceTime(durationMs);
   await waitUntilIdle();
 }
 

@@ -6,8 +6,8 @@ import { useStores } from '../../hooks/useStores';
 import { StartScreen } from './StartScreen';
 
 function LockMessage(): ReactElement {
-  const { hasAuthenticationFailed, unlock } = useStore(useStores().lockStore);
-  const footer = <Button label="Unlock" icon="unlock" isLarge onPress={() => void unlock()} />;
+  const { hasAuthenticationFailed, unlockApp } = useStore(useStores().lockStore);
+  const footer = <Button label="Unlock" icon="unlock" isLarge onPress={() => void unlockApp()} />;
   return hasAuthenticationFailed ? (
     <StartScreen
       icon="lock"
