@@ -16,6 +16,7 @@
         <p>This is the phone app with stand-ins for the device. It contacts no server. Use sample data only.</p>
         <h2>Sample exports</h2>
         <ul>
+          <li><a href="/samples/chrome-400-logins.csv" download>Chrome CSV, 400 logins</a></li>
           <li><a href="/samples/chrome-passwords.csv" download>Chrome CSV</a></li>
           <li><a href="/samples/safari-passwords.csv" download>Safari CSV</a></li>
           <li><a href="/samples/safari-export.zip" download>Safari ZIP</a></li>
