@@ -2,13 +2,14 @@
 // Usage: npm run --silent audit-file -- <path>
 import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
-import { describeImportError } from '../src/domain/import/importError';
+import type { ReadResult } from '../src/domain/import/importError';
 import { findFileSizeError } from '../src/domain/import/importLimits';
 import { mergeCredentials } from '../src/domain/import/mergeCredentials';
-import type { ParsedExport, ReadResult } from '../src/domain/import/parsedExport';
+import type { ParsedExport } from '../src/domain/import/parsedExport';
 import { readExportFile } from '../src/domain/import/readExportFile';
 import { buildQueue, type QueueItem } from '../src/domain/queue/buildQueue';
 import { loadPatternMatcher } from '../src/services/patternChecker';
+import { describeImportError } from '../src/ui/features/importMessages';
 
 async function readExportPath(filePath: string): Promise<ReadResult> {
   let bytes: Uint8Array;

@@ -1,5 +1,5 @@
 import { encodeLines, parseExport } from '../../../test/fixtures/exportFiles';
-import { getFormatLabel } from './exportFormats';
+import { getFormatLabel } from '../../ui/features/importMessages';
 
 const URL = 'https://shop.example/';
 const EXPORTS = [

@@ -3,7 +3,6 @@ import type { ExportFormat } from '../credential/credential';
 /** Column names are lowercase. */
 export interface FormatDescription {
   format: ExportFormat;
-  label: string;
   /** A header has this format when it contains all of these. */
   requiredColumns: string[];
   /** The columns of each field. The first non-empty cell is the value; unlisted columns are discarded. */
@@ -31,26 +30,22 @@ const COMMON_FIELD_COLUMNS: Record<ExportField, string[]> = {
 const EXPORT_FORMATS: { [Format in ExportFormat]: FormatDescription & { format: Format } } = {
   chrome: {
     format: 'chrome',
-    label: 'Chrome',
     requiredColumns: ['name', 'url', 'username', 'password'],
     fieldColumns: COMMON_FIELD_COLUMNS,
   },
   safari: {
     format: 'safari',
-    label: 'Safari',
     requiredColumns: ['title', 'url', 'username', 'password'],
     fieldColumns: COMMON_FIELD_COLUMNS,
     hasUsernameInTitle: true,
   },
   firefox: {
     format: 'firefox',
-    label: 'Firefox',
     requiredColumns: ['url', 'username', 'password', 'httprealm', 'formactionorigin'],
     fieldColumns: COMMON_FIELD_COLUMNS,
   },
   bitwarden: {
     format: 'bitwarden',
-    label: 'Bitwarden',
     requiredColumns: ['name', 'login_uri', 'login_username', 'login_password'],
     fieldColumns: {
       ...COMMON_FIELD_COLUMNS,
@@ -62,44 +57,40 @@ const EXPORT_FORMATS: { [Format in ExportFormat]: FormatDescription & { format: 
   },
   onePassword: {
     format: 'onePassword',
-    label: '1Password',
     requiredColumns: ['title', 'url', 'username', 'password', 'favorite', 'archived'],
     fieldColumns: COMMON_FIELD_COLUMNS,
   },
   lastPass: {
     format: 'lastPass',
-    label: 'LastPass',
     requiredColumns: ['name', 'url', 'username', 'password', 'extra', 'grouping'],
     fieldColumns: { ...COMMON_FIELD_COLUMNS, note: ['extra'] },
   },
   protonPass: {
     format: 'protonPass',
-    label: 'Proton Pass',
     requiredColumns: ['name', 'url', 'username', 'password', 'type', 'createtime'],
     fieldColumns: { ...COMMON_FIELD_COLUMNS, username: ['username', 'email'] },
     hasUrlList: true,
   },
   keePassXc: {
     format: 'keePassXc',
-    label: 'KeePassXC',
     requiredColumns: ['title', 'url', 'username', 'password', 'group', 'notes'],
     fieldColumns: COMMON_FIELD_COLUMNS,
   },
   dashlane: {
     format: 'dashlane',
-    label: 'Dashlane',
     requiredColumns: ['title', 'url', 'username', 'password', 'username2', 'username3'],
     fieldColumns: { ...COMMON_FIELD_COLUMNS, username: ['username', 'username2', 'username3'] },
+  },
+  generic: {
+    format: 'generic',
+    requiredColumns: ['url', 'username', 'password'],
+    fieldColumns: COMMON_FIELD_COLUMNS,
   },
 };
 
 const FORMATS_BY_SPECIFICITY: FormatDescription[] = Object.values(EXPORT_FORMATS).sort(
   (first, second) => second.requiredColumns.length - first.requiredColumns.length,
 );
-
-export function getFormatLabel(format: ExportFormat): string {
-  return EXPORT_FORMATS[format].label;
-}
 
 /** Returns the most specific format whose required columns are all in the lowercase `columnNames`. */
 export function findFormat(columnNames: readonly string[]): FormatDescription | undefined {

@@ -28,7 +28,11 @@ describe('field values', () => {
 
   it.each([
     ['a port', 'Shop,https://WWW.shop.example:8443/,sam,x', { host: 'shop.example:8443' }],
-    ['an IDN host', 'Shop,https://Bücher.example/,sam,x', { host: 'bücher.example' }],
+    [
+      'an IDN host',
+      'Shop,https://Bücher.example/,sam,x',
+      { url: 'https://Bücher.example/', host: 'xn--bcher-kva.example' },
+    ],
     ['an empty username', 'Shop,shop.example,,x', { username: '' }],
     [
       'an ftp: URL',

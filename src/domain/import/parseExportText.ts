@@ -3,8 +3,9 @@ import { type CsvRecord, parseCells, splitRecords } from './csvRecords';
 import { OWN_FILE_COLUMN } from './exportFormats';
 import type { ExportHeader } from './exportHeader';
 import { readExportRow } from './exportRow';
+import type { ReadResult } from './importError';
 import { MAX_ROW_COUNT } from './importLimits';
-import type { ExportRow, ReadResult, SkippedRow, SkipReason } from './parsedExport';
+import type { ExportRow, SkippedRow, SkipReason } from './parsedExport';
 
 /** The decoder writes this for each invalid byte sequence. */
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -41,6 +42,8 @@ export function parseExportText(text: string, header: ExportHeader): ReadResult 
       rowCount,
       rows,
       skippedRows,
+      notesWithLogins: [],
+      possiblyAlteredRows: [],
     },
   };
 }
@@ -66,7 +69,8 @@ function readRecords(
   const skippedRows: SkippedRow[] = [];
   records.forEach((record, index) => {
     const result = readRecord(record, cellsByRecord[index] ?? []);
-    if (typeof result === 'string') skippedRows.push({ rowNumber: record.rowNumber, reason: result });
+    if (typeof result === 'string')
+      skippedRows.push({ rowNumber: record.rowNumber, reason: result, site: '' });
     else rows.push(result);
   });
   return { rows, skippedRows };

@@ -9,7 +9,7 @@ import {
   parseExport,
   quoteCell,
 } from '../../../test/fixtures/exportFiles';
-import { describeImportError } from './importError';
+import { describeImportError } from '../../ui/features/importMessages';
 import { findFileSizeError, MAX_CSV_BYTE_COUNT, MAX_ROW_COUNT, MAX_ZIP_BYTE_COUNT } from './importLimits';
 
 function readSample(fileName: string): Uint8Array {

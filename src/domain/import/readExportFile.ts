@@ -1,8 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { findHeader } from './exportHeader';
-import type { ImportError } from './importError';
+import type { ImportError, ReadResult } from './importError';
 import { findSizeError } from './importLimits';
-import type { ReadResult } from './parsedExport';
 import { parseExportText } from './parseExportText';
 import { isZip, readCsvMembers } from './zipMembers';
 

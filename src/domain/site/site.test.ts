@@ -13,8 +13,8 @@ describe('parseSite', () => {
     ['http://router', 'router', 'http://router'],
     ['192.0.2.1', '192.0.2.1', 'https://192.0.2.1'],
     ['http://[2001:DB8::1]:8080/', '[2001:db8::1]:8080', 'http://[2001:db8::1]:8080/'],
-    ['https://BÜCHER.example/', 'bücher.example', 'https://bücher.example/'],
-    ['https://bu\u0308cher.example/', 'bücher.example', 'https://bücher.example/'],
+    ['https://BÜCHER.example/', 'xn--bcher-kva.example', 'https://xn--bcher-kva.example/'],
+    ['https://bu\u0308cher.example/', 'xn--bcher-kva.example', 'https://xn--bcher-kva.example/'],
     ['https://xn--bcher-kva.example/', 'xn--bcher-kva.example', 'https://xn--bcher-kva.example/'],
     ['https://bank.example:p@ss@shop.example/', 'shop.example', 'https://shop.example/'],
     ['https://bank.example\\@shop.example/', 'bank.example', 'https://bank.example/@shop.example/'],
@@ -81,6 +81,7 @@ describe('getSiteHost', () => {
   it.each([
     ['https://WWW.shop.example:8443/login', 'shop.example:8443'],
     ['android://aGFzaA==@example.Streamly.android/', 'example.streamly.android'],
+    ['https://www.пример.рф:8443/', 'xn--e1afmkfd.xn--p1ai:8443'],
     ['My bank', ''],
   ])('maps %j to %j', (url, expected) => {
     expect(getSiteHost(url)).toBe(expected);

@@ -1,4 +1,9 @@
-/** `host` is lowercase, has no leading `www.`, and includes a non-default port. It may be '' for `other`. */
+import { toASCII } from 'punycode/';
+
+/**
+ * `host` is lowercase ASCII (Punycode for an international name), has no leading `www.`, and includes a
+ * non-default port. It may be '' for `other`.
+ */
 export type Site =
   | { kind: 'web'; host: string; openUrl: string }
   | { kind: 'app'; host: string; packageName: string }
@@ -83,7 +88,7 @@ function splitUrl(url: string): UrlParts | null {
   return { scheme, authority: hasCustomPort ? `${hostName}:${port}` : hostName, resource: match[4] ?? '' };
 }
 
-/** Returns `hostName` in lowercase without a trailing dot, or null when it is not valid. */
+/** Returns `hostName` in lowercase ASCII without a trailing dot, or null when it is not valid. */
 function normalizeHostName(hostName: string): string | null {
   const lowercaseName = (hostName.endsWith('.') ? hostName.slice(0, -1) : hostName).toLowerCase();
   if (ASCII_HOST_NAME_PATTERN.test(lowercaseName)) return lowercaseName;
@@ -91,7 +96,7 @@ function normalizeHostName(hostName: string): string | null {
   // A browser applies NFKC too, which turns some characters into delimiters: validate afterwards.
   const normalizedName = lowercaseName.normalize('NFKC').toLowerCase();
   const isValid = /^[\w-]+(?:\.[\w-]+)*$/.test(normalizedName.replace(INTERNATIONAL_LETTER_PATTERN, 'a'));
-  return isValid ? normalizedName : null;
+  return isValid ? toASCII(normalizedName) : null;
 }
 
 /** Percent-encodes what a URL may not contain and retains the existing escapes. */

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { getFormatLabel } from '../../../domain/import/exportFormats';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -7,6 +6,7 @@ import { CredentialHeading } from '../../features/CredentialHeading';
 import { getStatusLabel } from '../../features/credentialLabels';
 import { DeleteCredentialSheet } from '../../features/DeleteCredentialSheet';
 import { StackHeader } from '../../features/Headers';
+import { getFormatLabel } from '../../features/importMessages';
 import { Screen, ScrollContent } from '../../features/Screen';
 import { formatCount } from '../../formatCount';
 import { useQueueItem, useStores } from '../../hooks/useStores';

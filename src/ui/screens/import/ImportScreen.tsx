@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { describeImportError } from '../../../domain/import/importError';
 import { Button } from '../../components/Button';
 import { Card, SectionLabel } from '../../components/Card';
 import { StatusMessage } from '../../components/StatusMessage';
 import { StackHeader } from '../../features/Headers';
+import { describeImportError } from '../../features/importMessages';
 import { Screen, ScrollContent } from '../../features/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getFormatLabel } from '../../../domain/import/exportFormats';
 import type { ImportPreview } from '../../../stores/importStore';
 import { Badge } from '../../components/Badge';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { getFormatLabel } from '../../features/importMessages';
 import { formatCount, formatNumber } from '../../formatCount';
 import type { ImportRowGroup } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import type { MergeOutcome } from '../../../domain/import/mergeCredentials';
-import { describeSkipReason } from '../../../domain/import/parsedExport';
 import type { ImportPreview } from '../../../stores/importStore';
 import { getUsernameLabel } from '../../features/credentialLabels';
+import { describeSkipReason } from '../../features/importMessages';
 import { formatCount, formatNumber } from '../../formatCount';
 import type { ImportRowGroup } from '../../navigation/routes';
 
