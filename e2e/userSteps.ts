@@ -1,5 +1,6 @@
 import path from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/ui/components/tapGuard';
 
 export const CHROME_SAMPLE_PATH = path.join(__dirname, '../dev/public/samples/chrome-passwords.csv');
 
@@ -10,15 +11,33 @@ export const getButton = (page: Page, name: string | RegExp) =>
 export const getText = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)'));
 
+/** A click that is never the second of a double tap, whatever was at its position before. */
+export async function tapControl(control: Locator) {
+  await control.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await control.click();
+}
+
+/** Clicks the centre of `control` `tapCount` times, without following it if it moves or disappears. */
+export async function tapRepeatedly(control: Locator, tapCount: number, intervalMs: number) {
+  const page = control.page();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await control.boundingBox())!;
+  for (let index = 0; index < tapCount; index += 1) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.waitForTimeout(intervalMs);
+  }
+}
+
 export async function chooseFile(page: Page, buttonName: string, filePath: string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
+  await tapControl(getButton(page, buttonName));
   await (await fileChooser).setFiles(filePath);
 }
 
 /** Confirms the preview and waits for the audit to lead to the queue. */
 export async function confirmImport(page: Page) {
-  await getButton(page, 'Import and check').click();
+  await tapControl(getButton(page, 'Import and check'));
   await expect(page.getByRole('heading', { name: 'Queue' })).toBeVisible();
 }
 
@@ -43,7 +62,7 @@ export async function readShownPassword(page: Page) {
 /** Copies the new password, marks it as updated and returns it. */
 export async function refreshOpenEntry(page: Page) {
   const password = await readShownPassword(page);
-  await getButton(page, /^(Copy & Open site|Copy new password)$/).click();
+  await tapControl(getButton(page, /^(Copy & Open site|Copy new password)$/));
   await markAsUpdated(page);
   return password;
 }
@@ -51,6 +70,6 @@ export async function refreshOpenEntry(page: Page) {
 export async function markAsUpdated(page: Page) {
   const question = page.getByRole('heading', { name: 'Did the site accept it?' });
   await expect(question).toBeVisible();
-  await getButton(page, 'Mark as Updated').click();
+  await tapControl(getButton(page, 'Mark as Updated'));
   await expect(question).toBeHidden();
 }

@@ -18,6 +18,22 @@ export const selectTab = (name: Name): Promise<void> =>
 export const selectOption = (name: Name): Promise<void> => pressControl('radio', name);
 export const toggleSwitch = (name: Name): Promise<void> => pressControl('switch', name);
 
+/** Later than the previous call's by more than the double-tap interval, also across tests. */
+let tapTimestamp = 0;
+
+/** Taps the button `name`, then 300 ms later, at the same position, the button `secondName`. */
+export async function doubleTapButton(name: Name, secondName: Name = name): Promise<void> {
+  tapTimestamp += 10_000;
+  await tapButton(name, tapTimestamp);
+  await tapButton(secondName, tapTimestamp + 300);
+}
+
+/** Unlike `pressButton`, this event has a position, so the double-tap guard applies to it. */
+function tapButton(name: Name, timestamp: number): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  return runAndSettle(() => fireEvent.press(button, { nativeEvent: { pageX: 180, pageY: 700, timestamp } }));
+}
+
 export function enterText(label: string, text: string): Promise<void> {
   return runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -30,6 +30,7 @@ interface Props {
   isFlexible?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function Button({
@@ -42,6 +43,7 @@ export function Button({
   isFlexible,
   isDisabled,
   isBusy,
+  isRepeatable,
 }: Props): ReactElement {
   const colors = useColors();
   const { background, foreground } = VARIANTS[variant];
@@ -49,6 +51,7 @@ export function Button({
     <Touchable
       onPress={onPress}
       isDisabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       style={[

@@ -14,6 +14,7 @@ interface Props {
   background?: ColorName;
   size?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,6 +25,7 @@ export function IconButton({
   background = 'transparent',
   size = MIN_TOUCH_SIZE,
   isDisabled,
+  isRepeatable,
 }: Props): ReactElement {
   const backgroundColor = useColors()[background];
   return (
@@ -31,6 +33,7 @@ export function IconButton({
       aria-label={label}
       onPress={onPress}
       isDisabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[styles.button, { width: size, height: size, backgroundColor }]}
     >
       <Icon name={icon} color={color} />

@@ -23,6 +23,7 @@ export function Stepper({ label, value, range, onChange }: StepperProps): ReactE
       label={`${step > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
       color="text"
       background="inset"
+      isRepeatable
       isDisabled={value + step < range.min || value + step > range.max}
       onPress={() => changeValue(value + step)}
     />

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useIsContentHidden } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
@@ -42,7 +43,8 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.lg }]}
       >
-        <Pressable
+        <Touchable
+          role="none"
           accessible={false}
           tabIndex={-1}
           onPress={onClose}

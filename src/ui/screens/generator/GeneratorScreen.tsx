@@ -53,6 +53,7 @@ export function GeneratorScreen(): ReactElement {
               label="Regenerate"
               background="accentTint"
               size={LARGE_BUTTON_HEIGHT}
+              isRepeatable
               onPress={regeneratePassword}
             />
           </Row>

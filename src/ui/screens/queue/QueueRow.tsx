@@ -1,12 +1,12 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Credential } from '../../../domain/credential/credential';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCardSegment, type ListPosition } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
 import { listBadges } from '../../features/findingAppearance';
 import { FindingBadges } from '../../features/FindingBadges';
@@ -86,9 +86,8 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
         onSwipeableOpenStartDrag={() => setAreActionsExposed(true)}
         onSwipeableClose={() => setAreActionsExposed(false)}
       >
-        {/* React Native's own Pressable would also fire at the end of a swipe. This one has no `aria-` props. */}
-        <Pressable
-          accessibilityRole="button"
+        <Touchable
+          isSwipeable
           accessibilityLabel={[
             credential.name,
             getStatusLabel(credential),
@@ -101,10 +100,11 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
           }
           testID="queue-row"
           onPress={() => runAction('open')}
-          style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.inset : colors.card }]}
+          style={[styles.row, { backgroundColor: colors.card }]}
+          pressedStyle={{ backgroundColor: colors.inset }}
         >
           <RowContent item={item} />
-        </Pressable>
+        </Touchable>
         {/* Outside the control, so that the control's label is exactly its visible text. */}
         <View style={styles.monogram}>
           <Monogram credential={credential} />
