@@ -1,0 +1,124 @@
+import { getDomain } from 'tldts';
+import { findService } from './catalogue';
+import { ALIAS_DOMAINS, CUSTOM_DOMAIN_HOST_IDS, MAIL_DOMAINS } from './mailProviders';
+import { SIGN_IN_LABELS, WEBMAIL_LABELS, WEBMAIL_PORTS, WORK_LABELS } from './ruleWords';
+import { createWordSet, isAppAddress, removePort, type SiteAddress } from './siteAddress';
+
+type Login = SiteAddress & { username: string };
+
+export interface InboxIndex {
+  /**
+   * Returns how many other usernames are addresses of the inbox that `login` signs in to, or 0 when it is
+   * no inbox. `login.username` must be one of the indexed usernames.
+   */
+  countResettableLogins(login: Login): number;
+  /** Returns whether `address` is the home, webmail or sign-in host of a username's custom email domain. */
+  isCustomEmailDomain(address: SiteAddress): boolean;
+}
+
+interface Mailbox {
+  localPart: string;
+  /** '' for a username without a domain. */
+  domain: string;
+}
+
+/** RFC 5321 limits an address to this length. */
+const MAX_ADDRESS_LENGTH = 254;
+const PROVIDER_DOMAINS = createWordSet(...Object.values(MAIL_DOMAINS));
+const GMAIL_DOMAINS = createWordSet('gmail.com googlemail.com');
+/** The three domains deliver to one mailbox. */
+const ICLOUD_DOMAINS = createWordSet('icloud.com me.com mac.com');
+
+/** Indexes the usernames of all credentials, one for each credential. */
+export function createInboxIndex(usernames: readonly string[]): InboxIndex {
+  const countByMailbox = new Map<string, number>();
+  const customDomains = new Set<string>();
+
+  for (const username of usernames) {
+    const mailbox = parseMailbox(username);
+    if (mailbox === null || mailbox.domain === '') continue;
+    const key = getMailboxKey(mailbox);
+    countByMailbox.set(key, (countByMailbox.get(key) ?? 0) + 1);
+    if (!customDomains.has(mailbox.domain) && isCustomDomain(mailbox.domain)) {
+      customDomains.add(mailbox.domain);
+      // An address at `student.example.edu` signs in at `login.example.edu`.
+      customDomains.add(getDomain(mailbox.domain, { allowPrivateDomains: true }) ?? mailbox.domain);
+    }
+  }
+
+  /** Returns the address domains of the inboxes that `login` can sign in to. */
+  function getInboxDomains(login: Login, { domain }: Mailbox): string[] {
+    const serviceId = findService(login)?.id;
+    if (serviceId !== undefined) {
+      const providerDomains = MAIL_DOMAINS[serviceId]?.split(' ') ?? [];
+      if (domain === '') return providerDomains;
+      const isHostedDomain = CUSTOM_DOMAIN_HOST_IDS.has(serviceId) && customDomains.has(domain);
+      return isHostedDomain || providerDomains.includes(domain) ? [domain] : [];
+    }
+    const webmailDomain = findWebmailDomain(login);
+    if (webmailDomain === null) return [];
+    if (domain === '') return [webmailDomain];
+    // The webmail of a hosting company serves its customers' domains.
+    return customDomains.has(domain) || domain === webmailDomain ? [domain] : [];
+  }
+
+  return {
+    countResettableLogins(login) {
+      const mailbox = parseMailbox(login.username);
+      if (mailbox === null) return 0;
+      const keys = getInboxDomains(login, mailbox).map((domain) => getMailboxKey({ ...mailbox, domain }));
+      if (keys.length === 0) return 0;
+      // A username without a domain names one mailbox: assume the most used of the candidates.
+      const useCount = Math.max(...keys.map((key) => countByMailbox.get(key) ?? 0));
+      return mailbox.domain === '' ? useCount : Math.max(useCount - 1, 0);
+    },
+
+    isCustomEmailDomain(address) {
+      if (customDomains.size === 0 || isAppAddress(address)) return false;
+      const hostName = removePort(address.host);
+      if (customDomains.has(hostName)) return true;
+      const [label, parentDomain] = splitFirstLabel(hostName);
+      return (
+        customDomains.has(parentDomain) &&
+        (WEBMAIL_LABELS.has(label) || SIGN_IN_LABELS.has(label) || WORK_LABELS.has(label))
+      );
+    },
+  };
+}
+
+/** Returns null for a username that is neither an email address nor the local part of one. */
+function parseMailbox(username: string): Mailbox | null {
+  if (username.length > MAX_ADDRESS_LENGTH) return null;
+  const [localPart = '', domain, extraPart] = username.trim().toLowerCase().split('@');
+  if (localPart === '' || extraPart !== undefined) return null;
+  if (domain === undefined) return { localPart, domain: '' };
+  return domain.includes('.') ? { localPart, domain } : null;
+}
+
+/** Returns a key that is equal for the addresses that deliver to one mailbox. */
+function getMailboxKey({ localPart, domain }: Mailbox): string {
+  const tagIndex = localPart.indexOf('+');
+  const name = tagIndex > 0 ? localPart.slice(0, tagIndex) : localPart;
+  if (GMAIL_DOMAINS.has(domain)) return `${name.replaceAll('.', '')}@gmail.com`;
+  return `${name}@${ICLOUD_DOMAINS.has(domain) ? 'icloud.com' : domain}`;
+}
+
+function isCustomDomain(domain: string): boolean {
+  if (PROVIDER_DOMAINS.has(domain) || ALIAS_DOMAINS.has(domain)) return false;
+  // Some providers put their addresses on subdomains, such as `nyc.rr.com`.
+  return findService({ url: '', host: domain })?.category !== 'email';
+}
+
+/** Returns `example.com` for `webmail.example.com` or `example.com:2096`, and null for other hosts. */
+function findWebmailDomain(address: SiteAddress): string | null {
+  if (isAppAddress(address)) return null;
+  const hostName = removePort(address.host);
+  const [label, parentDomain] = splitFirstLabel(hostName);
+  if (WEBMAIL_LABELS.has(label) && parentDomain.includes('.')) return parentDomain;
+  return WEBMAIL_PORTS.has(address.host.slice(hostName.length + 1)) ? hostName : null;
+}
+
+function splitFirstLabel(hostName: string): [label: string, parentDomain: string] {
+  const dotIndex = hostName.indexOf('.');
+  return dotIndex === -1 ? [hostName, ''] : [hostName.slice(0, dotIndex), hostName.slice(dotIndex + 1)];
+}

@@ -1,0 +1,3 @@
+import type { ServiceRow } from './serviceRow';
+
+export const GOVERNMENT_SERVICES: readonly ServiceRow[] = [['IRS', 'irs.gov']];

@@ -1,0 +1,3 @@
+import type { ServiceRow } from './serviceRow';
+
+export const PHONE_SERVICES: readonly ServiceRow[] = [['Verizon', 'verizon.com', 'verizon']];
