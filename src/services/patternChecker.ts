@@ -39,7 +39,12 @@ export async function loadPatternMatcher(yieldWhenDue?: () => Promise<void>): Pr
     graphs: adjacencyGraphs,
   });
   await yieldWhenDue?.();
-  return createPatternMatcher((password) => zxcvbn.check(password).score, rankedPasswords);
+  const { qwerty, qwertz, azerty } = adjacencyGraphs;
+  return createPatternMatcher((password) => zxcvbn.check(password).score, rankedPasswords, [
+    qwerty,
+    qwertz,
+    azerty,
+  ]);
 }
 
 export function createPatternChecker({ clock }: Pick<Adapters, 'clock'>): PatternChecker {
