@@ -19,15 +19,18 @@ interface SplitOptions {
   firstRowNumber: number;
   maxRecordCount: number;
   /** True when the multi-line `recordText` is several rows that an unclosed quote has joined. */
-  hasAbsorbedRows: (recordText: string) => boolean;
+  hasUnclosedQuote: (recordText: string) => boolean;
 }
 
+export const SEPARATORS = [',', ';', '\t', '|'];
 export const LINE_BREAK_PATTERN = /\r\n?|\n/;
 
 /** These two bound the backtracking stack of the regular expression engine. */
-const MAX_CELL_COUNT = 1000;
+export const MAX_CELL_COUNT = 1000;
 const MAX_ESCAPED_QUOTE_COUNT = 50_000;
-const QUOTED_CELL_PATTERN = new RegExp(`"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}"`, 'g');
+const QUOTED_CELL_SOURCE = `"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}"`;
+/** Also matches a lone quote, which is what an empty quoted cell becomes inside another quoted cell. */
+const SIMPLE_QUOTED_CELL_PATTERN = /^"(?:([^"]*)")?$/;
 
 /**
  * Splits `text` into its non-blank records; returns null as soon as there are more than `maxRecordCount`.
@@ -36,7 +39,7 @@ const QUOTED_CELL_PATTERN = new RegExp(`"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_
  * quote it reads the following rows into the same cell. Here a malformed record ends with its first line.
  */
 export function splitRecords(text: string, options: SplitOptions): CsvRecord[] | null {
-  const { dialect, columnCount, firstRowNumber, maxRecordCount, hasAbsorbedRows } = options;
+  const { dialect, columnCount, firstRowNumber, maxRecordCount, hasUnclosedQuote } = options;
   const patterns = createPatterns(dialect, columnCount);
   const records: CsvRecord[] = [];
 
@@ -46,7 +49,7 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
       return { rowNumber, text: line, isWellFormed: true };
     }
     const multiLineText = matchAt(patterns.multiLineRecord, text, offset);
-    if (multiLineText === undefined || hasAbsorbedRows(multiLineText)) {
+    if (multiLineText === undefined || hasUnclosedQuote(multiLineText)) {
       return { rowNumber, text: line, isWellFormed: false };
     }
     return { rowNumber, text: multiLineText, isWellFormed: true };
@@ -84,9 +87,10 @@ export function parseCells(recordTexts: readonly string[], dialect: CsvDialect):
   return data.slice(1, recordTexts.length + 1);
 }
 
-/** Returns the text between the quotes of each quoted cell of `recordText`, not unescaped. */
-export function listQuotedCells(recordText: string): string[] {
-  return (recordText.match(QUOTED_CELL_PATTERN) ?? []).map((cell) => cell.slice(1, -1));
+/** Splits `line`, which may be malformed, at every separator, and unquotes the cells that contain no quote. */
+export function splitLine(line: string, { separator, isPadded }: CsvDialect): string[] {
+  const cells = (isPadded ? line.replaceAll(`${separator} `, separator) : line).split(separator);
+  return line.includes('"') ? cells.map((cell) => cell.replace(SIMPLE_QUOTED_CELL_PATTERN, '$1')) : cells;
 }
 
 function createPatterns(
@@ -99,6 +103,7 @@ function createPatterns(
   // A multi-line record allows no quote in an unquoted cell and no surplus value: both indicate that
   // an unclosed quote has paired with a quote of a later row.
   const strictCell = getCellSource(separator, '"');
+  const blankCells = `[\\s${separator}]*(?:""(?!")[\\s${separator}]*){0,${MAX_CELL_COUNT}}`;
   return {
     line: /[^\r\n]*/y,
     singleLineRecord: new RegExp(`^${lenientCell}(?:${delimiter}${lenientCell}){0,${MAX_CELL_COUNT}}$`),
@@ -106,8 +111,8 @@ function createPatterns(
       `${strictCell}(?:${delimiter}${strictCell}){0,${columnCount - 1}}[${separator}]*(?=[\\r\\n]|$)`,
       'y',
     ),
-    blankRecord: new RegExp(`^[\\s${separator}]*(?:""(?!")[\\s${separator}]*){0,${MAX_CELL_COUNT}}$`),
-    blankLines: new RegExp(`[\\s${separator}]*[\\r\\n]`, 'y'),
+    blankRecord: new RegExp(`^${blankCells}$`),
+    blankLines: new RegExp(`${blankCells}[\\r\\n]`, 'y'),
   };
 }
 
@@ -123,7 +128,7 @@ function countLineBreaks(text: string): number {
 /** Returns the pattern source of a quoted, an unquoted or an empty cell. */
 function getCellSource(separator: string, excludedFromUnquoted: string): string {
   const unquotedCell = `[^"${separator}\\r\\n][^${excludedFromUnquoted}${separator}\\r\\n]*`;
-  return `(?:${QUOTED_CELL_PATTERN.source} *|${unquotedCell}|)`;
+  return `(?:${QUOTED_CELL_SOURCE} *|${unquotedCell}|)`;
 }
 
 function matchAt(stickyPattern: RegExp, text: string, offset: number): string | undefined {

@@ -1,22 +1,27 @@
 import type { ExportFormat } from '../credential/credential';
 
-/** Column names are lowercase. */
+export type ExportField =
+  'name' | 'url' | 'username' | 'password' | 'note' | 'httpRealm' | 'group' | 'archived';
+
+/** Column names are in the form that `normalizeColumnName` returns. */
 export interface FormatDescription {
   format: ExportFormat;
-  /** A header has this format when it contains all of these. */
-  requiredColumns: string[];
+  /** A header has this format when it contains all of these, and a URL, a username and a password column. */
+  identifyingColumns: string[];
   /** The columns of each field. The first non-empty cell is the value; unlisted columns are discarded. */
   fieldColumns: Record<ExportField, string[]>;
   /** True when the URL cell can hold several comma-separated URLs. */
   hasUrlList?: boolean;
   /** True when the default title is `host (username)`. */
   hasUsernameInTitle?: boolean;
+  /** True when the last column continues over any number of cells. */
+  hasVariableCellCount?: boolean;
 }
-
-export type ExportField = 'name' | 'url' | 'username' | 'password' | 'note' | 'httpRealm';
 
 /** Marks a file that this app saved. Browsers ignore a column that they do not know. */
 export const OWN_FILE_COLUMN = 'savedByPasswordRefreshCoach';
+
+const LOGIN_FIELDS = ['url', 'username', 'password'] as const;
 
 const COMMON_FIELD_COLUMNS: Record<ExportField, string[]> = {
   name: ['name', 'title'],
@@ -25,76 +30,102 @@ const COMMON_FIELD_COLUMNS: Record<ExportField, string[]> = {
   password: ['password'],
   note: ['note', 'notes'],
   httpRealm: ['httprealm'],
+  group: [],
+  archived: ['archived', 'archiveddate'],
 };
 
-const EXPORT_FORMATS: { [Format in ExportFormat]: FormatDescription & { format: Format } } = {
-  chrome: {
-    format: 'chrome',
-    requiredColumns: ['name', 'url', 'username', 'password'],
-    fieldColumns: COMMON_FIELD_COLUMNS,
-  },
-  safari: {
-    format: 'safari',
-    requiredColumns: ['title', 'url', 'username', 'password'],
-    fieldColumns: COMMON_FIELD_COLUMNS,
-    hasUsernameInTitle: true,
-  },
-  firefox: {
-    format: 'firefox',
-    requiredColumns: ['url', 'username', 'password', 'httprealm', 'formactionorigin'],
-    fieldColumns: COMMON_FIELD_COLUMNS,
-  },
-  bitwarden: {
-    format: 'bitwarden',
-    requiredColumns: ['name', 'login_uri', 'login_username', 'login_password'],
-    fieldColumns: {
-      ...COMMON_FIELD_COLUMNS,
-      url: ['login_uri'],
-      username: ['login_username'],
-      password: ['login_password'],
-    },
-    hasUrlList: true,
-  },
-  onePassword: {
+const GENERIC_FIELD_COLUMNS: Record<ExportField, string[]> = {
+  ...COMMON_FIELD_COLUMNS,
+  name: ['name', 'title', 'sitename', 'account'],
+  url: [
+    'url',
+    'uri',
+    'loginurl',
+    'loginuri',
+    'websiteurl',
+    'websiteaddress',
+    'webaddress',
+    'website',
+    'site',
+    'hostname',
+  ],
+  username: ['username', 'login', 'loginname', 'loginusername', 'user', 'userid', 'email', 'emailaddress'],
+  password: ['password', 'loginpassword', 'pwd', 'passwd', 'pass'],
+  note: ['note', 'notes', 'comment', 'comments', 'extra'],
+};
+
+/** The first match applies, so a format precedes those whose columns it also has. */
+const FORMAT_DESCRIPTIONS: FormatDescription[] = [
+  {
     format: 'onePassword',
-    requiredColumns: ['title', 'url', 'username', 'password', 'favorite', 'archived'],
+    identifyingColumns: ['title', 'favorite', 'archived'],
     fieldColumns: COMMON_FIELD_COLUMNS,
   },
-  lastPass: {
+  {
     format: 'lastPass',
-    requiredColumns: ['name', 'url', 'username', 'password', 'extra', 'grouping'],
+    identifyingColumns: ['name', 'extra', 'grouping'],
     fieldColumns: { ...COMMON_FIELD_COLUMNS, note: ['extra'] },
   },
-  protonPass: {
+  {
     format: 'protonPass',
-    requiredColumns: ['name', 'url', 'username', 'password', 'type', 'createtime'],
+    identifyingColumns: ['name', 'type', 'createtime'],
     fieldColumns: { ...COMMON_FIELD_COLUMNS, username: ['username', 'email'] },
     hasUrlList: true,
   },
-  keePassXc: {
+  {
     format: 'keePassXc',
-    requiredColumns: ['title', 'url', 'username', 'password', 'group', 'notes'],
-    fieldColumns: COMMON_FIELD_COLUMNS,
+    identifyingColumns: ['title', 'group', 'notes'],
+    fieldColumns: { ...COMMON_FIELD_COLUMNS, group: ['group'] },
   },
-  dashlane: {
+  {
     format: 'dashlane',
-    requiredColumns: ['title', 'url', 'username', 'password', 'username2', 'username3'],
+    identifyingColumns: ['title', 'username2', 'username3'],
     fieldColumns: { ...COMMON_FIELD_COLUMNS, username: ['username', 'username2', 'username3'] },
   },
-  generic: {
-    format: 'generic',
-    requiredColumns: ['url', 'username', 'password'],
+  {
+    format: 'firefox',
+    identifyingColumns: ['httprealm', 'formactionorigin'],
     fieldColumns: COMMON_FIELD_COLUMNS,
   },
-};
+  {
+    format: 'bitwarden',
+    identifyingColumns: ['name'],
+    fieldColumns: {
+      ...COMMON_FIELD_COLUMNS,
+      url: ['loginuri'],
+      username: ['loginusername'],
+      password: ['loginpassword'],
+    },
+    hasUrlList: true,
+  },
+  { format: 'chrome', identifyingColumns: ['name'], fieldColumns: COMMON_FIELD_COLUMNS },
+  {
+    format: 'safari',
+    identifyingColumns: ['title'],
+    fieldColumns: COMMON_FIELD_COLUMNS,
+    hasUsernameInTitle: true,
+  },
+  // RoboForm writes one cell for each saved form field.
+  {
+    format: 'generic',
+    identifyingColumns: ['rffieldsv2'],
+    fieldColumns: GENERIC_FIELD_COLUMNS,
+    hasVariableCellCount: true,
+  },
+  { format: 'generic', identifyingColumns: [], fieldColumns: GENERIC_FIELD_COLUMNS },
+];
 
-const FORMATS_BY_SPECIFICITY: FormatDescription[] = Object.values(EXPORT_FORMATS).sort(
-  (first, second) => second.requiredColumns.length - first.requiredColumns.length,
-);
+/** Returns `username` for `Username`, `User Name` and `user_name`. */
+export function normalizeColumnName(cell: string): string {
+  return cell.toLowerCase().replace(/[\s_-]+/g, '');
+}
 
-/** Returns the most specific format whose required columns are all in the lowercase `columnNames`. */
+/** Returns the most specific format that a header with the normalized `columnNames` has. */
 export function findFormat(columnNames: readonly string[]): FormatDescription | undefined {
-  return FORMATS_BY_SPECIFICITY.find(({ requiredColumns }) =>
-    requiredColumns.every((column) => columnNames.includes(column)),
+  const hasColumn = (column: string): boolean => columnNames.includes(column);
+  return FORMAT_DESCRIPTIONS.find(
+    ({ identifyingColumns, fieldColumns }) =>
+      identifyingColumns.every(hasColumn) &&
+      LOGIN_FIELDS.every((field) => fieldColumns[field].some(hasColumn)),
   );
 }

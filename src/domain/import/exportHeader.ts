@@ -1,10 +1,10 @@
-import { type CsvDialect, LINE_BREAK_PATTERN, parseCells } from './csvRecords';
-import { type ExportField, findFormat, type FormatDescription } from './exportFormats';
+import { type CsvDialect, LINE_BREAK_PATTERN, parseCells, SEPARATORS, splitLine } from './csvRecords';
+import { type ExportField, findFormat, type FormatDescription, normalizeColumnName } from './exportFormats';
 
 export interface ExportHeader {
   description: FormatDescription;
   dialect: CsvDialect;
-  /** Trimmed and lowercase. */
+  /** As `normalizeColumnName` returns them. */
   columnNames: string[];
   /** The indexes of the columns of each field, in order of preference. */
   fieldIndexes: Record<ExportField, number[]>;
@@ -13,16 +13,21 @@ export interface ExportHeader {
   bodyOffset: number;
 }
 
-const SEPARATORS = [',', ';', '\t', '|'];
-/** The number of characters at the start of a file in which the header is searched. */
+/** The header must end within this number of characters from the start of a file. */
 const HEADER_SEARCH_LENGTH = 16_384;
+/** Matches every name of a password column, so that other lines are not parsed. */
+const PASSWORD_COLUMN_PATTERN = /pass|pwd/i;
+/** Matches a URL with a scheme, after optional padding, or an unpadded host name with a top-level domain. */
+const URL_CELL_PATTERN = /^(?: ?[A-Za-z]+:\/\/\S+|[\w.-]+\.[A-Za-z]{2,24}(?:[:/]\S*)?)$/;
+const MIN_COLUMN_COUNT = 3;
 
 /** Returns the first line of `text` that is the header of a known format. Lines above it are titles. */
 export function findHeader(text: string): ExportHeader | null {
   let lineOffset = 0;
-  for (const [lineIndex, line] of text.slice(0, HEADER_SEARCH_LENGTH).split(LINE_BREAK_PATTERN).entries()) {
+  for (const [lineIndex, line] of listLeadingLines(text).entries()) {
     const lineEnd = lineOffset + line.length;
     lineOffset = lineEnd + (text.startsWith('\r\n', lineEnd) ? 2 : 1);
+    if (!PASSWORD_COLUMN_PATTERN.test(line)) continue;
 
     for (const separator of SEPARATORS.filter((candidate) => line.includes(candidate))) {
       const header = parseHeaderLine(line, separator);
@@ -32,6 +37,35 @@ export function findHeader(text: string): ExportHeader | null {
   return null;
 }
 
+/** True when the first non-blank line of `text` has a URL among its cells, which no header has. */
+export function startsWithDataRow(text: string): boolean {
+  const firstLine = listLeadingLines(text).find((line) => line.trim() !== '') ?? '';
+  return SEPARATORS.some((separator) => {
+    const cells = splitLine(firstLine, { separator, isPadded: false });
+    return cells.length >= MIN_COLUMN_COUNT && cells.some(resemblesUrl);
+  });
+}
+
+/** Stricter than `getSiteHost`, which also accepts text such as `12.50`. */
+export function resemblesUrl(cell: string): boolean {
+  return URL_CELL_PATTERN.test(cell);
+}
+
+/** Returns the first non-empty cell at `indexes`, or ''. */
+export function readField(cells: readonly string[], indexes: readonly number[]): string {
+  for (const index of indexes) {
+    const cell = cells[index];
+    if (cell) return cell;
+  }
+  return '';
+}
+
+/** Returns the lines that end within `HEADER_SEARCH_LENGTH`. */
+function listLeadingLines(text: string): string[] {
+  const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(LINE_BREAK_PATTERN);
+  return text.length > HEADER_SEARCH_LENGTH ? lines.slice(0, -1) : lines;
+}
+
 function parseHeaderLine(
   line: string,
   separator: string,
@@ -39,9 +73,7 @@ function parseHeaderLine(
   const textsAfterSeparators = line.split(separator).slice(1);
   const isPadded = textsAfterSeparators.every((text) => text === '' || text.startsWith(' '));
   const dialect = { separator, isPadded };
-  const columnNames = parseCells([line], dialect)
-    .flat()
-    .map((cell) => cell.trim().toLowerCase());
+  const columnNames = parseCells([line], dialect).flat().map(normalizeColumnName);
   const description = findFormat(columnNames);
   if (!description) return null;
 
@@ -56,6 +88,8 @@ function parseHeaderLine(
     password: findIndexes('password'),
     note: findIndexes('note'),
     httpRealm: findIndexes('httpRealm'),
+    group: findIndexes('group'),
+    archived: findIndexes('archived'),
   };
   return { description, dialect, columnNames, fieldIndexes };
 }

@@ -25,3 +25,7 @@ export type ImportError =
 
 export type ReadResult =
   { kind: 'parsed'; parsedExport: ParsedExport } | { kind: 'refused'; error: ImportError };
+
+export function refuseFile(error: ImportError): ReadResult {
+  return { kind: 'refused', error };
+}

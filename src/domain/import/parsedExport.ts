@@ -38,7 +38,7 @@ export type SkipReason =
 export interface SkippedRow {
   rowNumber: number;
   reason: SkipReason;
-  /** The row's host or name, or '' when unknown. It is safe to show: never text of a password or a note. */
+  /** The row's host or title, or '' when unknown. It is safe to show: never text of a password or a note. */
   site: string;
 }
 

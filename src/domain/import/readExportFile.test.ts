@@ -81,7 +81,9 @@ describe('a refused file', () => {
     ['This file is empty', encodeLines()],
     ['This file is empty', encodeLines('\ufeff', ' ')],
     ['Unrecognised file format', encodeLines('a,b', '1,2')],
-    ['Unrecognised file format', encodeLines('A,a.example,sam,secret')],
+    ['Unrecognised file format', encodeLines('site name,secret word', 'a.example,x')],
+    ['This file has no column headings', encodeLines('A,a.example,sam,secret')],
+    ['This file has no column headings', encodeLines('', '"";"A";"sam";"secret";"https://a.example"')],
     ['No passwords in this file', encodeLines(CHROME_HEADER, '')],
     ['No passwords to import', encodeLines(CHROME_HEADER, 'A,a.example,sam,,')],
     ['This file has two password columns', encodeLines(`${CHROME_HEADER},Password`, 'A,,sam,x,,y')],
@@ -104,6 +106,12 @@ describe('limits', () => {
     ['50,000 logins', encodeRepeatedRows(MAX_ROW_COUNT + 1)],
   ])('refuses a file past %s and names the limit', (limit, bytes) => {
     expect(describeImportError(getImportError(bytes)).message).toContain(limit);
+  });
+
+  it('refuses a header that ends past 16,384 characters', () => {
+    const header = `${CHROME_HEADER},${'x'.repeat(16_384)},a.example,sam,secret`;
+
+    expect(getImportError(encodeLines(header, 'B,b.example,sam,x,'))).toEqual({ kind: 'unrecognisedFormat' });
   });
 
   it('accepts exactly 50,000 rows', () => {

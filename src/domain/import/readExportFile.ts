@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { findHeader } from './exportHeader';
-import type { ImportError, ReadResult } from './importError';
+import { findHeader, startsWithDataRow } from './exportHeader';
+import { type ReadResult, refuseFile } from './importError';
 import { findSizeError } from './importLimits';
 import { parseExportText } from './parseExportText';
 import { isZip, readCsvMembers } from './zipMembers';
@@ -17,7 +17,8 @@ function readCsv(bytes: Uint8Array): ReadResult {
   const text = legacyHookDecode(bytes);
   const header = findHeader(text);
   if (header) return parseExportText(text, header);
-  return refuseFile({ kind: text.trim() === '' ? 'emptyFile' : 'unrecognisedFormat' });
+  if (text.trim() === '') return refuseFile({ kind: 'emptyFile' });
+  return refuseFile({ kind: startsWithDataRow(text) ? 'missingHeader' : 'unrecognisedFormat' });
 }
 
 /** Member names are localized, so the export is the member with a known header. */
@@ -30,12 +31,7 @@ function readZip(bytes: Uint8Array): ReadResult {
     const header = findHeader(text);
     return header ? [{ text, header }] : [];
   });
-  if (!exportMember)
-    return refuseFile({ kind: contents.hasOversizedMember ? 'csvTooLarge' : 'noExportInZip' });
+  if (!exportMember) return refuseFile({ kind: 'noExportInZip' });
   if (otherExportMembers.length > 0) return refuseFile({ kind: 'severalExportsInZip' });
   return parseExportText(exportMember.text, exportMember.header);
-}
-
-function refuseFile(error: ImportError): ReadResult {
-  return { kind: 'refused', error };
 }

@@ -7,7 +7,7 @@ import {
   parseExport,
   SAFARI_HEADER,
 } from '../../../test/fixtures/exportFiles';
-import { MAX_CSV_BYTE_COUNT, MAX_ZIP_BYTE_COUNT } from './importLimits';
+import { MAX_CSV_BYTE_COUNT, MAX_CSV_MEMBER_COUNT, MAX_ZIP_BYTE_COUNT } from './importLimits';
 
 const EXPORT = encodeLines(SAFARI_HEADER, 'Shop,https://shop.example/,sam,secret');
 const OTHER_CSV = encodeLines('date,title', '2027-01-01,Shop');
@@ -25,10 +25,15 @@ function buildZipWithDeclaredSize(members: Record<string, Uint8Array>, byteCount
   return new Uint8Array(zip);
 }
 
+function buildCsvMembers(memberCount, content = OTHER_CSV) {
+  return Object.fromEntries(Array.from({ length: memberCount }, (_, index) => [`${index}.csv`, content]));
+}
+
 describe('a ZIP', () => {
   it.each([
     ['a Spanish member name', { 'Exportación de Safari/Contraseñas.csv': EXPORT }],
     ['another CSV member', { 'Passwords.csv': OTHER_CSV, 'Wachtwoorden.CSV': EXPORT }],
+    ['the export after 100 other CSV members', { ...buildCsvMembers(100), 'Passwords.csv': EXPORT }],
     ['a __MACOSX copy', { '__MACOSX/._Passwords.csv': EXPORT, 'Passwords.csv': EXPORT }],
     [
       'a history past the CSV limit',
@@ -43,16 +48,29 @@ describe('a ZIP', () => {
     ['noExportInZip', {}],
     ['severalExportsInZip', { 'Home.csv': EXPORT, 'Work.csv': EXPORT }],
     ['spreadsheetFile', { 'xl/workbook.xml': OTHER_CSV }],
-    ['csvTooLarge', { 'Passwords.csv': new Uint8Array(MAX_CSV_BYTE_COUNT + 1) }],
+    ['zipMemberTooLarge', { 'Passwords.csv': new Uint8Array(MAX_CSV_BYTE_COUNT + 1) }],
+    ['zipMemberTooLarge', { 'Home.csv': EXPORT, 'Work.csv': new Uint8Array(MAX_CSV_BYTE_COUNT + 1) }],
+    ['tooManyZipMembers', { 'Passwords.csv': EXPORT, ...buildCsvMembers(MAX_CSV_MEMBER_COUNT) }],
+    [
+      'tooManyZipMembers',
+      { 'Passwords.csv': EXPORT, ...buildCsvMembers(4, new Uint8Array(MAX_CSV_BYTE_COUNT)) },
+    ],
   ])('is refused as %s (%#)', (kind, members) => {
-    expect(getImportError(zipSync(members))).toEqual({ kind });
+    expect(getImportError(zipSync(members, { level: 0 }))).toEqual({ kind });
+  });
+
+  it('is refused when two CSV members have the same name', () => {
+    const zip = Buffer.from(zipSync({ 'A.csv': EXPORT, 'B.csv': EXPORT }));
+    zip.write('A', zip.lastIndexOf('B.csv'));
+
+    expect(getImportError(new Uint8Array(zip))).toEqual({ kind: 'unreadableZip' });
   });
 
   it('is refused by the declared size of its member, without inflating it', () => {
     // Inflating this member would give a valid export.
     const zip = buildZipWithDeclaredSize({ 'Passwords.csv': LONG_EXPORT }, MAX_CSV_BYTE_COUNT + 1);
 
-    expect(getImportError(zip)).toEqual({ kind: 'csvTooLarge' });
+    expect(getImportError(zip)).toEqual({ kind: 'zipMemberTooLarge' });
   });
 
   it('is refused when the declared size is impossibly small for the compressed size', () => {

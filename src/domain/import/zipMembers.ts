@@ -1,20 +1,14 @@
 import { type UnzipFileInfo, unzipSync, ZipPassThrough } from 'fflate';
-import { BYTES_PER_MEGABYTE, MAX_CSV_BYTE_COUNT } from './importLimits';
+import type { FileErrorKind } from './importError';
+import { MAX_CSV_BYTE_COUNT, MAX_CSV_MEMBER_COUNT, MAX_INFLATED_BYTE_COUNT } from './importLimits';
 
-type ZipContents =
-  | { kind: 'members'; csvMembers: Uint8Array[]; hasOversizedMember: boolean }
-  | { kind: 'spreadsheetFile' | 'unreadableZip' };
+type ZipContents = { kind: 'members'; csvMembers: Uint8Array[] } | { kind: FileErrorKind };
 
-/** Bound the work for a ZIP with many CSV members. */
-const MAX_INFLATED_BYTE_COUNT = 4 * MAX_CSV_BYTE_COUNT;
-const MAX_CSV_MEMBER_COUNT = 100;
 /** Deflate adds far less than this to twice the size of its input. */
 const MAX_DEFLATE_OVERHEAD_BYTE_COUNT = 1024;
 /** Excel, OpenDocument and Numbers files are ZIPs with one of these members. */
 const SPREADSHEET_MEMBER_NAMES = ['xl/workbook.xml', 'content.xml', 'Index/Document.iwa'];
 
-/** Covers the directory of a ZIP with several thousand members. */
-const DIRECTORY_SEARCH_LENGTH = BYTES_PER_MEGABYTE;
 const DIRECTORY_ENTRY_SIGNATURE = 0x02014b50;
 const DIRECTORY_ENTRY_LENGTH = 46;
 const DIRECTORY_ENTRY_CHECKSUM_OFFSET = 16;
@@ -24,43 +18,57 @@ export function isZip(bytes: Uint8Array): boolean {
   return ['PK\x03\x04', 'PK\x05\x06'].includes(String.fromCharCode(...bytes.subarray(0, 4)));
 }
 
-/** Inflates the CSV members of a ZIP whose declared sizes are within the limits, and no other member. */
+/** Inflates all CSV members of a ZIP or refuses it, since a member that is left out could be an export. */
 export function readCsvMembers(zipBytes: Uint8Array): ZipContents {
-  let isSpreadsheet = false;
-  let hasOversizedMember = false;
-  let inflatedByteCount = 0;
-  let memberCount = 0;
-
-  function shouldInflate({ name, size, originalSize }: UnzipFileInfo): boolean {
-    isSpreadsheet ||= SPREADSHEET_MEMBER_NAMES.includes(name);
-    if (!/\.csv$/i.test(name) || /(?:^|\/)__MACOSX\//.test(name)) return false;
-
-    const byteCount = Math.max(size, originalSize);
-    const isWithinLimits =
-      byteCount <= MAX_CSV_BYTE_COUNT &&
-      inflatedByteCount + byteCount <= MAX_INFLATED_BYTE_COUNT &&
-      memberCount < MAX_CSV_MEMBER_COUNT;
-    if (isWithinLimits) {
-      // fflate decodes the whole member before it truncates it, so an impossible size is refused first.
-      if (size > 2 * originalSize + MAX_DEFLATE_OVERHEAD_BYTE_COUNT) {
-        throw new RangeError(`originalSize ${originalSize} is too small for the compressed size ${size}`);
-      }
-      inflatedByteCount += byteCount;
-      memberCount += 1;
-    } else {
-      hasOversizedMember = true;
-    }
-    return isWithinLimits;
-  }
-
   try {
-    const csvMembers = Object.values(unzipSync(zipBytes, { filter: shouldInflate }));
-    if (isSpreadsheet) return { kind: 'spreadsheetFile' };
-    const isIntact = csvMembers.every((member) => hasDirectoryEntry(zipBytes, computeChecksum(member)));
-    return isIntact ? { kind: 'members', csvMembers, hasOversizedMember } : { kind: 'unreadableZip' };
+    const members = listMembers(zipBytes);
+    const errorKind = findDirectoryError(members);
+    if (errorKind) return { kind: errorKind };
+
+    const csvMembers = Object.values(unzipSync(zipBytes, { filter: isCsvMember }));
+    // fflate verifies no checksum and truncates a member to its declared size, so damage would go unnoticed.
+    const checksums = readDirectoryChecksums(zipBytes, members.length);
+    const isIntact = csvMembers.every((member) => checksums.has(computeChecksum(member)));
+    return isIntact ? { kind: 'members', csvMembers } : { kind: 'unreadableZip' };
   } catch {
     return { kind: 'unreadableZip' };
   }
+}
+
+/** Reads the central directory without inflating a member. */
+function listMembers(zipBytes: Uint8Array): UnzipFileInfo[] {
+  const members: UnzipFileInfo[] = [];
+  unzipSync(zipBytes, {
+    filter(member) {
+      members.push(member);
+      return false;
+    },
+  });
+  return members;
+}
+
+function isCsvMember({ name }: UnzipFileInfo): boolean {
+  return name.toLowerCase().endsWith('.csv') && !`/${name}`.includes('/__MACOSX/');
+}
+
+function findDirectoryError(members: readonly UnzipFileInfo[]): FileErrorKind | null {
+  if (members.some(({ name }) => SPREADSHEET_MEMBER_NAMES.includes(name))) return 'spreadsheetFile';
+
+  const csvMembers = members.filter(isCsvMember);
+  const byteCounts = csvMembers.map(({ size, originalSize }) => Math.max(size, originalSize));
+  if (byteCounts.some((byteCount) => byteCount > MAX_CSV_BYTE_COUNT)) return 'zipMemberTooLarge';
+  const totalByteCount = byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
+  if (csvMembers.length > MAX_CSV_MEMBER_COUNT || totalByteCount > MAX_INFLATED_BYTE_COUNT) {
+    return 'tooManyZipMembers';
+  }
+
+  // fflate returns only the last of the members with one name.
+  const hasRepeatedName = new Set(csvMembers.map(({ name }) => name)).size < csvMembers.length;
+  // fflate decodes a whole member before it truncates it, so an impossible size is refused first.
+  const hasImpossibleSize = csvMembers.some(
+    ({ size, originalSize }) => size > 2 * originalSize + MAX_DEFLATE_OVERHEAD_BYTE_COUNT,
+  );
+  return hasRepeatedName || hasImpossibleSize ? 'unreadableZip' : null;
 }
 
 /** Returns the CRC-32 of `bytes`, which fflate exposes only through its ZIP writer. */
@@ -71,16 +79,15 @@ function computeChecksum(bytes: Uint8Array): number {
   return stream.crc;
 }
 
-/**
- * True when the central directory, at the end of `zipBytes`, lists a member with `checksum`. fflate verifies
- * no checksum and truncates a member to its declared size, so damage would alter passwords unnoticed.
- */
-function hasDirectoryEntry(zipBytes: Uint8Array, checksum: number): boolean {
+/** Returns the checksums of the `memberCount` entries of the central directory, at the end of `zipBytes`. */
+function readDirectoryChecksums(zipBytes: Uint8Array, memberCount: number): Set<number> {
   const view = new DataView(zipBytes.buffer, zipBytes.byteOffset, zipBytes.byteLength);
-  const firstOffset = Math.max(0, zipBytes.length - DIRECTORY_SEARCH_LENGTH);
-  for (let offset = zipBytes.length - DIRECTORY_ENTRY_LENGTH; offset >= firstOffset; offset -= 1) {
-    const isEntry = view.getUint32(offset, true) === DIRECTORY_ENTRY_SIGNATURE;
-    if (isEntry && view.getInt32(offset + DIRECTORY_ENTRY_CHECKSUM_OFFSET, true) === checksum) return true;
+  const checksums: number[] = [];
+  let offset = zipBytes.length - DIRECTORY_ENTRY_LENGTH;
+  for (; offset >= 0 && checksums.length < memberCount; offset -= 1) {
+    if (view.getUint32(offset, true) === DIRECTORY_ENTRY_SIGNATURE) {
+      checksums.push(view.getInt32(offset + DIRECTORY_ENTRY_CHECKSUM_OFFSET, true));
+    }
   }
-  return false;
+  return new Set(checksums);
 }

@@ -1,25 +1,25 @@
 import { getSiteHost } from '../site/site';
-import { LINE_BREAK_PATTERN, listQuotedCells, parseCells } from './csvRecords';
-import type { ExportHeader } from './exportHeader';
-import { readField } from './readField';
+import { LINE_BREAK_PATTERN, parseCells, splitLine } from './csvRecords';
+import { type ExportHeader, readField } from './exportHeader';
 
 /**
  * Returns a check for the well-formed multi-line records of `bodyText`. It is true when an unclosed quote has
- * paired with a quote of a later row, so that a cell contains the rows in between.
+ * paired with a quote of a later row, so that the record consists of several rows.
  *
  * A note can hold any text, including CSV. It counts as unclosed only when `bodyText` is malformed and the
- * note's closing quote is in the position of an opening quote.
+ * note's closing quote is in the position of an opening quote. `findNotesWithLogins` reports the other notes.
  */
-export function createAbsorbedRowsCheck(
+export function createUnclosedQuoteCheck(
   bodyText: string,
   header: ExportHeader,
 ): (recordText: string) => boolean {
   const { dialect, fieldIndexes } = header;
+  const lastLoginColumnIndex = Math.max(...fieldIndexes.url, ...fieldIndexes.password);
   const cellBoundaryAtEndPattern = new RegExp(`[${dialect.separator}\\r\\n] ?$`);
   let hasUnpairedQuote: boolean | undefined;
 
-  function containsLoginRow(cell: string): boolean {
-    const continuationLines = cell.split(LINE_BREAK_PATTERN).slice(1);
+  function containsLoginRow(text: string): boolean {
+    const continuationLines = text.split(LINE_BREAK_PATTERN).slice(1);
     return continuationLines.some((line) => resemblesLoginRow(line, header));
   }
 
@@ -29,11 +29,21 @@ export function createAbsorbedRowsCheck(
     return !hasUnpairedQuote || !cellBoundaryAtEndPattern.test(cell);
   }
 
+  /** True when the record has the first cells of one login row and the URL or password of another. */
+  function mixesLoginRows(recordText: string, cells: readonly string[]): boolean {
+    if (cells.slice(lastLoginColumnIndex).some((cell) => LINE_BREAK_PATTERN.test(cell))) return false;
+    const lines = recordText.split(LINE_BREAK_PATTERN);
+    return [lines[0], lines[lines.length - 1]].every((line = '') => resemblesLoginRow(line, header));
+  }
+
   return (recordText) => {
     // Most multi-line records return here, without the cost of parsing their cells.
-    if (!listQuotedCells(recordText).some(containsLoginRow)) return false;
+    if (!containsLoginRow(recordText)) return false;
     const cells = parseCells([recordText], dialect).flat();
-    return cells.some((cell, columnIndex) => containsLoginRow(cell) && !isClosedNote(cell, columnIndex));
+    return (
+      mixesLoginRows(recordText, cells) ||
+      cells.some((cell, columnIndex) => containsLoginRow(cell) && !isClosedNote(cell, columnIndex))
+    );
   };
 }
 
@@ -43,7 +53,7 @@ function countQuotes(text: string): number {
 
 /** True when `line` has about as many cells as the header, a URL in the URL column, and a password. */
 function resemblesLoginRow(line: string, { dialect, columnNames, fieldIndexes }: ExportHeader): boolean {
-  const cells = line.split(dialect.isPadded ? `${dialect.separator} ` : dialect.separator);
+  const cells = splitLine(line, dialect);
   if (cells.length < columnNames.length - 2) return false;
   const url = readField(cells, fieldIndexes.url);
   return !url.startsWith(' ') && getSiteHost(url) !== '' && readField(cells, fieldIndexes.password) !== '';
