@@ -23,7 +23,7 @@ export const TYPED_ON_DEVICES_IDS = createWordSet(
 );
 
 /** Hosts under a catalogued domain whose pages are written by its users. */
-export const USER_CONTENT_DOMAINS = createWordSet(
+const USER_CONTENT_DOMAINS = createWordSet(
   'sites.google.com script.google.com docs.google.com groups.google.com forms.office.com',
   'forms.microsoft.com home.comcast.net members.cox.net home.earthlink.net members.aol.com',
   'members.shaw.ca members.iinet.net.au users.tpg.com.au home.t-online.de home.arcor.de',

@@ -3,6 +3,7 @@ import { findService } from './catalogue';
 import { ALIAS_DOMAINS, CUSTOM_DOMAIN_HOST_IDS, MAIL_DOMAINS } from './mailProviders';
 import { SIGN_IN_LABELS, WEBMAIL_LABELS, WEBMAIL_PORTS, WORK_LABELS } from './ruleWords';
 import { createWordSet, isAppAddress, removePort, type SiteAddress } from './siteAddress';
+import { inferCategory } from './siteRules';
 
 type Login = SiteAddress & { username: string };
 
@@ -53,13 +54,15 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
       const providerDomains = MAIL_DOMAINS[serviceId]?.split(' ') ?? [];
       if (domain === '') return providerDomains;
       const isHostedDomain = CUSTOM_DOMAIN_HOST_IDS.has(serviceId) && customDomains.has(domain);
-      return isHostedDomain || providerDomains.includes(domain) ? [domain] : [];
+      const isProviderDomain =
+        providerDomains.includes(domain) || providerDomains.includes(splitFirstLabel(domain)[1]);
+      return isHostedDomain || isProviderDomain ? [domain] : [];
     }
     const webmailDomain = findWebmailDomain(login);
     if (webmailDomain === null) return [];
-    if (domain === '') return [webmailDomain];
+    if (domain === '' || domain === webmailDomain) return [webmailDomain];
     // The webmail of a hosting company serves its customers' domains.
-    return customDomains.has(domain) || domain === webmailDomain ? [domain] : [];
+    return customDomains.has(domain) && inferCategory(login) === 'email' ? [domain] : [];
   }
 
   return {

@@ -28,7 +28,7 @@ export const MAIL_DOMAINS: Readonly<Record<string, string>> = {
   'bluewin.ch': 'bluewin.ch',
   'xfinity.com': 'comcast.net',
   'att.com': 'att.net sbcglobal.net bellsouth.net pacbell.net ameritech.net swbell.net',
-  'spectrum.net': 'charter.net spectrum.net roadrunner.com twc.com',
+  'spectrum.net': 'charter.net spectrum.net roadrunner.com twc.com rr.com',
   'cox.com': 'cox.net',
   'earthlink.net': 'earthlink.net mindspring.com',
   'optimum.net': 'optonline.net optimum.net',

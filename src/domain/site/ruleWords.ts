@@ -6,7 +6,13 @@ export const GOVERNMENT_DOMAINS = createWordSet(
   'gov.mb.ca gov.sk.ca gov.ns.ca gov.nl.ca gnb.ca gov.au gov.in nic.in bund.de gouv.fr gob.es gov.it',
   'overheid.nl gov.br jus.br go.jp lg.jp govt.nz gov.ie gov.sg gov.za gov.pl gov.pt gv.at admin.ch',
   'fgov.be gob.mx gob.ar gob.cl gob.pe gov.co go.kr gov.hk gov.tw gov.my gov.ph go.id gov.il gov.tr gov.ae',
+  'ontario.ca quebec.ca alberta.ca saskatchewan.ca novascotia.ca gencat.cat gva.es juntadeandalucia.es',
+  'comunidad.madrid madrid.org madrid.es euskadi.eus xunta.gal jcyl.es bayern.de nrw.de',
 );
+
+/** US states, and Italian regions. */
+export const REGIONAL_GOVERNMENT_PATTERN =
+  /(?:^|\.)(?:state\.[a-z]{2}\.us|regione\.(?:lombardia|lazio|veneto|piemonte|toscana|emilia-romagna|campania|puglia|sicilia|liguria)\.it)$/;
 
 /** Only banks can register a name under these domains. */
 export const BANK_DOMAINS = createWordSet('bank creditunion bank.in b.br');

@@ -13,6 +13,7 @@ import {
   NON_FINANCIAL_BANK_PATTERN,
   PATIENT_PORTAL_PATTERN,
   REGIONAL_BANK_WORDS,
+  REGIONAL_GOVERNMENT_PATTERN,
   SIGN_IN_LABELS,
   TENANT_DOMAINS,
   WEBMAIL_LABELS,
@@ -28,7 +29,6 @@ const LOCAL_IPV4_PATTERN =
   /^(?:(?:0|10|127)\.\d+|192\.168|169\.254|172\.(?:1[6-9]|2\d|3[01])|100\.(?:6[4-9]|[7-9]\d|1[01]\d|12[0-7]))\.\d+\.\d+$/;
 /** Loopback, unique local and link-local ranges. */
 const LOCAL_IPV6_PATTERN = /^\[(?:::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/;
-const US_STATE_PATTERN = /(?:^|\.)state\.[a-z]{2}\.us$/;
 const UNIVERSITY_PATTERN = /\.(?:edu|(?:edu|ac)\.[a-z]{2})$/;
 /** Every name that `BANK_WORD_PATTERN` matches contains one of these, which spares most hosts the parser. */
 const BANK_HINT_PATTERN = /ban[ckq]|union|fcu|society|spar|ginko|shinkin|raiff|caja|spk|ksk/;
@@ -40,7 +40,7 @@ let moneyBrands: ReadonlySet<string> | undefined;
 export function inferCategory(address: SiteAddress): SiteCategory | null {
   if (isAppAddress(address) || isSideSite(address)) return null;
   const hostName = removePort(address.host);
-  if (isUnderDomains(hostName, GOVERNMENT_DOMAINS) || US_STATE_PATTERN.test(hostName)) {
+  if (isUnderDomains(hostName, GOVERNMENT_DOMAINS) || REGIONAL_GOVERNMENT_PATTERN.test(hostName)) {
     return EVERYDAY_GOVERNMENT_PATTERN.test(hostName) ? 'services' : 'government';
   }
   if (isUnderDomains(hostName, BANK_DOMAINS)) return 'money';

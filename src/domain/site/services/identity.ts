@@ -11,7 +11,7 @@ export const IDENTITY_SERVICES: readonly ServiceRow[] = [
   ['NordPass', 'nordpass.com'],
   ['RoboForm', 'roboform.com'],
   ['Authy', 'authy.com app:com.authy.authy'],
-  ['Mozilla Account', 'accounts.firefox.com'],
+  ['Mozilla Account', 'accounts.firefox.com', 'mozilla'],
   ['Login.gov', 'login.gov'],
   ['ID.me', 'id.me'],
   ['GOV.UK One Login', 'account.gov.uk'],

@@ -1,0 +1,27 @@
+import type { ServiceRow } from './serviceRow';
+
+export const BRAZILIAN_MONEY_SERVICES: readonly ServiceRow[] = [
+  ['Nubank', 'nubank.com.br app:com.nu.production', 'nubank'],
+  ['Itaú', 'itau.com.br app:com.itau'],
+  ['Bradesco', 'bradesco.com.br banco.bradesco app:com.bradesco'],
+  ['Banco do Brasil', 'bb.com.br app:br.com.bb.android'],
+  ['CAIXA', 'caixa.gov.br app:br.com.gabba.caixa app:br.gov.caixa.tem'],
+  ['Inter', 'bancointer.com.br inter.co app:br.com.intermedium'],
+  ['C6 Bank', 'c6bank.com.br app:com.c6bank.app'],
+  ['BTG Pactual', 'btgpactual.com btgpactualdigital.com'],
+  ['Sicoob', 'sicoob.com.br'],
+  ['Sicredi', 'sicredi.com.br'],
+  ['Banrisul', 'banrisul.com.br'],
+  ['Safra', 'safra.com.br'],
+  ['Neon Pagamentos', 'neon.com.br'],
+  ['PicPay', 'picpay.com app:com.picpay', 'picpay'],
+  ['Mercado Pago', 'mercadopago.com.br mercadopago.com app:com.mercadopago.wallet', 'mercadopago'],
+  ['PagBank', 'pagbank.com.br pagseguro.uol.com.br'],
+  ['XP', 'xpi.com.br'],
+  ['Rico', 'rico.com.vc'],
+  ['Clear Corretora', 'clear.com.br'],
+  ['B3', 'b3.com.br'],
+  ['Tesouro Direto', 'tesourodireto.com.br'],
+  ['Mercado Bitcoin', 'mercadobitcoin.com.br'],
+  ['Serasa', 'serasa.com.br'],
+];

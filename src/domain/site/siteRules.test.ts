@@ -1,0 +1,144 @@
+import { getSiteHost } from './site';
+import { inferCategory, isLocalAddress } from './siteRules';
+
+const inferCategoryOfHost = (host) =>
+  inferCategory({ url: `https://${host}`, host: getSiteHost(`https://${host}`) });
+
+describe('inferCategory', () => {
+  it.each([
+    'dmv.virginia.gov',
+    'my.state.nj.us',
+    'www.gov.uk',
+    'qro.qld.gov.au',
+    'sede.mjusticia.gob.es',
+    'portal.go.jp',
+  ])('returns government for the government suffix of %s', (host) => {
+    expect(inferCategoryOfHost(host)).toBe('government');
+  });
+
+  it.each([
+    'library.leeds.gov.uk',
+    'parks.ca.gov',
+    'lib.city.nagoya.lg.jp',
+    'biblioteques.gencat.cat',
+    'water.phila.gov',
+  ])('returns an everyday category for the public amenity %s', (host) => {
+    expect(inferCategoryOfHost(host)).toBe('services');
+  });
+
+  it.each([
+    'login.frost.bank',
+    'indianbank.bank.in',
+    'northbank.com',
+    'first-valley-bank.com',
+    'lakesidecreditunion.org',
+    'towerfcu.org',
+    'sparkasse-koelnbonn.de',
+    'berliner-volksbank.de',
+    'sparda-west.de',
+    'vr-bank-sw.de',
+    'bancaetica.it',
+    'onlinebanking.lakeside.org',
+  ])('returns money for the bank %s', (host) => {
+    expect(inferCategoryOfHost(host)).toBe('money');
+  });
+
+  it.each([
+    'foodbank.org',
+    'city-food-bank.org',
+    'burbank.com',
+    'visitburbank.com',
+    'fairbanks.com',
+    'banksy.co.uk',
+    'bankrate.com',
+    'banquet.com',
+    'bancodeimagens.com.br',
+    'bank.example.com',
+  ])('returns null for the non-bank %s', (host) => {
+    expect(inferCategoryOfHost(host)).toBeNull();
+  });
+
+  it.each([
+    ['mychart.lakesidehealth.org', 'health'],
+    ['patientportal.lakeside.com', 'health'],
+    ['sso.acme.com', 'work'],
+    ['vpn.acme.co.uk', 'work'],
+    ['login.state.edu', 'work'],
+    ['webmail.acme.de', 'email'],
+    ['acme.com:2096', 'email'],
+  ])('classifies %s as %s', (host, expected) => {
+    expect(inferCategoryOfHost(host)).toBe(expected);
+  });
+
+  it.each(['login.shop.com', 'library.state.edu', 'vpn.com', 'forum.northbank.com', 'example.com'])(
+    'returns null for the ordinary host %s',
+    (host) => {
+      expect(inferCategoryOfHost(host)).toBeNull();
+    },
+  );
+
+  it.each([
+    'gov.example.com',
+    'irs.gov.example.com',
+    'secure-bank-login.xyz',
+    'secure-bank-login.com',
+    'northbank.top',
+    'chase-bank.com',
+    'chasebank.net',
+    'usbank.co',
+    'mail.google.com.example.net',
+    'sso.paypal-secure.com',
+    'northbank.com.example.net',
+  ])('returns null for the look-alike %s', (host) => {
+    expect(inferCategoryOfHost(host)).toBeNull();
+  });
+
+  it.each(['mychart.github.io', 'webmail.wordpress.com', 'sso.myshopify.com', 'northbank.blogspot.com'])(
+    'returns null for the tenant %s',
+    (host) => {
+      expect(inferCategoryOfHost(host)).toBeNull();
+    },
+  );
+
+  it('returns null for a local host with a key label', () => {
+    expect(inferCategoryOfHost('vpn.nas.local')).toBeNull();
+  });
+
+  it('returns null for a package whose name reads as a key host', () => {
+    expect(inferCategory({ url: 'androidapp://com.example.bank', host: 'com.example.bank' })).toBeNull();
+  });
+});
+
+describe('isLocalAddress', () => {
+  it.each([
+    'localhost:3000',
+    '127.0.0.1',
+    '10.0.0.1',
+    '172.16.0.1',
+    '192.168.1.1:8080',
+    '169.254.1.1',
+    '100.64.0.1',
+    '[::1]:8080',
+    '[fe80::1]',
+    '[fd12:3456::1]',
+    'nas',
+    'nas.local',
+    'printer.lan',
+    'fritz.box',
+    'routerlogin.net',
+  ])('accepts %s', (host) => {
+    expect(isLocalAddress(host)).toBe(true);
+  });
+
+  it.each([
+    '',
+    'example.com',
+    '172.32.0.1',
+    '203.0.113.7',
+    '[2001:db8::1]',
+    '10.0.0.1.example.com',
+    'local.example.com',
+  ])('rejects "%s"', (host) => {
+    expect(isLocalAddress(host)).toBe(false);
+  });
+});
