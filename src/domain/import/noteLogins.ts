@@ -53,7 +53,7 @@ export function findNotesWithLogins(
   }
 
   return rows
-    .filter(({ note }) => LINE_BREAK_PATTERN.test(note))
+    .filter(({ note }) => note.includes(header.dialect.separator) && LINE_BREAK_PATTERN.test(note))
     .map(({ rowNumber, name, note }) => {
       const lines = note.split(LINE_BREAK_PATTERN);
       const rowsByLine = lines.map((line) => readLine(line, rowNumber));
