@@ -2,7 +2,7 @@ import { getDomain } from 'tldts';
 import { findService } from './catalogue';
 import { ALIAS_DOMAINS, CUSTOM_DOMAIN_HOST_IDS, MAIL_DOMAINS } from './mailProviders';
 import { SIGN_IN_LABELS, WEBMAIL_LABELS, WEBMAIL_PORTS, WORK_LABELS } from './ruleWords';
-import { createWordSet, isAppAddress, removePort, type SiteAddress } from './siteAddress';
+import { createWordSet, isAppAddress, removePort, splitFirstLabel, type SiteAddress } from './siteAddress';
 import { inferCategory } from './siteRules';
 
 type Login = SiteAddress & { username: string };
@@ -119,9 +119,4 @@ function findWebmailDomain(address: SiteAddress): string | null {
   const [label, parentDomain] = splitFirstLabel(hostName);
   if (WEBMAIL_LABELS.has(label) && parentDomain.includes('.')) return parentDomain;
   return WEBMAIL_PORTS.has(address.host.slice(hostName.length + 1)) ? hostName : null;
-}
-
-function splitFirstLabel(hostName: string): [label: string, parentDomain: string] {
-  const dotIndex = hostName.indexOf('.');
-  return dotIndex === -1 ? [hostName, ''] : [hostName.slice(0, dotIndex), hostName.slice(dotIndex + 1)];
 }

@@ -23,7 +23,7 @@ export const EVERYDAY_GOVERNMENT_PATTERN =
 
 /** Matches one hyphen-separated word of a registered name. */
 export const BANK_WORD_PATTERN =
-  /(?:bank|banking|bancorp|banque|creditunion|fcu|buildingsociety|sparkasse|ginko|shinkin)$|^(?:banc[ao](?!de|dat)|banque(?!t)|sparkasse|kreissparkasse|stadtsparkasse|volksbank|raiffeisen|cajarural)|^(?:sparda|spk|ksk)$/;
+  /(?:bank|banking|bancorp|banque|creditunion|fcu|[a-z]{4}cu|buildingsociety|sparkasse|ginko|shinkin)$|^(?:banc[ao](?!de|dat)|banque(?!t)|sparkasse|kreissparkasse|stadtsparkasse|volksbank|raiffeisen|cajarural)|^(?:sparda|spk|ksk|voba|raiba)$/;
 
 /** Compounds and place names that end in "bank". It is tested on a name without its hyphens. */
 export const NON_FINANCIAL_BANK_PATTERN =
@@ -32,6 +32,7 @@ export const NON_FINANCIAL_BANK_PATTERN =
 /** Words that a look-alike domain adds, with a hyphen, to the name that it imitates. */
 export const LURE_WORDS = createWordSet(
   'secure security login logon signin verify verification update account accounts alert alerts support',
+  'online kunden',
   'confirm unlock recovery auth access help service sicherheit seguro seguridad acesso securite sicurezza',
 );
 
@@ -60,8 +61,12 @@ export const BANKING_LABELS = createWordSet(
   'onlinebanking online-banking internetbanking netbanking ebanking homebanking digitalbanking banking ibanking',
 );
 
-export const PATIENT_PORTAL_PATTERN =
-  /mychart|patientportal|patient-portal|patientenportal|^(?:my)?patients?\./;
+export const PATIENT_LABELS = createWordSet(
+  'patient patients myhealth myhealthonline paciente portalpaciente portaldelpaciente',
+);
+
+/** Excludes "mycharts" and "mycharter". */
+export const PATIENT_PORTAL_PATTERN = /mychart(?!s|er)|patient(?:en)?-?portal|patientenportaal/;
 
 export const LOCAL_DOMAINS = createWordSet(
   'localhost local localdomain lan home internal intranet corp test home.arpa fritz.box speedport.ip',

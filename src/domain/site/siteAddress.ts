@@ -5,7 +5,7 @@ export interface SiteAddress {
 }
 
 /** Distinguishes an Android package from a domain in the catalogue's tables. */
-export const APP_PREFIX = 'app:';
+const APP_PREFIX = 'app:';
 
 export function isAppAddress({ url }: SiteAddress): boolean {
   const start = url.trimStart().slice(0, 'androidapp://'.length).toLowerCase();
@@ -15,6 +15,11 @@ export function isAppAddress({ url }: SiteAddress): boolean {
 export function removePort(host: string): string {
   const portIndex = host.indexOf(':', host.indexOf(']') + 1);
   return portIndex === -1 ? host : host.slice(0, portIndex);
+}
+
+export function splitFirstLabel(hostName: string): [label: string, parentDomain: string] {
+  const dotIndex = hostName.indexOf('.');
+  return dotIndex === -1 ? [hostName, ''] : [hostName.slice(0, dotIndex), hostName.slice(dotIndex + 1)];
 }
 
 /**

@@ -33,6 +33,8 @@ describe('inferCategory', () => {
     'first-valley-bank.com',
     'lakesidecreditunion.org',
     'towerfcu.org',
+    'lakesidecu.org',
+    'voba-bigge-lenne.de',
     'sparkasse-koelnbonn.de',
     'berliner-volksbank.de',
     'sparda-west.de',
@@ -61,6 +63,7 @@ describe('inferCategory', () => {
   it.each([
     ['mychart.lakesidehealth.org', 'health'],
     ['patientportal.lakeside.com', 'health'],
+    ['myhealth.lakeside.org', 'health'],
     ['sso.acme.com', 'work'],
     ['vpn.acme.co.uk', 'work'],
     ['login.state.edu', 'work'],
@@ -70,12 +73,17 @@ describe('inferCategory', () => {
     expect(inferCategoryOfHost(host)).toBe(expected);
   });
 
-  it.each(['login.shop.com', 'library.state.edu', 'vpn.com', 'forum.northbank.com', 'example.com'])(
-    'returns null for the ordinary host %s',
-    (host) => {
-      expect(inferCategoryOfHost(host)).toBeNull();
-    },
-  );
+  it.each([
+    'login.shop.com',
+    'library.state.edu',
+    'vpn.com',
+    'remote.co.uk',
+    'mycharter.com',
+    'forum.northbank.com',
+    'example.com',
+  ])('returns null for the ordinary host %s', (host) => {
+    expect(inferCategoryOfHost(host)).toBeNull();
+  });
 
   it.each([
     'gov.example.com',
@@ -84,6 +92,7 @@ describe('inferCategory', () => {
     'secure-bank-login.com',
     'northbank.top',
     'chase-bank.com',
+    'sparkasse-online.net',
     'chasebank.net',
     'usbank.co',
     'mail.google.com.example.net',

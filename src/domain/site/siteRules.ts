@@ -1,4 +1,4 @@
-import { parse } from 'tldts';
+import { getSubdomain, parse } from 'tldts';
 import { isSideSite } from './catalogue';
 import {
   BANK_DOMAINS,
@@ -11,6 +11,7 @@ import {
   LOCAL_DOMAINS,
   LURE_WORDS,
   NON_FINANCIAL_BANK_PATTERN,
+  PATIENT_LABELS,
   PATIENT_PORTAL_PATTERN,
   REGIONAL_BANK_WORDS,
   REGIONAL_GOVERNMENT_PATTERN,
@@ -21,7 +22,7 @@ import {
   WORK_LABELS,
 } from './ruleWords';
 import { SERVICE_TABLES } from './services/allServices';
-import { isAppAddress, removePort, type SiteAddress } from './siteAddress';
+import { isAppAddress, removePort, splitFirstLabel, type SiteAddress } from './siteAddress';
 import type { SiteCategory } from './siteCategory';
 
 /** Loopback, private, link-local and carrier-grade NAT ranges. */
@@ -31,7 +32,7 @@ const LOCAL_IPV4_PATTERN =
 const LOCAL_IPV6_PATTERN = /^\[(?:::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/;
 const UNIVERSITY_PATTERN = /\.(?:edu|(?:edu|ac)\.[a-z]{2})$/;
 /** Every name that `BANK_WORD_PATTERN` matches contains one of these, which spares most hosts the parser. */
-const BANK_HINT_PATTERN = /ban[ckq]|union|fcu|society|spar|ginko|shinkin|raiff|caja|spk|ksk/;
+const BANK_HINT_PATTERN = /ban[ckq]|union|cu[.-]|voba|raiba|society|spar|ginko|shinkin|raiff|caja|spk|ksk/;
 const EMBEDDED_DOMAIN_PATTERN = /\.(?:com|net|org|gov|co\.[a-z]{2})(?:\.|$)/;
 
 let moneyBrands: ReadonlySet<string> | undefined;
@@ -59,16 +60,21 @@ export function isLocalAddress(host: string): boolean {
 
 function inferCategoryFromWords(host: string): SiteCategory | null {
   const hostName = removePort(host);
-  const labels = hostName.split('.');
-  const subdomainLabel = labels.length > 2 ? (labels[0] ?? '') : '';
-
-  if (WEBMAIL_LABELS.has(subdomainLabel) || WEBMAIL_PORTS.has(host.slice(hostName.length + 1)))
-    return 'email';
+  const labelCategory = inferCategoryFromFirstLabel(hostName);
+  // In `remote.co.uk`, the first label is the registered name and not a subdomain.
+  if (labelCategory !== null && getSubdomain(hostName)) return labelCategory;
+  if (WEBMAIL_PORTS.has(host.slice(hostName.length + 1))) return 'email';
   if (PATIENT_PORTAL_PATTERN.test(hostName)) return 'health';
-  if (BANKING_LABELS.has(subdomainLabel) || hasBankName(hostName)) return 'money';
-  if (WORK_LABELS.has(subdomainLabel)) return 'work';
-  if (SIGN_IN_LABELS.has(subdomainLabel) && UNIVERSITY_PATTERN.test(hostName)) return 'work';
-  return null;
+  return hasBankName(hostName) ? 'money' : null;
+}
+
+function inferCategoryFromFirstLabel(hostName: string): SiteCategory | null {
+  const [label] = splitFirstLabel(hostName);
+  if (WEBMAIL_LABELS.has(label)) return 'email';
+  if (BANKING_LABELS.has(label)) return 'money';
+  if (PATIENT_LABELS.has(label)) return 'health';
+  if (WORK_LABELS.has(label)) return 'work';
+  return SIGN_IN_LABELS.has(label) && UNIVERSITY_PATTERN.test(hostName) ? 'work' : null;
 }
 
 function hasBankName(hostName: string): boolean {

@@ -1,7 +1,7 @@
 import type { ServiceRow } from './serviceRow';
 
 export const CLOUD_SERVICES: readonly ServiceRow[] = [
-  ['Dropbox', 'dropbox.com app:com.dropbox.android', 'dropbox'],
+  ['Dropbox', 'dropbox.com getdropbox.com app:com.dropbox.android', 'dropbox'],
   ['Box', 'box.com', 'box'],
   ['MEGA', 'mega.nz', 'mega'],
   ['pCloud', 'pcloud.com'],

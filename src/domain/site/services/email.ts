@@ -36,7 +36,7 @@ export const EMAIL_SERVICES: readonly ServiceRow[] = [
 
   // United States and Canada
   ['Xfinity', 'xfinity.com comcast.net comcast.com app:com.xfinity.digitalhome'],
-  ['Spectrum', 'spectrum.net spectrum.com charter.net roadrunner.com twc.com rr.com', 'spectrum'],
+  ['Spectrum', 'spectrum.net spectrum.com charter.net roadrunner.com twc.com rr.com charter.com'],
   ['Cox', 'cox.com cox.net'],
   ['EarthLink', 'earthlink.net'],
   ['Optimum', 'optimum.net optonline.net'],
@@ -77,7 +77,7 @@ export const EMAIL_SERVICES: readonly ServiceRow[] = [
   ['mailbox.org', 'mailbox.org', 'mailbox'],
   ['mail.de', 'mail.de'],
   ['Vodafone Mail', 'vodafonemail.de mail.vodafone.de arcor.de', 'vodafone'],
-  ['IONOS', 'ionos.de ionos.com ionos.co.uk ionos.fr ionos.es ionos.it', 'ionos'],
+  ['IONOS', 'ionos.de ionos.com ionos.co.uk ionos.fr ionos.es ionos.it 1and1.com 1and1.co.uk', 'ionos'],
   ['STRATO', 'strato.de strato.com strato.nl'],
 
   // France

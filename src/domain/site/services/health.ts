@@ -23,6 +23,11 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['Regence', 'regence.com'],
   ['Oscar', 'hioscar.com'],
   ['Molina Healthcare', 'molinahealthcare.com'],
+  ['HealthPartners', 'healthpartners.com'],
+  ['Harvard Pilgrim', 'harvardpilgrim.org'],
+  ['Wellmark', 'wellmark.com'],
+  ['Ambetter', 'ambetterhealth.com'],
+  ['TRICARE', 'tricare.mil'],
   ['Medicare', 'medicare.gov mymedicare.gov'],
   ['HealthCare.gov', 'healthcare.gov'],
   ['Covered California', 'coveredca.com'],
@@ -40,11 +45,16 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['Mayo Clinic', 'mayoclinic.org'],
   ['Cleveland Clinic', 'clevelandclinic.org'],
   ['Sutter Health', 'sutterhealth.org'],
+  ['NYU Langone', 'nyulangone.org'],
+  ['UPMC', 'upmc.com'],
+  ['Providence', 'providence.org'],
+  ['Stanford Health Care', 'stanfordhealthcare.org'],
   ['Mass General Brigham', 'massgeneralbrigham.org patientgateway.org'],
 
   // United Kingdom
   ['NHS login', 'login.nhs.uk nhsapp.service.nhs.uk =nhs.uk app:com.nhs.online.nhsonline'],
   ['Patient Access', 'patientaccess.com'],
+  ['myGP', 'mygp.com'],
   ['SystmOnline', 'tpp-uk.com'],
   ['Patients Know Best', 'patientsknowbest.com'],
   ['Bupa', 'bupa.co.uk bupa.com.au bupa.com'],
@@ -54,6 +64,7 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   // Canada
   ['LifeLabs', 'lifelabs.com'],
   ['Dynacare', 'dynacare.ca'],
+  ['Maple', 'getmaple.ca'],
   ['MyHealth Records', 'myhealth.alberta.ca'],
   ['Health Gateway', 'healthgateway.gov.bc.ca'],
   ['Carnet santé Québec', 'carnetsante.gouv.qc.ca'],
@@ -67,6 +78,7 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['nib', 'nib.com.au'],
   ['ahm', 'ahm.com.au'],
   ['HBF', 'hbf.com.au'],
+  ['Australian Unity', 'australianunity.com.au'],
   ['HotDoc', 'hotdoc.com.au'],
   ['Healthengine', 'healthengine.com.au'],
 
@@ -77,6 +89,8 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['Star Health', 'starhealth.in'],
   ['Medi Assist', 'mediassist.in'],
   ['Niva Bupa', 'nivabupa.com'],
+  ['CoWIN', 'cowin.gov.in'],
+  ['Dr Lal PathLabs', 'lalpathlabs.com'],
 
   // Germany
   ['Techniker Krankenkasse', 'tk.de app:de.tk.tkapp'],
@@ -87,6 +101,8 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['KKH', 'kkh.de'],
   ['hkk', 'hkk.de'],
   ['SBK', 'sbk.org'],
+  ['KNAPPSCHAFT', 'knappschaft.de'],
+  ['HEK', 'hek.de'],
   ['Debeka', 'debeka.de'],
 
   // France
@@ -102,6 +118,7 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['Sanitas', 'sanitas.es'],
   ['Adeslas', 'segurcaixaadeslas.es'],
   ['ASISA', 'asisa.es'],
+  ['Sanidad Madrid', 'sanidadmadrid.org'],
   ['DKV', 'dkv.es dkv.com'],
   ['Quirónsalud', 'quironsalud.com quironsalud.es'],
   ['La Meva Salut', 'lamevasalut.gencat.cat'],
@@ -120,6 +137,10 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['CZ', 'cz.nl'],
   ['VGZ', 'vgz.nl'],
   ['Menzis', 'menzis.nl'],
+  ['Zorg en Zekerheid', 'zorgenzekerheid.nl'],
+  ['ONVZ', 'onvz.nl'],
+  ['FBTO', 'fbto.nl'],
+  ['OHRA', 'ohra.nl'],
   ['DSW Zorgverzekeraar', 'dsw.nl'],
   ['MijnGezondheid.net', 'mijngezondheid.net'],
 
@@ -127,6 +148,7 @@ export const HEALTH_SERVICES: readonly ServiceRow[] = [
   ['Meu SUS Digital', 'meususdigital.saude.gov.br conectesus.saude.gov.br'],
   ['Unimed', 'unimed.coop.br'],
   ['Amil', 'amil.com.br'],
+  ['NotreDame Intermédica', 'gndi.com.br'],
   ['SulAmérica', 'sulamericaseguros.com.br sulamerica.com.br'],
   ['Bradesco Saúde', 'bradescosaude.com.br bradescoseguros.com.br'],
   ['Hapvida', 'hapvida.com.br'],

@@ -93,7 +93,7 @@ export const HOUSEHOLD_SERVICES: readonly ServiceRow[] = [
   ['Job Bank', 'jobbank.gc.ca'],
   ['Indeed', 'indeed.com', 'indeed'],
   ['Glassdoor', 'glassdoor.com', 'glassdoor'],
-  ['SEEK', 'seek.com.au'],
+  ['SEEK', 'seek.com.au login.seek.com'],
   ['Naukri', 'naukri.com'],
   ['StepStone', 'stepstone.de'],
   ['InfoJobs', 'infojobs.net'],

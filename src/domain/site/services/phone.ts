@@ -16,11 +16,12 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['Straight Talk', 'straighttalk.com'],
   ['Tracfone', 'tracfone.com'],
   ['Tello', 'tello.com'],
+  ['Ting', 'ting.com'],
 
   // Several countries
   [
     'Vodafone',
-    'vodafone.co.uk vodafone.de vodafone.es vodafone.it vodafone.nl vodafone.com.au vodafone.ie vodafone.com',
+    'vodafone.co.uk vodafone.de vodafone.es vodafone.it vodafone.nl vodafone.com.au vodafone.ie vodafone.com vodafone.in',
     'vodafone',
   ],
   ['O2', 'o2.co.uk o2online.de o2online.es', 'o2'],
@@ -29,7 +30,7 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['Simyo', 'simyo.nl simyo.es'],
 
   // United Kingdom
-  ['EE', 'ee.co.uk app:uk.co.ee.myee'],
+  ['EE', 'ee.co.uk orange.co.uk t-mobile.co.uk app:uk.co.ee.myee'],
   ['Three', 'three.co.uk three.ie'],
   ['giffgaff', 'giffgaff.com'],
   ['Tesco Mobile', 'tescomobile.com', 'tesco'],
@@ -39,7 +40,7 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
 
   // Canada
   ['Rogers', 'rogers.com'],
-  ['Bell', 'bell.ca bell.net'],
+  ['Bell', 'bell.ca bell.net sympatico.ca'],
   ['TELUS', 'telus.com telus.net'],
   ['Fido', 'fido.ca'],
   ['Koodo', 'koodomobile.com'],
@@ -48,6 +49,8 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['Public Mobile', 'publicmobile.ca'],
   ['Vidéotron', 'videotron.com'],
   ['Fizz', 'fizz.ca', 'fizz'],
+  ['Lucky Mobile', 'luckymobile.ca'],
+  ['chatr', 'chatrwireless.com'],
   ['SaskTel', 'sasktel.com'],
 
   // Australia
@@ -72,6 +75,8 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['otelo', 'otelo.de'],
   ['klarmobil', 'klarmobil.de'],
   ['winSIM', 'winsim.de'],
+  ['PremiumSIM', 'premiumsim.de'],
+  ['sim.de', 'sim.de'],
   ['freenet Mobilfunk', 'freenet-mobilfunk.de'],
 
   // France
@@ -89,6 +94,7 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['Pepephone', 'pepephone.com'],
   ['Lowi', 'lowi.es'],
   ['Jazztel', 'jazztel.com'],
+  ['Euskaltel', 'euskaltel.com'],
 
   // Italy
   ['TIM', 'tim.it alice.it tim.com.br'],
