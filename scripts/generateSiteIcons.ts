@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import * as simpleIcons from 'simple-icons';
-import { SERVICE_TABLES } from '../src/domain/site/services/allServices';
+import { SERVICE_TABLES } from '../src/domain/site/tables/allServices';
 
 // The package has thousands of icons, so only those that the catalogue names are copied into a data file.
 

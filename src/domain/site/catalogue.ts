@@ -1,8 +1,8 @@
 import { CHANGE_PASSWORD_URLS } from './changePasswordUrls';
-import { SERVICE_TABLES } from './services/allServices';
 import { SHARED_SIGN_INS } from './sharedSignIns';
 import { createWordSet, isAppAddress, matchAddress, splitFirstLabel, type SiteAddress } from './siteAddress';
 import type { SiteCategory } from './siteCategory';
+import { SERVICE_TABLES } from './tables/allServices';
 
 export type { SiteAddress };
 

@@ -3,10 +3,10 @@ import { findService, TYPED_ON_DEVICES_IDS } from './catalogue';
 import { CHANGE_PASSWORD_URLS } from './changePasswordUrls';
 import { CUSTOM_DOMAIN_HOST_IDS, MAIL_DOMAINS } from './mailProviders';
 import { TENANT_DOMAINS } from './ruleWords';
-import { SERVICE_TABLES } from './services/allServices';
 import { SHARED_SIGN_INS } from './sharedSignIns';
 import { getSiteHost } from './site';
 import { isKeyCategory } from './siteCategory';
+import { SERVICE_TABLES } from './tables/allServices';
 
 const rows = SERVICE_TABLES.flatMap(([, tableRows]) => tableRows);
 const patterns = rows.flatMap(([, patternList]) => patternList.split(' '));

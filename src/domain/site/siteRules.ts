@@ -21,9 +21,9 @@ import {
   WEBMAIL_PORTS,
   WORK_LABELS,
 } from './ruleWords';
-import { SERVICE_TABLES } from './services/allServices';
 import { isAppAddress, removePort, splitFirstLabel, type SiteAddress } from './siteAddress';
 import type { SiteCategory } from './siteCategory';
+import { SERVICE_TABLES } from './tables/allServices';
 
 /** Loopback, private, link-local and carrier-grade NAT ranges. */
 const LOCAL_IPV4_PATTERN =

@@ -1,4 +1,4 @@
-import { SERVICE_TABLES } from '../../domain/site/services/allServices';
+import { SERVICE_TABLES } from '../../domain/site/tables/allServices';
 import siteIcons from './siteIcons.json';
 
 it('bundles exactly the icons that the catalogue names', () => {

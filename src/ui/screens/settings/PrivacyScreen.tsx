@@ -40,6 +40,14 @@ export function PrivacyScreen(): ReactElement {
           <ListRow title="zxcvbn-ts" subtitle="Common passwords and pattern checks, MIT licence" />
           <ListRow title="Figtree and JetBrains Mono" subtitle="Fonts under the SIL Open Font License" />
           <ListRow title="Lucide" subtitle="Icons under the ISC licence" />
+          <ListRow
+            title="Simple Icons"
+            subtitle="Site logos, CC0. Names and logos belong to their owners, who don’t endorse this app."
+          />
+          <ListRow
+            title="Password Manager Resources"
+            subtitle="Links to change-password pages, from Apple’s open list, MIT licence"
+          />
         </ListCard>
       </ScrollContent>
     </Screen>
