@@ -4,7 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import type { ReadResult } from '../src/domain/import/importError';
 import { findFileSizeError } from '../src/domain/import/importLimits';
-import { mergeCredentials } from '../src/domain/import/mergeCredentials';
+import { applyPatternResults } from '../src/domain/audit/checkResults';
+import { joinAllNotes } from '../src/domain/credential/savedLogins';
+import { DEFAULT_IMPORT_CHOICES, importExport } from '../src/domain/import/importExport';
+import { buildPlan } from '../src/domain/plan/buildPlan';
+import { EMPTY_VAULT } from '../src/domain/vault/vault';
 import type { ParsedExport } from '../src/domain/import/parsedExport';
 import { readExportFile } from '../src/domain/import/readExportFile';
 import { buildQueue, type QueueItem } from '../src/domain/queue/buildQueue';
@@ -25,20 +29,39 @@ async function readExportPath(filePath: string): Promise<ReadResult> {
 
 async function auditExport(parsedExport: ParsedExport): Promise<object> {
   const context = { now: new Date().toISOString(), createId: randomUUID };
+  const { credentials } = importExport(EMPTY_VAULT, parsedExport, DEFAULT_IMPORT_CHOICES, context).vault;
   const matchPattern = await loadPatternMatcher();
-  const credentials = mergeCredentials([], parsedExport, context).credentials.map((credential) => ({
-    ...credential,
-    patternResult: matchPattern(credential.password),
-  }));
+  const patternResults = credentials.map(({ password }) => ({ password, result: matchPattern(password) }));
+  const queue = buildQueue(applyPatternResults(credentials, patternResults));
+  const { steps, stageById } = buildPlan(queue);
+  const positionByItem = new Map(steps.map(({ item }, index) => [item, index + 1]));
   const { format, rowCount, skippedRows } = parsedExport;
-  return { format, rowCount, skippedRows, credentials: buildQueue(credentials).map(formatQueueItem) };
+  return {
+    format,
+    rowCount,
+    skippedRows,
+    credentials: queue.map((item) => ({
+      ...formatQueueItem(item),
+      stage: stageById.get(item.credential.id),
+      planPosition: positionByItem.get(item) ?? null,
+    })),
+  };
 }
 
-function formatQueueItem({ credential, findings, riskScore }: QueueItem): object {
-  const { name, url, host, username, password, note } = credential;
+function formatQueueItem({ credential, login, displayName, findings, riskScore }: QueueItem): object {
   const { weak, short, noSpecial, guessable, reusedCount, entropyBits } = findings;
-  const localFindings = { weak, short, noSpecial, guessable, reusedCount, entropyBits };
-  return { name, url, host, username, password, note, riskScore, findings: localFindings };
+  return {
+    name: login.name,
+    url: login.url,
+    host: login.host,
+    username: login.username,
+    password: credential.password,
+    note: joinAllNotes(credential),
+    riskScore,
+    savedLogins: credential.savedLogins.map(({ url, username }) => ({ url, username })),
+    displayName,
+    findings: { weak, short, noSpecial, guessable, reusedCount, entropyBits },
+  };
 }
 
 /** Returns the exit status. */

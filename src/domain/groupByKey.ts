@@ -13,3 +13,16 @@ export function groupByKey<Item>(
   }
   return itemsByKey;
 }
+
+/** Returns the number of `items` with each key. Omits an item whose key is null. */
+export function countByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | null,
+): Map<string, number> {
+  const countsByKey = new Map<string, number>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (key !== null) countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+  }
+  return countsByKey;
+}

@@ -8,3 +8,8 @@ export function removeAccents(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text;
   return text.slice(0, MAX_NORMALIZED_LENGTH).normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
 }
+
+/** Returns `text` in lowercase and without accents. */
+export function foldText(text: string): string {
+  return removeAccents(text.toLowerCase());
+}

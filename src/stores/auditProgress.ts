@@ -36,7 +36,7 @@ export function createProgressTracker(
   const settledCredentials = credentials.filter((credential) => !isInScope(credential));
   const startTime = clock.getMonotonicTime();
   let checkedCount = settledCredentials.length;
-  let breachedCount = settledCredentials.filter(({ breachCount }) => breachCount > 0).length;
+  let breachedCount = settledCredentials.filter(({ checks }) => checks.breachCount > 0).length;
   let resultCount = 0;
 
   function estimateRemainingMs(): number | null {

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BreachResult } from '../domain/audit/checkResults';
-import type { Credential } from '../domain/credential/credential';
-import { isChecked } from '../domain/queue/queueItemState';
+import { isChecked, type Credential } from '../domain/credential/credential';
 import type { Adapters } from '../ports';
 import { createBreachChecker, type BreachCheckOutcome } from '../services/breachChecker';
 import { createPatternChecker } from '../services/patternChecker';
@@ -64,8 +63,8 @@ export function createAuditStore(
   const listCredentialsByRisk = (): Credential[] =>
     vaultStore.getState().queue.map(({ credential }) => credential);
 
-  const needsBreachCheck = ({ breachState, password }: Credential): boolean =>
-    breachState !== 'checked' || stalePasswords.has(password);
+  const needsBreachCheck = ({ checks, password }: Credential): boolean =>
+    checks.breachState !== 'checked' || stalePasswords.has(password);
 
   function reportException(): 'exception' {
     noticeStore.getState().showWarning('checkFailed');
@@ -89,7 +88,7 @@ export function createAuditStore(
     await clock.yieldToEventLoop();
     if (signal.aborted) return;
     const passwords = listCredentialsByRisk()
-      .filter(({ patternResult }) => patternResult === 'pending')
+      .filter(({ checks }) => checks.patternResult === 'pending')
       .map(({ password }) => password);
     return patternChecker
       .checkPasswords(passwords, { signal, onResult: resultBuffer.addPatternResult })
@@ -149,7 +148,7 @@ export function createAuditStore(
 
     async checkCredential(credentialId) {
       const item = vaultStore.getState().queue.find(({ credential }) => credential.id === credentialId);
-      if (item && !isChecked(item)) await get().checkPassword(item.credential.password);
+      if (item && !isChecked(item.credential)) await get().checkPassword(item.credential.password);
     },
 
     async checkPendingPatterns() {

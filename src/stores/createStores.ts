@@ -52,7 +52,7 @@ export function createStores(adapters: Adapters): Stores {
   return {
     ...stores,
     appActions: createAppActions(adapters, stores),
-    credentialActions: createCredentialActions(vaultStore, auditStore),
+    credentialActions: createCredentialActions(vaultStore),
     exportActions: createExportActions(adapters, vaultStore, lockStore),
     refreshActions: createRefreshActions(adapters, stores),
     clock: adapters.clock,

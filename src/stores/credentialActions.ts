@@ -1,96 +1,125 @@
-import { groupCredentials, separateCredential } from '../domain/accounts/accountGroups';
-import type { Credential } from '../domain/credential/credential';
-import {
-  deleteCredential,
-  editCredential,
-  restorePassword,
-  type CredentialEdits,
-} from '../domain/credential/credentialChanges';
+import { listRisks } from '../domain/audit/findings';
+import { combineCredentials, separateSavedLogin } from '../domain/credential/accounts';
+import type { Credential, SetAsideOutcome, SkippedReason } from '../domain/credential/credential';
+import { editSavedLogin, type LoginEdits } from '../domain/credential/savedLogins';
 import type { QueueItem } from '../domain/queue/buildQueue';
-import { isHealthy } from '../domain/queue/queueItemState';
-import { lacksOnlySymbol, listKeepableCredentials } from '../domain/refresh/keepableItems';
-import { keepCredentials, reopenAccount, skipAccount } from '../domain/refresh/statusChanges';
-import { findAccount } from '../domain/vault/vaultChanges';
-import { formatCount } from '../ui/formatCount';
-import type { AuditStore } from './auditStore';
-import type { VaultStore } from './vaultStore';
+import {
+  closeCredential,
+  reopenCredential,
+  restorePassword,
+  skipCredential,
+} from '../domain/refresh/transitions';
+import { changeCredentials, deleteCredentials } from '../domain/vault/vault';
+import type { ChangeResult, VaultStore } from './vaultStore';
 
-/** Each action resolves to false when its save failed. */
+/** Each action is one save and one undo, however many credentials it changes. */
 export interface CredentialActions {
-  skipCredential(credential: Credential): Promise<boolean>;
-  keepCredential(credential: Credential): Promise<boolean>;
-  keepHealthyCredentials(): Promise<boolean>;
-  keepCredentialsLackingSymbol(): Promise<boolean>;
-  reopenCredential(credential: Credential): Promise<boolean>;
-  deleteCredential(credential: Credential): Promise<boolean>;
-  editCredential(credentialId: string, edits: CredentialEdits): Promise<boolean>;
-  restorePassword(credentialId: string, password: string): Promise<boolean>;
-  /** Makes each element of `groups` one account. */
-  groupCredentials(groups: readonly (readonly Credential[])[]): Promise<boolean>;
-  separateCredential(credentialId: string): Promise<boolean>;
+  /** Leaves the done ones of `items` as they are. */
+  skipCredentials(items: readonly QueueItem[], reason?: SkippedReason): Promise<ChangeResult>;
+  /** Accepts the risks that `item` shows, so one that is found meanwhile reopens the credential. */
+  keepCredential(item: QueueItem): Promise<ChangeResult>;
+  /** Keeps the plan's `strongItems`. */
+  keepStrongCredentials(): Promise<ChangeResult>;
+  setCredentialsAside(credentialIds: readonly string[], outcome: SetAsideOutcome): Promise<ChangeResult>;
+  reopenCredential(credentialId: string): Promise<ChangeResult>;
+  deleteCredentials(credentialIds: readonly string[]): Promise<ChangeResult>;
+  setImportance(
+    credentialIds: readonly string[],
+    importanceOverride: Credential['importanceOverride'],
+  ): Promise<ChangeResult>;
+  restorePassword(credentialId: string, password: string): Promise<ChangeResult>;
+  /** With `isOtherAccount`, the edited saved login also moves to a credential of its own. */
+  editSavedLogin(
+    credentialId: string,
+    savedLoginKey: string,
+    edits: LoginEdits,
+    options?: { isOtherAccount: boolean },
+  ): Promise<ChangeResult>;
+  /**
+   * Makes the credentials with `sameIds` part of the one with `credentialId`, and records that those with
+   * `separateIds` are other accounts, so that "Is this one account?" is not asked of any of them again.
+   */
+  confirmAccount(
+    credentialId: string,
+    sameIds: readonly string[],
+    separateIds?: readonly string[],
+  ): Promise<ChangeResult>;
+  separateSavedLogin(credentialId: string, savedLoginKey: string): Promise<ChangeResult>;
 }
 
-export function createCredentialActions(vaultStore: VaultStore, auditStore: AuditStore): CredentialActions {
-  const { updateVault, updateVaultWithUndo } = vaultStore.getState();
+const getItemId = ({ credential }: QueueItem): string => credential.id;
 
-  function keepMatchingCredentials(isKeepable: (item: QueueItem) => boolean, noun: string): Promise<boolean> {
-    const listTargets = (): Credential[] => listKeepableCredentials(vaultStore.getState().queue, isKeepable);
-    // The targets are listed again after the earlier saves, one of which may have found a breach.
-    return updateVaultWithUndo((vault) => keepCredentials(vault, listTargets()), {
-      message: `${formatCount(listTargets().length, noun)} kept`,
-    });
+export function createCredentialActions(vaultStore: VaultStore): CredentialActions {
+  const { updateVaultWithUndo } = vaultStore.getState();
+
+  function updateCredentials(
+    ...changeArguments: Parameters<typeof changeCredentials>
+  ): Promise<ChangeResult> {
+    return updateVaultWithUndo(changeCredentials(...changeArguments));
   }
 
   return {
-    skipCredential: ({ id, name }) =>
-      updateVaultWithUndo((vault, context) => skipAccount(vault, id, context), {
-        message: `${name} skipped`,
-      }),
-
-    keepCredential: ({ id, name }) =>
-      updateVaultWithUndo((vault) => keepCredentials(vault, findAccount(vault, id)), {
-        message: `${name} kept as it is`,
-      }),
-
-    keepHealthyCredentials: () => keepMatchingCredentials(isHealthy, 'healthy password'),
-
-    keepCredentialsLackingSymbol: () => keepMatchingCredentials(lacksOnlySymbol, 'strong password'),
-
-    reopenCredential: ({ id, name }) =>
-      updateVaultWithUndo((vault) => reopenAccount(vault, id), { message: `${name} moved to To do` }),
-
-    deleteCredential: ({ id, name }) =>
-      updateVaultWithUndo(
-        (vault, context) => deleteCredential(vault, id, context),
-        { message: `${name} deleted` },
-        () => void auditStore.getState().checkCredential(id),
+    skipCredentials: (items, reason = 'later') =>
+      updateCredentials(
+        items.filter(({ status }) => status !== 'done').map(getItemId),
+        (credential) => skipCredential(credential, reason),
+        'skipped',
       ),
 
-    editCredential: (credentialId, edits) =>
-      updateVault((vault, { now }) => editCredential(vault, credentialId, edits, now)),
+    keepCredential: (item) =>
+      updateCredentials([getItemId(item)], (credential, now) =>
+        closeCredential(credential, 'kept', listRisks(item.findings), now),
+      ),
 
-    async restorePassword(credentialId, password) {
-      const isSaved = await updateVault((vault, { now }) =>
-        restorePassword(vault, credentialId, password, now),
-      );
-      if (isSaved) void auditStore.getState().checkPassword(password);
-      return isSaved;
-    },
-
-    groupCredentials: (groups) =>
-      updateVault((vault, context) => {
-        let { credentials } = vault;
-        for (const group of groups) {
-          const credentialIds = group.map(({ id }) => id);
-          credentials = groupCredentials(credentials, credentialIds, context);
-        }
-        return { ...vault, credentials };
+    keepStrongCredentials: () =>
+      updateVaultWithUndo((vault, context) => {
+        // Read after the earlier saves, one of which may have found a breach or recorded a copy.
+        const credentialIds = vaultStore.getState().plan.strongItems.map(getItemId);
+        const keepCredentials = changeCredentials(credentialIds, (credential, now) =>
+          closeCredential(credential, 'kept', [], now),
+        );
+        return keepCredentials(vault, context);
       }),
 
-    separateCredential: (credentialId) =>
-      updateVault((vault) => ({
-        ...vault,
-        credentials: separateCredential(vault.credentials, credentialId),
-      })),
+    setCredentialsAside: (credentialIds, outcome) =>
+      updateCredentials(credentialIds, (credential, now) => closeCredential(credential, outcome, [], now)),
+
+    reopenCredential: (credentialId) => updateCredentials([credentialId], reopenCredential),
+
+    deleteCredentials: (credentialIds) => updateVaultWithUndo(deleteCredentials(credentialIds)),
+
+    setImportance: (credentialIds, importanceOverride) =>
+      updateCredentials(credentialIds, (credential) =>
+        credential.importanceOverride === importanceOverride
+          ? credential
+          : { ...credential, importanceOverride },
+      ),
+
+    restorePassword: (credentialId, password) =>
+      updateCredentials([credentialId], (credential, now) => restorePassword(credential, password, now)),
+
+    editSavedLogin: (credentialId, savedLoginKey, edits, options) =>
+      updateVaultWithUndo((vault, context) => {
+        const editLogin = changeCredentials([credentialId], (credential) =>
+          editSavedLogin(credential, savedLoginKey, edits),
+        );
+        const editedVault = editLogin(vault, context);
+        return options?.isOtherAccount
+          ? separateSavedLogin(editedVault, credentialId, savedLoginKey, context)
+          : editedVault;
+      }),
+
+    confirmAccount: (credentialId, sameIds, separateIds = []) =>
+      updateVaultWithUndo((vault, context) => {
+        const recordAnswer = changeCredentials([credentialId, ...separateIds], (credential) =>
+          credential.isAccountConfirmed ? credential : { ...credential, isAccountConfirmed: true },
+        );
+        return recordAnswer(combineCredentials(vault, credentialId, sameIds, context.now), context);
+      }),
+
+    separateSavedLogin: (credentialId, savedLoginKey) =>
+      updateVaultWithUndo((vault, context) =>
+        separateSavedLogin(vault, credentialId, savedLoginKey, context),
+      ),
   };
 }

@@ -1,20 +1,25 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ImportError } from '../domain/import/importError';
 import { findFileSizeError } from '../domain/import/importLimits';
-import { mergeCredentials, type MergeOutcome } from '../domain/import/mergeCredentials';
+import {
+  DEFAULT_IMPORT_CHOICES,
+  importExport,
+  type ImportChoices,
+  type ImportResult,
+} from '../domain/import/importExport';
 import type { ParsedExport } from '../domain/import/parsedExport';
 import { readExportFile } from '../domain/import/readExportFile';
-import { applyImport, type ImportMode } from '../domain/vault/applyImport';
 import type { Adapters, PickedFile } from '../ports';
-import { createChangeContext } from './createChangeContext';
-import type { StateStores } from './createStores';
+import type { AuditStore } from './auditStore';
+import type { LockStore } from './lockStore';
+import type { NoticeStore } from './noticeStore';
+import { createChangeContext, type ChangeResult, type VaultStore } from './vaultStore';
 
 export interface ImportPreview {
   kind: 'preview';
   fileName: string;
   parsedExport: ParsedExport;
-  /** What Merge would do with the rows that match an existing entry. */
-  matches: MergeOutcome[];
+  choices: ImportChoices;
 }
 
 type ImportStep =
@@ -24,8 +29,12 @@ interface ImportState {
   step: ImportStep;
   saveState: 'idle' | 'saving' | 'failed';
   chooseFile(): Promise<void>;
-  /** Saves the previewed rows and starts the audit. Resolves to false, with the preview intact, on failure. */
-  confirmImport(mode: ImportMode): Promise<boolean>;
+  /** Changes the choices of the preview. */
+  changeChoices(changes: Partial<ImportChoices>): void;
+  /** Returns what `confirmImport` would do with `preview`, and stores nothing. */
+  simulateImport(preview: ImportPreview): ImportResult;
+  /** Saves the previewed rows and starts the audit. After a failure the preview is intact. */
+  confirmImport(): Promise<ChangeResult>;
   /** Drops the parsed passwords from memory, and the result of a read that is still running. */
   discardImport(): void;
   /** Deletes the picker's plaintext copies. Resolves to false, with a warning, when one may remain. */
@@ -33,6 +42,9 @@ interface ImportState {
 }
 
 export type ImportStore = StoreApi<ImportState>;
+
+/** A file that release 1 saved has Safari's columns, so only its name identifies it. */
+const OWN_FILE_NAME_PATTERN = /^Updated passwords \d{4}-\d\d-\d\d/;
 
 const UNREADABLE_FILE_STEP: ImportStep = { kind: 'refused', error: { kind: 'unreadableFile' } };
 
@@ -43,17 +55,8 @@ export function createImportStore(
     lockStore,
     noticeStore,
     vaultStore,
-  }: Pick<StateStores, 'auditStore' | 'lockStore' | 'noticeStore' | 'vaultStore'>,
+  }: { auditStore: AuditStore; lockStore: LockStore; noticeStore: NoticeStore; vaultStore: VaultStore },
 ): ImportStore {
-  function findMatches(parsedExport: ParsedExport): MergeOutcome[] {
-    const { credentials } = vaultStore.getState().vault;
-    if (credentials.length === 0) return [];
-    const context = createChangeContext({ clock, cryptoProvider });
-    return mergeCredentials(credentials, parsedExport, context).outcomes.filter(
-      ({ kind }) => kind !== 'added',
-    );
-  }
-
   async function readFile(file: PickedFile): Promise<ImportStep> {
     const sizeError = findFileSizeError(file.name, file.byteCount);
     if (sizeError) return { kind: 'refused', error: sizeError };
@@ -63,8 +66,9 @@ export function createImportStore(
     await clock.yieldToEventLoop();
     const result = readExportFile(bytes);
     if (result.kind === 'refused') return result;
-    const { parsedExport } = result;
-    return { kind: 'preview', fileName: file.name, parsedExport, matches: findMatches(parsedExport) };
+    const isOwnFile = result.parsedExport.isOwnFile || OWN_FILE_NAME_PATTERN.test(file.name);
+    const parsedExport = { ...result.parsedExport, isOwnFile };
+    return { kind: 'preview', fileName: file.name, parsedExport, choices: DEFAULT_IMPORT_CHOICES };
   }
 
   return createStore<ImportState>((set, get) => {
@@ -95,28 +99,41 @@ export function createImportStore(
         }
       },
 
-      async confirmImport(mode) {
+      changeChoices(changes) {
+        const { step } = get();
+        if (step.kind === 'preview') set({ step: { ...step, choices: { ...step.choices, ...changes } } });
+      },
+
+      simulateImport: ({ parsedExport, choices }) =>
+        importExport(
+          vaultStore.getState().vault,
+          parsedExport,
+          choices,
+          createChangeContext({ clock, cryptoProvider }),
+        ),
+
+      async confirmImport() {
         const { step, saveState } = get();
-        if (step.kind !== 'preview' || saveState === 'saving') return false;
+        if (step.kind !== 'preview' || saveState === 'saving') return { kind: 'failed' };
         set({ saveState: 'saving' });
         await clock.yieldToEventLoop();
-        if (get().step !== step) return false;
+        if (get().step.kind !== 'preview') return { kind: 'failed' };
         const { hasScreenLock } = lockStore.getState();
-        const isSaved = await vaultStore.getState().updateVault(
+        const result = await vaultStore.getState().updateVaultWithUndo(
           (vault, context) => ({
-            ...applyImport(vault, step.parsedExport, mode, context),
+            ...importExport(vault, step.parsedExport, step.choices, context).vault,
             isLockEnabled: vault.isLockEnabled ?? (hasScreenLock ? true : null),
           }),
           { isSilent: true },
         );
-        if (!isSaved) {
-          if (get().step === step) set({ saveState: 'failed' });
-          return false;
+        if (result.kind === 'failed') {
+          if (get().step.kind === 'preview') set({ saveState: 'failed' });
+          return result;
         }
-        // An earlier Undo refers to entries that the import may have replaced.
+        // An earlier Undo refers to credentials that the import may have replaced.
         noticeStore.getState().clearNotices();
         void auditStore.getState().runAudit('unchecked');
-        return true;
+        return result;
       },
 
       discardImport: () => set({ step: { kind: 'idle' }, saveState: 'idle' }),

@@ -1,133 +1,117 @@
 import type { Credential, PasswordPolicy, PendingPassword } from '../domain/credential/credential';
-import { isDoubleTap } from '../domain/refresh/doubleTap';
-import { markAsUpdated } from '../domain/refresh/markAsUpdated';
-import { findNextItem } from '../domain/refresh/nextItem';
+import { setSavedInBrowser } from '../domain/credential/savedLogins';
+import type { GeneratorSettings } from '../domain/generator/generatorSettings';
+import { generatePendingPassword, needsPendingPassword } from '../domain/refresh/newPassword';
 import {
-  applyPasswordPolicy,
-  ensurePendingPassword,
-  recordCandidate,
+  completeRefresh,
   regeneratePendingPassword,
-} from '../domain/refresh/pendingPassword';
-import type { Vault } from '../domain/vault/vault';
-import { findAccount, findCredential } from '../domain/vault/vaultChanges';
+  setPendingPassword,
+} from '../domain/refresh/transitions';
+import { changeCredentials, findCredential } from '../domain/vault/vault';
 import type { Adapters } from '../ports';
-import type { StateStores } from './createStores';
+import type { ClipboardStore } from './clipboardStore';
+import type { NoticeStore } from './noticeStore';
+import type { ChangeResult, VaultStore } from './vaultStore';
 
 /**
- * Each action resolves to false when its save failed or its entry is deleted. `shownPassword` is the value on
- * screen: passing it in means that a regeneration still being saved cannot change what is copied or stored.
+ * An action that resolves to a boolean gives false when its save failed or its credential is deleted. The
+ * caller passes the password that is on screen, so a regeneration that is still being saved cannot change what
+ * is copied or stored.
  */
 export interface RefreshActions {
+  /** Gives the credential a pending password, unless it has a valid one. */
   preparePassword(credentialId: string): Promise<boolean>;
   regeneratePassword(credentialId: string): Promise<boolean>;
   setOwnPassword(credentialId: string, value: string): Promise<boolean>;
-  setPasswordPolicy(credentialId: string, policy: PasswordPolicy | null): Promise<boolean>;
-  /** Saves `shownPassword` in the history, then copies it. Copies nothing when the save fails. */
+  /** Stores `policy`, and offers a new password that follows it. */
+  setPasswordPolicy(credentialId: string, policy: PasswordPolicy | null): Promise<ChangeResult>;
+  /** Records the copy, then makes it. Copies nothing when that save fails; a repeated copy needs no save. */
   copyNewPassword(credentialId: string, shownPassword: PendingPassword): Promise<boolean>;
-  /** Ignores a double tap, unless a copy came in between. */
-  markAsUpdated(credential: Credential, shownPassword: PendingPassword): Promise<boolean>;
+  /** Records that the site has `password`, which may be the pending one, an earlier candidate or any other. */
+  markAsUpdated(
+    credentialId: string,
+    password: string,
+    options?: { isSavedInBrowser: boolean },
+  ): Promise<ChangeResult>;
   openSite(url: string): Promise<void>;
 }
 
 export function createRefreshActions(
+  { cryptoProvider, haptics, urlOpener }: Pick<Adapters, 'cryptoProvider' | 'haptics' | 'urlOpener'>,
   {
-    clock,
-    cryptoProvider,
-    haptics,
-    urlOpener,
-  }: Pick<Adapters, 'clock' | 'cryptoProvider' | 'haptics' | 'urlOpener'>,
-  {
-    auditStore,
     clipboardStore,
     noticeStore,
     vaultStore,
-  }: Pick<StateStores, 'auditStore' | 'clipboardStore' | 'noticeStore' | 'vaultStore'>,
+  }: { clipboardStore: ClipboardStore; noticeStore: NoticeStore; vaultStore: VaultStore },
 ): RefreshActions {
   const { updateVault, updateVaultWithUndo } = vaultStore.getState();
-  const { getRandomUint32 } = cryptoProvider;
-  let isMarking = false;
-  let lastMarkTime: number | null = null;
+  const getSettings = (): GeneratorSettings => vaultStore.getState().vault.generatorSettings;
 
-  const hasCredential = (credentialId: string): boolean =>
-    findCredential(vaultStore.getState().vault, credentialId) !== undefined;
-
-  /** As `updateVault`, but also false when a delete of the credential was saved first. */
-  async function updateCredential(
-    credentialId: string,
-    ...update: Parameters<typeof updateVault>
-  ): Promise<boolean> {
-    return (await updateVault(...update)) && hasCredential(credentialId);
+  function generatePassword({ passwordPolicy }: Credential): PendingPassword {
+    return generatePendingPassword(getSettings(), passwordPolicy, cryptoProvider.getRandomUint32);
   }
 
-  /**
-   * Adds the pending password of the entry that follows the account of `updatedId`, so that showing it needs no
-   * save of its own. When the update reorders the queue, `preparePassword` covers the entry that is shown.
-   */
-  function prepareNextPassword(vault: Vault, updatedId: string, now: string): Vault {
-    const updatedIds = findAccount(vault, updatedId).map(({ id }) => id);
-    const nextItem = findNextItem(
-      vaultStore.getState().queue.filter(({ credential }) => !updatedIds.includes(credential.id)),
-    );
-    return nextItem ? ensurePendingPassword(vault, nextItem.credential.id, getRandomUint32, now) : vault;
+  async function updateCredential(
+    credentialId: string,
+    transition: (credential: Credential, now: string) => Credential,
+    options?: { isSilent: boolean },
+  ): Promise<boolean> {
+    const isSaved = await updateVault(changeCredentials([credentialId], transition), options);
+    return isSaved && findCredential(vaultStore.getState().vault, credentialId) !== undefined;
   }
 
   return {
     preparePassword: (credentialId) =>
       updateCredential(
         credentialId,
-        (vault, { now }) => ensurePendingPassword(vault, credentialId, getRandomUint32, now),
+        (credential, now) =>
+          needsPendingPassword(credential, getSettings())
+            ? setPendingPassword(credential, generatePassword(credential), now)
+            : credential,
         { isSilent: true },
       ),
 
     regeneratePassword: (credentialId) =>
-      updateCredential(credentialId, (vault) =>
-        regeneratePendingPassword(vault, credentialId, getRandomUint32),
+      updateCredential(credentialId, (credential, now) =>
+        regeneratePendingPassword(credential, generatePassword(credential), now),
       ),
 
     setOwnPassword: (credentialId, value) =>
       updateCredential(
         credentialId,
-        (vault, { now }) =>
-          recordCandidate(vault, credentialId, { value, optionsKey: null, isCopied: false }, now),
+        (credential, now) => setPendingPassword(credential, { kind: 'entered', value, isCopied: false }, now),
         { isSilent: true },
       ),
 
-    setPasswordPolicy: (credentialId, policy) =>
-      updateCredential(credentialId, (vault) =>
-        applyPasswordPolicy(vault, credentialId, policy, getRandomUint32),
+    setPasswordPolicy: (credentialId, passwordPolicy) =>
+      updateVaultWithUndo(
+        changeCredentials([credentialId], (storedCredential, now) => {
+          const credential = { ...storedCredential, passwordPolicy };
+          return setPendingPassword(credential, generatePassword(credential), now);
+        }),
       ),
 
     async copyNewPassword(credentialId, shownPassword) {
-      lastMarkTime = null;
-      const isSaved = await updateCredential(credentialId, (vault, { now }) =>
-        recordCandidate(vault, credentialId, { ...shownPassword, isCopied: true }, now),
+      const isSaved = await updateCredential(credentialId, (credential, now) =>
+        setPendingPassword(credential, { ...shownPassword, isCopied: true }, now),
       );
       return isSaved && clipboardStore.getState().copyText(shownPassword.value);
     },
 
-    async markAsUpdated({ id, name }, shownPassword) {
-      if (isMarking || isDoubleTap(lastMarkTime, clock.getMonotonicTime())) return false;
-      isMarking = true;
-      const isSaved = await updateVaultWithUndo(
-        (vault, context) => {
-          const change = markAsUpdated(vault, id, shownPassword, context);
-          if (change.vault === vault) return change;
-          return { ...change, vault: prepareNextPassword(change.vault, id, context.now) };
-        },
-        { message: `${name} updated`, resumedCredentialId: id },
-        () => void auditStore.getState().checkCredential(id),
-      );
-      isMarking = false;
-      lastMarkTime = isSaved ? clock.getMonotonicTime() : null;
-      if (!isSaved || !hasCredential(id)) return false;
-      haptics.playSuccess();
-      void auditStore.getState().checkPassword(shownPassword.value);
-      return true;
+    async markAsUpdated(credentialId, password, options) {
+      function markCredential(credential: Credential, now: string): Credential {
+        const refreshed = completeRefresh(credential, password, now);
+        return refreshed !== credential && options?.isSavedInBrowser
+          ? setSavedInBrowser(refreshed, true)
+          : refreshed;
+      }
+      const result = await updateVaultWithUndo(changeCredentials([credentialId], markCredential, 'updated'));
+      if (result.kind === 'saved') haptics.playSuccess();
+      return result;
     },
 
     async openSite(url) {
-      if (await urlOpener.openUrl(url)) return;
-      noticeStore.getState().showWarning('openSiteFailed');
+      if (!(await urlOpener.openUrl(url))) noticeStore.getState().showWarning('openSiteFailed');
     },
   };
 }

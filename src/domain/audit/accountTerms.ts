@@ -1,4 +1,4 @@
-import type { Credential } from '../credential/credential';
+import type { LoginFields } from '../credential/credential';
 import { splitPassphrase } from './entropy';
 import type { GuessableReason } from './findings';
 import { hasRandomCase, hasSafariForm } from './generatedForm';
@@ -39,7 +39,7 @@ function listUsernameTerms(username: string): string[] {
   return listTerms(localPart).concat(wholeTerm, wholeTerm.replace(/[._+-]/g, ''));
 }
 
-function listSiteTerms({ name, host }: Credential): string[] {
+function listSiteTerms({ name, host }: LoginFields): string[] {
   return listTerms(`${host} ${name}`).filter((term) => !GENERIC_SITE_TERMS.has(term));
 }
 
@@ -50,19 +50,19 @@ function isChanceMatch(password: string, term: string): boolean {
   return (hasRandomCase(password) || hasSafariForm(password)) && !password.includes(capitalizedTerm);
 }
 
-/** Returns the reason when the password of `credential` contains its username or its site's name. */
-export function findAccountTermReason(credential: Credential): GuessableReason | null {
+/** Returns the reason when `fullPassword` contains the username or the site's name of `login`. */
+export function findAccountTermReason(fullPassword: string, login: LoginFields): GuessableReason | null {
   // The words of a generated passphrase are random, also when one of them equals a name.
-  if (splitPassphrase(credential.password).length > 0) return null;
+  if (splitPassphrase(fullPassword).length > 0) return null;
 
-  const password = truncateForAnalysis(credential.password);
+  const password = truncateForAnalysis(fullPassword);
   const normalizedPassword = normalizeSpelling(password);
   const isInPassword = (term: string): boolean =>
     normalizedPassword.includes(term) &&
     (term.length >= MIN_SUBSTRING_LENGTH || listTerms(password).includes(term)) &&
     !isChanceMatch(password, term);
 
-  if (listUsernameTerms(credential.username).some(isInPassword)) return 'containsUsername';
-  if (listSiteTerms(credential).some(isInPassword)) return 'containsSiteName';
+  if (listUsernameTerms(login.username).some(isInPassword)) return 'containsUsername';
+  if (listSiteTerms(login).some(isInPassword)) return 'containsSiteName';
   return null;
 }

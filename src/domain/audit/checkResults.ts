@@ -1,23 +1,24 @@
-import type { Credential } from '../credential/credential';
+import type { Credential, PasswordChecks } from '../credential/credential';
 
 export type BreachResult =
   { password: string; kind: 'checked'; count: number } | { password: string; kind: 'error' };
 
 export interface PatternResult {
   password: string;
-  result: Credential['patternResult'];
+  result: PasswordChecks['patternResult'];
 }
 
 /** Matches by password value, so that a result never applies to a password that replaced the checked one. */
 function applyByPassword<Result extends { password: string }>(
   credentials: readonly Credential[],
   results: readonly Result[],
-  applyResult: (credential: Credential, result: Result) => Credential,
+  applyResult: (checks: PasswordChecks, result: Result) => PasswordChecks,
 ): Credential[] {
   const resultByPassword = new Map(results.map((result) => [result.password, result]));
   return credentials.map((credential) => {
     const result = resultByPassword.get(credential.password);
-    return result === undefined ? credential : applyResult(credential, result);
+    const checks = result === undefined ? credential.checks : applyResult(credential.checks, result);
+    return checks === credential.checks ? credential : { ...credential, checks };
   });
 }
 
@@ -27,11 +28,11 @@ export function applyBreachResults(
   results: readonly BreachResult[],
   now: string,
 ): Credential[] {
-  return applyByPassword(credentials, results, (credential, result) => {
+  return applyByPassword(credentials, results, (checks, result) => {
     if (result.kind === 'checked') {
-      return { ...credential, breachState: 'checked', breachCount: result.count, breachCheckedAt: now };
+      return { ...checks, breachState: 'checked', breachCount: result.count, breachCheckedAt: now };
     }
-    return credential.breachState === 'error' ? credential : { ...credential, breachState: 'error' };
+    return checks.breachState === 'error' ? checks : { ...checks, breachState: 'error' };
   });
 }
 
@@ -40,7 +41,19 @@ export function applyPatternResults(
   credentials: readonly Credential[],
   results: readonly PatternResult[],
 ): Credential[] {
-  return applyByPassword(credentials, results, (credential, { result }) =>
-    credential.patternResult === result ? credential : { ...credential, patternResult: result },
+  return applyByPassword(credentials, results, (checks, { result }) =>
+    checks.patternResult === result ? checks : { ...checks, patternResult: result },
+  );
+}
+
+/** Gives each of `credentials` the results of one of `sources` with its password, where those are newer. */
+export function shareCheckResults(
+  credentials: readonly Credential[],
+  sources: readonly Credential[],
+): Credential[] {
+  const checkedSources = sources.filter(({ checks }) => checks.breachCheckedAt !== null);
+  // ISO 8601 times in UTC compare as strings.
+  return applyByPassword(credentials, checkedSources, (checks, source) =>
+    (source.checks.breachCheckedAt ?? '') > (checks.breachCheckedAt ?? '') ? source.checks : checks,
   );
 }

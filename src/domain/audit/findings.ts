@@ -1,3 +1,5 @@
+import type { Risk } from '../credential/credential';
+
 export type GuessableReason =
   'commonPattern' | 'decoratedWord' | 'containsUsername' | 'containsSiteName' | 'sharedBaseWord';
 
@@ -11,13 +13,15 @@ export interface Findings {
   guessable: boolean;
   /** Null exactly when `guessable` is false. */
   guessableReason: GuessableReason | null;
-  /** The number of other credentials, outside the account group, with the identical password. */
+  /** The number of other credentials with the identical password. */
   reusedCount: number;
   entropyBits: number;
 }
 
-export function isBreachedOrReused({ breachCount, reusedCount }: Findings): boolean {
-  return breachCount > 0 || reusedCount > 0;
+/** Returns the findings that reopen a done credential unless the user has accepted them. */
+export function listRisks({ breachCount, reusedCount }: Findings): Risk[] {
+  const risks: Risk[] = breachCount > 0 ? ['breached'] : [];
+  return reusedCount > 0 ? [...risks, 'reused'] : risks;
 }
 
 /** In display order, most severe first. */

@@ -1,4 +1,4 @@
-import type { Credential } from '../credential/credential';
+import type { PasswordChecks } from '../credential/credential';
 import { removeAccents } from '../removeAccents';
 import { getPassphraseWords } from '../wordLists/wordLists';
 import { extractStem } from './baseWord';
@@ -18,7 +18,7 @@ const REPETITION_PATTERN = /(.{4}).*\1/;
 /** Matches an address with a few digits or symbols appended. Random text rarely has a lowercase domain. */
 const EMAIL_PATTERN = /^[\w.+-]{2,}@[A-Za-z\d][a-z\d-]+(?:\.[a-z]{2,})+[^A-Za-z]{0,5}$/;
 
-export type PatternMatcher = (password: string) => Exclude<Credential['patternResult'], 'pending'>;
+export type PatternMatcher = (password: string) => Exclude<PasswordChecks['patternResult'], 'pending'>;
 
 /** One repeated word occurs by chance in generated passphrases; half of them repeated does not. */
 function isMostlyRepeated(words: readonly string[]): boolean {

@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 import type { Credential } from '../credential/credential';
+import { isOutOfDateInBrowser } from '../credential/passwords';
+import { getPrimaryLogin } from '../credential/savedLogins';
 import { containsFormula } from './spreadsheetFormula';
 
 /** Safari's columns, which include those that Chrome needs. */
@@ -22,7 +24,7 @@ export function exportCredentials(credentials: readonly Credential[]): Credentia
   const exportedCredentials: Credential[] = [];
   const omittedCredentials: Credential[] = [];
   for (const credential of credentials) {
-    if (credential.isSavedInBrowser) continue;
+    if (!isOutOfDateInBrowser(credential)) continue;
     if (buildRow(credential).some(containsFormula)) omittedCredentials.push(credential);
     else exportedCredentials.push(credential);
   }
@@ -30,6 +32,7 @@ export function exportCredentials(credentials: readonly Credential[]): Credentia
   return { csvText: HEADER + LINE_ENDING + rowsText, exportedCredentials, omittedCredentials };
 }
 
-function buildRow({ name, url, username, password, note }: Credential): string[] {
-  return [name, url, username, password, containsFormula(note) ? '' : note, ''];
+function buildRow(credential: Credential): string[] {
+  const { name, url, username, note } = getPrimaryLogin(credential);
+  return [name, url, username, credential.password, containsFormula(note) ? '' : note, ''];
 }

@@ -9,5 +9,5 @@ export function addToGeneratorHistory(
   now: string,
 ): Vault['generatorHistory'] {
   const otherEntries = history.filter((entry) => entry.password !== password);
-  return [{ password, at: now }, ...otherEntries].slice(0, MAX_ENTRY_COUNT);
+  return [{ password, createdAt: now }, ...otherEntries].slice(0, MAX_ENTRY_COUNT);
 }

@@ -2,7 +2,7 @@ import type { PasswordPolicy } from '../credential/credential';
 import { ALPHANUMERIC_ALPHABETS, extractSymbols, getEnabledClasses, SYMBOL_SETS } from './characterClasses';
 import { clampToRange } from './clampToRange';
 import type { GeneratorSettings } from './generatorSettings';
-import { POLICY_LENGTH_RANGE } from './passwordPolicy';
+import { DIGIT_COUNT_RANGE, POLICY_LENGTH_RANGE } from './passwordPolicy';
 
 const LOOK_ALIKE_PATTERN = /[0O1lI|]/g;
 
@@ -26,14 +26,7 @@ export function resolveOptions(
   settings: GeneratorSettings,
   policy: PasswordPolicy | null,
 ): PasswordOptions | PassphraseOptions {
-  if (policy !== null) {
-    const alphabets = [...Object.values(ALPHANUMERIC_ALPHABETS), extractSymbols(policy.symbols)];
-    return buildPasswordOptions(
-      clampToRange(policy.maxLength, POLICY_LENGTH_RANGE),
-      alphabets,
-      settings.avoidSimilar,
-    );
-  }
+  if (policy !== null) return resolvePolicyOptions(policy, settings.avoidSimilar);
   if (settings.mode === 'passphrase') {
     const { words, separator, capitalize, addDigit } = settings;
     return { mode: 'passphrase', wordCount: words, separator, capitalize, addDigit };
@@ -42,6 +35,31 @@ export function resolveOptions(
     characterClass === 'symbols' ? SYMBOL_SETS[settings.symbolSet] : ALPHANUMERIC_ALPHABETS[characterClass],
   );
   return buildPasswordOptions(settings.length, alphabets, settings.avoidSimilar);
+}
+
+function resolvePolicyOptions(
+  policy: PasswordPolicy,
+  avoidSimilar: boolean,
+): PasswordOptions | PassphraseOptions {
+  switch (policy.kind) {
+    case 'easyToType':
+      return { mode: 'passphrase', wordCount: 4, separator: '-', capitalize: true, addDigit: true };
+    case 'digitsOnly':
+      return buildPasswordOptions(
+        clampToRange(policy.length, DIGIT_COUNT_RANGE),
+        [ALPHANUMERIC_ALPHABETS.digits],
+        false,
+      );
+    case 'siteRules':
+    case 'fallback': {
+      const alphabets = [...Object.values(ALPHANUMERIC_ALPHABETS), extractSymbols(policy.symbols)];
+      return buildPasswordOptions(
+        clampToRange(policy.maxLength, POLICY_LENGTH_RANGE),
+        alphabets,
+        avoidSimilar,
+      );
+    }
+  }
 }
 
 function buildPasswordOptions(length: number, alphabets: string[], avoidSimilar: boolean): PasswordOptions {

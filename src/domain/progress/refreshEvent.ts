@@ -4,7 +4,7 @@ import * as v from 'valibot';
 export const refreshEventSchema = v.object({
   id: v.string(),
   credentialId: v.string(),
-  at: v.string(),
+  occurredAt: v.string(),
   /** The calendar date where the user was, so that travel and daylight saving do not rewrite a streak. */
   localDate: v.string(),
   action: v.picklist(['updated', 'skipped', 'deleted']),

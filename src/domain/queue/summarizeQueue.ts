@@ -1,45 +1,44 @@
 import { listFindingKinds, type FindingKind } from '../audit/findings';
+import { isChecked, isSetAside } from '../credential/credential';
 import type { QueueItem } from './buildQueue';
-import { isChecked, isHealthy } from './queueItemState';
 
-/** An entry is open while its status is todo or skipped. */
+/** A credential is open while it is to do or skipped. */
 export interface QueueSummary {
   totalCount: number;
   todoCount: number;
   skippedCount: number;
+  /** The sum of the next three. */
   doneCount: number;
-  /** Done with the password unchanged. */
-  keptCount: number;
-  /** Done and not kept. */
   refreshedCount: number;
-  healthyOpenCount: number;
-  /** Open, with a finding. */
-  toRefreshCount: number;
+  keptCount: number;
+  setAsideCount: number;
+  keptBreachedCount: number;
+  /** Every count of a finding that the app shows is of open credentials. */
+  openFindingCounts: Record<FindingKind, number>;
   breachPendingCount: number;
   breachErrorCount: number;
-  openFindingCounts: Record<FindingKind, number>;
-  /** The time of the latest successful breach check of a current password. */
-  lastCheckedAt: string | null;
-  /** True when there are entries and all of them are done and checked. */
-  isAllClear: boolean;
+  /** The time of the oldest successful breach check of a current password. */
+  oldestCheckedAt: string | null;
+  /** True when there are credentials and all of them are done and checked. */
+  isComplete: boolean;
 }
 
-function countDoneItem(summary: QueueSummary, { credential }: QueueItem): void {
+function countDoneItem(summary: QueueSummary, { credential, findings }: QueueItem): void {
   summary.doneCount += 1;
-  if (credential.isKept) summary.keptCount += 1;
-  else summary.refreshedCount += 1;
+  if (isSetAside(credential)) {
+    summary.setAsideCount += 1;
+  } else if (credential.status.kind === 'done' && credential.status.outcome === 'kept') {
+    summary.keptCount += 1;
+    if (findings.breachCount > 0) summary.keptBreachedCount += 1;
+  } else {
+    summary.refreshedCount += 1;
+  }
 }
 
-function countOpenItem(summary: QueueSummary, item: QueueItem): void {
-  if (item.credential.status === 'todo') summary.todoCount += 1;
+function countOpenItem(summary: QueueSummary, { status, findings }: QueueItem): void {
+  if (status === 'todo') summary.todoCount += 1;
   else summary.skippedCount += 1;
-
-  if (isHealthy(item)) {
-    summary.healthyOpenCount += 1;
-    return;
-  }
-  if (item.riskScore > 0) summary.toRefreshCount += 1;
-  for (const kind of listFindingKinds(item.findings)) summary.openFindingCounts[kind] += 1;
+  for (const kind of listFindingKinds(findings)) summary.openFindingCounts[kind] += 1;
 }
 
 export function summarizeQueue(queue: readonly QueueItem[]): QueueSummary {
@@ -48,29 +47,29 @@ export function summarizeQueue(queue: readonly QueueItem[]): QueueSummary {
     todoCount: 0,
     skippedCount: 0,
     doneCount: 0,
-    keptCount: 0,
     refreshedCount: 0,
-    healthyOpenCount: 0,
-    toRefreshCount: 0,
+    keptCount: 0,
+    setAsideCount: 0,
+    keptBreachedCount: 0,
+    openFindingCounts: { breached: 0, reused: 0, weak: 0, guessable: 0, short: 0, noSpecial: 0 },
     breachPendingCount: 0,
     breachErrorCount: 0,
-    openFindingCounts: { breached: 0, reused: 0, weak: 0, guessable: 0, short: 0, noSpecial: 0 },
-    lastCheckedAt: null,
-    isAllClear: queue.length > 0,
+    oldestCheckedAt: null,
+    isComplete: queue.length > 0,
   };
 
   for (const item of queue) {
-    const { status, breachState, breachCheckedAt } = item.credential;
-    if (status === 'done') countDoneItem(summary, item);
+    if (item.status === 'done') countDoneItem(summary, item);
     else countOpenItem(summary, item);
 
+    const { breachState, breachCheckedAt } = item.credential.checks;
     if (breachState === 'pending') summary.breachPendingCount += 1;
     if (breachState === 'error') summary.breachErrorCount += 1;
     // ISO 8601 times in UTC compare as strings.
-    if (breachCheckedAt !== null && breachCheckedAt > (summary.lastCheckedAt ?? '')) {
-      summary.lastCheckedAt = breachCheckedAt;
+    if (breachCheckedAt !== null && breachCheckedAt <= (summary.oldestCheckedAt ?? breachCheckedAt)) {
+      summary.oldestCheckedAt = breachCheckedAt;
     }
-    summary.isAllClear &&= status === 'done' && isChecked(item);
+    summary.isComplete &&= item.status === 'done' && isChecked(item.credential);
   }
   return summary;
 }

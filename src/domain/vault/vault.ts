@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { credentialSchema } from '../credential/credential';
+import { credentialSchema, type Credential } from '../credential/credential';
 import { DEFAULT_GENERATOR_SETTINGS, generatorSettingsSchema } from '../generator/generatorSettings';
-import { refreshEventSchema } from '../progress/refreshEvent';
+import { formatLocalDate, refreshEventSchema, type RefreshEvent } from '../progress/refreshEvent';
 
 const clipboardDeadlineSchema = v.object({
   /** SHA-1 of the copied text, which identifies it without another stored copy. */
@@ -20,7 +20,7 @@ export const vaultSchema = v.object({
   events: v.array(refreshEventSchema),
   generatorSettings: generatorSettingsSchema,
   /** The values copied from the Generator tab, newest first. */
-  generatorHistory: v.array(v.object({ password: v.string(), at: v.string() })),
+  generatorHistory: v.array(v.object({ password: v.string(), createdAt: v.string() })),
   /** Null until the first import or the user's own choice sets it. */
   isLockEnabled: v.nullable(v.boolean()),
   clipboardDeadline: v.nullable(clipboardDeadlineSchema),
@@ -37,3 +37,70 @@ export const EMPTY_VAULT: Vault = {
   isLockEnabled: null,
   clipboardDeadline: null,
 };
+
+/** The time and the identifier source of one change, passed in so that domain functions stay pure. */
+export interface ChangeContext {
+  /** ISO 8601. */
+  now: string;
+  createId: () => string;
+}
+
+/** Returns `vault` itself when nothing changes. */
+export type VaultChange = (vault: Vault, context: ChangeContext) => Vault;
+
+export function findCredential(vault: Vault, credentialId: string): Credential | undefined {
+  return vault.credentials.find(({ id }) => id === credentialId);
+}
+
+/** Returns `vault` with one event of `action` for each of `credentials`. */
+export function logEvents(
+  vault: Vault,
+  credentials: readonly Credential[],
+  action: RefreshEvent['action'],
+  { now, createId }: ChangeContext,
+): Vault {
+  if (credentials.length === 0) return vault;
+  const localDate = formatLocalDate(now);
+  const events = credentials.map(({ id }) => ({
+    id: createId(),
+    credentialId: id,
+    action,
+    occurredAt: now,
+    localDate,
+  }));
+  return { ...vault, events: vault.events.concat(events) };
+}
+
+/**
+ * Returns the change that applies `transition` to the credentials with `credentialIds`. With `action`, it
+ * logs an event for each one that `transition` changed.
+ */
+export function changeCredentials(
+  credentialIds: readonly string[],
+  transition: (credential: Credential, now: string) => Credential,
+  action?: RefreshEvent['action'],
+): VaultChange {
+  const targetIds = new Set(credentialIds);
+  return (vault, context) => {
+    const credentials = vault.credentials.map((credential) =>
+      targetIds.has(credential.id) ? transition(credential, context.now) : credential,
+    );
+    const changedCredentials = credentials.filter(
+      (credential, index) => credential !== vault.credentials[index],
+    );
+    if (changedCredentials.length === 0) return vault;
+    const changedVault = { ...vault, credentials };
+    return action ? logEvents(changedVault, changedCredentials, action, context) : changedVault;
+  };
+}
+
+/** Returns the change that removes the credentials with `credentialIds`. Their events stay. */
+export function deleteCredentials(credentialIds: readonly string[]): VaultChange {
+  const targetIds = new Set(credentialIds);
+  return (vault, context) => {
+    const targets = vault.credentials.filter(({ id }) => targetIds.has(id));
+    if (targets.length === 0) return vault;
+    const credentials = vault.credentials.filter(({ id }) => !targetIds.has(id));
+    return logEvents({ ...vault, credentials }, targets, 'deleted', context);
+  };
+}

@@ -40,7 +40,7 @@ export function parseSegments(storedSegments: Segments): { vault: Vault; segment
     credentials: credentialSegments.flatMap(([, credentials]) => credentials),
     events: eventSegments
       .flatMap(([, events]) => events)
-      .sort((left, right) => compareText(left.at, right.at)),
+      .sort((left, right) => compareText(left.occurredAt, right.occurredAt)),
   };
   const segments = new Map<string, readonly unknown[]>([
     [SETTINGS_SEGMENT_NAME, listSettings(vault)],

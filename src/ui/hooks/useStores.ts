@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import type { QueueItem } from '../../domain/queue/buildQueue';
+import { findQueueItem, type QueueItem } from '../../domain/queue/buildQueue';
 import type { Stores } from '../../stores/createStores';
 import type { VaultState } from '../../stores/vaultStore';
 
@@ -16,9 +16,9 @@ export function useVaultState<Selection>(selector: (state: VaultState) => Select
   return useStore(useStores().vaultStore, selector);
 }
 
-/** Returns undefined once the entry is deleted. */
+/** Returns undefined once the credential is deleted. */
 export function useQueueItem(credentialId: string): QueueItem | undefined {
-  return useVaultState(({ queue }) => queue.find(({ credential }) => credential.id === credentialId));
+  return useVaultState(({ queue }) => findQueueItem(queue, credentialId));
 }
 
 /** True while the lock screen or the background cover hides the app's content. */

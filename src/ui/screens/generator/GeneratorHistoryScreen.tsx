@@ -50,8 +50,8 @@ export function GeneratorHistoryScreen(): ReactElement {
       <ScrollContent>
         <SectionLabel>The last 20 that you copied, newest first</SectionLabel>
         <ListCard>
-          {history.map(({ password, at }) => (
-            <PasswordRow key={password} label={`Copied ${formatTime(at)}`} password={password} />
+          {history.map(({ password, createdAt }) => (
+            <PasswordRow key={password} label={`Copied ${formatTime(createdAt)}`} password={password} />
           ))}
         </ListCard>
       </ScrollContent>
