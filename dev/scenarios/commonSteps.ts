@@ -6,18 +6,18 @@ export const waitForever = (): Promise<never> => new Promise(() => undefined);
 export const openTab = (driver: Driver, name: string): Promise<void> => driver.pressControl('tab', name);
 
 /** Searches first, because the list mounts only the rows near the screen. */
-export async function openEntry(driver: Driver, name: string): Promise<void> {
+export async function openCredential(driver: Driver, name: string): Promise<void> {
   await driver.typeText('Search', name);
   await driver.pressButton(`${name},`);
 }
 
 export async function openDetail(driver: Driver, name: string): Promise<void> {
-  await openEntry(driver, name);
+  await openCredential(driver, name);
   await driver.pressButton('Details');
 }
 
 export async function copyNewPassword(driver: Driver, name: string): Promise<void> {
-  await openEntry(driver, name);
+  await openCredential(driver, name);
   await driver.pressButton('Copy & Open site');
   await driver.waitForText('Clears in 60 s');
 }

@@ -1,6 +1,6 @@
-import { copyNewPassword, openDetail, openEntry } from './commonSteps';
+import { copyNewPassword, openDetail, openCredential } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
-import { changeEntry, getSampleVault, groupStreamlyEntries, refreshEntries } from './vaultVariants';
+import { changeCredential, getSampleVault, refreshNamedCredentials } from './vaultVariants';
 
 function buildDetailScenario(
   buttonNames: readonly string[],
@@ -49,8 +49,7 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'detail-invalid-url': buildEditScenario('Save', /Enter a web address/),
   'detail-discard-confirmation': buildEditScenario('Back', 'Discard your changes?'),
   'detail-shared-password': {
-    buildVault: (vault) =>
-      changeEntry(groupStreamlyEntries(vault), 'FitLoop', { password: 'popcorn-Fri9', breachCount: 3 }),
+    buildVault: (vault) => changeCredential(vault, 'FitLoop', { password: 'popcorn-Fri9', breachCount: 3 }),
     async runSteps(driver) {
       await openDetail(driver, 'Streamly');
       await driver.scrollToText(/^Same password/);
@@ -68,19 +67,19 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
     expectedText: 'Restore this password?',
   },
   'detail-done': {
-    buildVault: (vault) => refreshEntries(vault, ['Northbank']),
-    runSteps: (driver) => openEntry(driver, 'Northbank'),
+    buildVault: (vault) => refreshNamedCredentials(vault, ['Northbank']),
+    runSteps: (driver) => openCredential(driver, 'Northbank'),
     expectedText: 'Move back to To do',
   },
   'detail-kept': {
-    buildVault: (vault) => changeEntry(vault, 'Garage keypad', { status: 'done', isKept: true }),
-    runSteps: (driver) => openEntry(driver, 'Garage keypad'),
+    buildVault: (vault) => changeCredential(vault, 'Garage keypad', { status: 'done', isKept: true }),
+    runSteps: (driver) => openCredential(driver, 'Garage keypad'),
     expectedText: /^Kept · /,
   },
   'detail-delete-confirmation': {
-    buildVault: (vault) => refreshEntries(vault, ['Northbank']),
+    buildVault: (vault) => refreshNamedCredentials(vault, ['Northbank']),
     async runSteps(driver) {
-      await openEntry(driver, 'Northbank');
+      await openCredential(driver, 'Northbank');
       await driver.pressButton('Delete from this app');
     },
     expectedText: '1 new password exists only in this app',

@@ -1,6 +1,6 @@
 import { releaseResponses, waitForever } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
-import { refreshEntries } from './vaultVariants';
+import { refreshNamedCredentials } from './vaultVariants';
 
 type File = Parameters<Driver['selectFile']>[0];
 
@@ -34,7 +34,7 @@ function buildReimportScenario(
 ): Scenario {
   return {
     buildVault: (vault) =>
-      refreshEntries({ ...vault, credentials: vault.credentials.slice(0, 24) }, [
+      refreshNamedCredentials({ ...vault, credentials: vault.credentials.slice(0, 24) }, [
         'Northbank',
         'Fastpost Mail',
       ]),

@@ -7,7 +7,7 @@ import {
   buildPartWayVault,
   getSampleVault,
   markUnchecked,
-  refreshEntries,
+  refreshNamedCredentials,
 } from './vaultVariants';
 
 function buildFilterScenario(
@@ -62,7 +62,7 @@ export const QUEUE_SCENARIOS: Record<string, Scenario> = {
     expectedText: 'Continue with Northbank',
   },
   'queue-keep-healthy': {
-    buildVault: (vault) => refreshEntries(vault, ['Fastpost Mail', 'Streamly']),
+    buildVault: (vault) => refreshNamedCredentials(vault, ['Fastpost Mail', 'Streamly']),
     expectedText: /Keep \d+ healthy passwords/,
   },
   'queue-same-account': {
@@ -72,7 +72,7 @@ export const QUEUE_SCENARIOS: Record<string, Scenario> = {
   },
   'queue-all-clear': { buildVault: buildFinishedVault, expectedText: 'All clear' },
   'queue-long-and-right-to-left-names': {
-    buildVault: (vault) => addLongNames(refreshEntries(vault, ['Streamly'])),
+    buildVault: (vault) => addLongNames(refreshNamedCredentials(vault, ['Streamly'])),
     runSteps: (driver) => driver.pressControl('radio', 'To do'),
     expectedText: /Amalgamated/,
   },

@@ -1,12 +1,6 @@
-import { copyNewPassword, openEntry } from './commonSteps';
+import { copyNewPassword, openCredential } from './commonSteps';
 import type { Scenario } from './scenario';
-import {
-  addAppLogin,
-  addLongNames,
-  changeGeneratorSettings,
-  getSampleVault,
-  groupStreamlyEntries,
-} from './vaultVariants';
+import { addAppLogin, addLongNames, changeGeneratorSettings, getSampleVault } from './vaultVariants';
 
 const ENTRY_NAME = 'Fastpost Mail';
 
@@ -15,11 +9,11 @@ function buildEntryScenario(
   expectedText: Scenario['expectedText'],
   buildVault = getSampleVault,
 ): Scenario {
-  return { buildVault, runSteps: (driver) => openEntry(driver, name), expectedText };
+  return { buildVault, runSteps: (driver) => openCredential(driver, name), expectedText };
 }
 
 function buildRefreshScenario(
-  runFirstStep: typeof openEntry,
+  runFirstStep: typeof openCredential,
   runFurtherSteps: Scenario['runSteps'],
   expectedText: Scenario['expectedText'],
 ): Scenario {
@@ -55,7 +49,7 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
     'Undo',
   ),
   'refresh-mark-without-copy': buildRefreshScenario(
-    openEntry,
+    openCredential,
     (driver) => driver.pressButton('Mark as Updated'),
     'Not yet',
   ),
@@ -74,7 +68,7 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-no-website': buildEntryScenario('Garage keypad', 'No website saved'),
   'refresh-app-login': buildEntryScenario('Streamly', 'Change it in the Streamly app', addAppLogin),
   'refresh-own-password': buildRefreshScenario(
-    openEntry,
+    openCredential,
     async (driver) => {
       await driver.pressButton('Use my own');
       await driver.typeText('New password', 'wexqoz-4dibfu-Rynhak');
@@ -101,11 +95,11 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
     changeGeneratorSettings(vault, { length: 8, upper: false, symbols: false }),
   ),
   'refresh-generator-settings': buildRefreshScenario(
-    openEntry,
+    openCredential,
     (driver) => driver.pressButton('Generator settings'),
     /apply to every new password/,
   ),
-  'refresh-same-account': buildEntryScenario('Streamly', /This also updates/, groupStreamlyEntries),
+  'refresh-same-account': buildEntryScenario('Streamly', /This also updates/),
   'refresh-long-name': {
     buildVault: addLongNames,
     runSteps: (driver) => driver.pressButton('The Amalgamated'),

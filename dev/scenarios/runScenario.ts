@@ -12,6 +12,7 @@ const CLOCK_TICK_MS = 100;
 
 async function prepareDevice({
   platform = 'ios',
+  sampleFileName = 'safari-passwords.csv',
   buildVault,
   configureDevice,
 }: Scenario): Promise<FakeAdapters> {
@@ -22,7 +23,7 @@ async function prepareDevice({
   if (buildVault) {
     const repository = createVaultRepository(device);
     await repository.loadVault();
-    await repository.saveVault(buildVault(await loadSampleVault(SCENARIO_CONTEXT)));
+    await repository.saveVault(buildVault(await loadSampleVault(sampleFileName, SCENARIO_CONTEXT)));
   }
   configureDevice?.(device);
   return device;

@@ -1,8 +1,7 @@
 import { applyBreachResults, applyPatternResults } from '../../src/domain/audit/checkResults';
-import type { ChangeContext } from '../../src/domain/changeContext';
+import { DEFAULT_IMPORT_CHOICES, importExport } from '../../src/domain/import/importExport';
 import { readExportFile } from '../../src/domain/import/readExportFile';
-import { applyImport } from '../../src/domain/vault/applyImport';
-import { EMPTY_VAULT, type Vault } from '../../src/domain/vault/vault';
+import { EMPTY_VAULT, type ChangeContext, type Vault } from '../../src/domain/vault/vault';
 import { loadPatternMatcher } from '../../src/services/patternChecker';
 import { SAMPLE_BREACH_COUNTS } from '../standIns/sampleBreaches';
 
@@ -10,11 +9,11 @@ export async function fetchSampleExport(fileName: string): Promise<Uint8Array> {
   return new Uint8Array(await (await fetch(`/samples/${fileName}`)).arrayBuffer());
 }
 
-/** Returns the Safari sample export as it is stored after a complete audit. */
-export async function loadSampleVault(context: ChangeContext): Promise<Vault> {
-  const result = readExportFile(await fetchSampleExport('safari-passwords.csv'));
+/** Returns the sample export `fileName` as it is stored after a complete audit. */
+export async function loadSampleVault(fileName: string, context: ChangeContext): Promise<Vault> {
+  const result = readExportFile(await fetchSampleExport(fileName));
   if (result.kind === 'refused') throw new Error(`The sample export was refused: ${result.error.kind}`);
-  const vault = applyImport(EMPTY_VAULT, result.parsedExport, 'merge', context);
+  const { vault } = importExport(EMPTY_VAULT, result.parsedExport, DEFAULT_IMPORT_CHOICES, context);
   const matchPattern = await loadPatternMatcher();
   const credentials = applyBreachResults(
     vault.credentials,

@@ -20,6 +20,8 @@ export interface Driver {
 /** Scenarios import no UI module, so that Node can list them too. */
 export interface Scenario {
   platform?: FakePlatform;
+  /** The sample export that `buildVault` receives; by default the small Safari one. */
+  sampleFileName?: string;
   /** Derives the stored data from the audited sample export. Without it, the app starts empty. */
   buildVault?: (sampleVault: Vault) => Vault;
   /** Runs after the data is stored and before the app starts. */

@@ -1,10 +1,10 @@
 import type { GeneratorSettings } from '../../src/domain/generator/generatorSettings';
-import { copyNewPassword, openEntry, openTab, releaseResponses } from './commonSteps';
+import { copyNewPassword, openCredential, openTab, releaseResponses } from './commonSteps';
 import type { Scenario } from './scenario';
 import {
   buildFinishedVault,
   buildPartWayVault,
-  changeEntry,
+  changeCredential,
   changeGeneratorSettings,
   getSampleVault,
 } from './vaultVariants';
@@ -80,7 +80,7 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
   'progress-end-with-skipped': {
     buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
     async runSteps(driver) {
-      await openEntry(driver, 'Northbank');
+      await openCredential(driver, 'Northbank');
       await driver.pressButton('Skip for now');
     },
     expectedText: 'End of the queue',
@@ -110,7 +110,7 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
   ),
   'settings-save-passwords': buildTabScenario(
     'Settings',
-    (vault) => changeEntry(buildPartWayVault(vault), 'Daily Lantern', { password: '=8Jq$w2Rm#xH9vLe' }),
+    (vault) => changeCredential(buildPartWayVault(vault), 'Daily Lantern', { password: '=8Jq$w2Rm#xH9vLe' }),
     ['Save updated'],
     'The file is not encrypted',
   ),

@@ -1,14 +1,12 @@
 import { subDays } from 'date-fns/subDays';
-import type { ChangeContext } from '../../src/domain/changeContext';
-import type { Credential } from '../../src/domain/credential/credential';
-import { completeRefresh } from '../../src/domain/credential/passwordHistory';
+import type { Credential, SavedLogin } from '../../src/domain/credential/credential';
+import { getPrimaryLogin } from '../../src/domain/credential/savedLogins';
 import type { GeneratorSettings } from '../../src/domain/generator/generatorSettings';
-import { buildQueue } from '../../src/domain/queue/buildQueue';
-import { isHealthy } from '../../src/domain/queue/queueItemState';
-import { listKeepableCredentials } from '../../src/domain/refresh/keepableItems';
-import { keepCredentials } from '../../src/domain/refresh/statusChanges';
-import type { Vault } from '../../src/domain/vault/vault';
-import { changeCredentials, createEvent } from '../../src/domain/vault/vaultChanges';
+import { buildPlan } from '../../src/domain/plan/buildPlan';
+import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
+import { closeCredential, completeRefresh, skipCredential } from '../../src/domain/refresh/transitions';
+import { getSiteHost } from '../../src/domain/site/site';
+import { changeCredentials, type ChangeContext, type Vault } from '../../src/domain/vault/vault';
 import { createFakeClock } from '../../test/fakes/fakeClock';
 
 export const SCENARIO_CONTEXT: ChangeContext = {
@@ -21,104 +19,101 @@ const REFRESH_DAY_OFFSETS = [0, 1, 2, 3, 1, 6, 1, 3, 0];
 
 export const getSampleVault = (vault: Vault): Vault => vault;
 
-export function changeEntry(vault: Vault, name: string, changes: Partial<Credential>): Vault {
-  const targets = vault.credentials.filter((credential) => credential.name === name);
-  return changeCredentials(vault, targets, (credential) => ({ ...credential, ...changes }));
+/** Returns the items whose display name is one of `names`. */
+export function findItems(vault: Vault, ...names: string[]): QueueItem[] {
+  return buildQueue(vault.credentials).filter(({ displayName }) => names.includes(displayName));
+}
+
+export function changeItems(
+  vault: Vault,
+  items: readonly QueueItem[],
+  transition: (credential: Credential, now: string) => Credential,
+): Vault {
+  const credentialIds = items.map(({ credential }) => credential.id);
+  return changeCredentials(credentialIds, transition)(vault, SCENARIO_CONTEXT);
+}
+
+/** Changes the credentials with the display name `name`. */
+export function changeCredential(vault: Vault, name: string, changes: Partial<Credential>): Vault {
+  return changeItems(vault, findItems(vault, name), (credential) => ({ ...credential, ...changes }));
+}
+
+/** Changes the first saved login of the credentials with the display name `name`. */
+export function changeSavedLogin(vault: Vault, name: string, changes: Partial<SavedLogin>): Vault {
+  return changeItems(vault, findItems(vault, name), (credential) => {
+    const login = { ...getPrimaryLogin(credential), ...changes };
+    return {
+      ...credential,
+      savedLogins: [{ ...login, host: getSiteHost(login.url) }, ...credential.savedLogins.slice(1)],
+    };
+  });
 }
 
 export function changeGeneratorSettings(vault: Vault, changes: Partial<GeneratorSettings>): Vault {
   return { ...vault, generatorSettings: { ...vault.generatorSettings, ...changes } };
 }
 
-export function refreshEntries(vault: Vault, names: readonly string[]): Vault {
-  let refreshedVault = vault;
-  vault.credentials
-    .filter(({ name }) => names.includes(name))
-    .forEach((target, index) => {
-      const now = subDays(
-        SCENARIO_CONTEXT.now,
-        REFRESH_DAY_OFFSETS[index % REFRESH_DAY_OFFSETS.length] ?? 0,
-      ).toISOString();
-      refreshedVault = changeCredentials(refreshedVault, [target], (credential) => ({
-        ...completeRefresh(credential, `tK7$wq2Rm#xH9vLe${index}!Zp`, now),
-        breachState: 'checked',
-        breachCheckedAt: now,
-        patternResult: 'none',
-      }));
-      refreshedVault.events = [
-        ...refreshedVault.events,
-        createEvent(target.id, 'updated', { ...SCENARIO_CONTEXT, now }),
-      ];
+/** Refreshes `items` over the last week. Their new passwords are checked, and only on this phone. */
+export function refreshItems(vault: Vault, items: readonly QueueItem[]): Vault {
+  return items.reduce((refreshedVault, { credential: { id } }, index) => {
+    const dayOffset = REFRESH_DAY_OFFSETS[index % REFRESH_DAY_OFFSETS.length] ?? 0;
+    const context = { ...SCENARIO_CONTEXT, now: subDays(SCENARIO_CONTEXT.now, dayOffset).toISOString() };
+    const refreshCredential = (credential: Credential, now: string): Credential => ({
+      ...completeRefresh(credential, `tK7$wq2Rm#xH9vLe${index}!Zp${id.slice(0, 2)}x`, now),
+      checks: { breachState: 'checked', breachCount: 0, breachCheckedAt: now, patternResult: 'none' },
     });
-  return refreshedVault;
+    return changeCredentials([id], refreshCredential, 'updated')(refreshedVault, context);
+  }, vault);
 }
 
-function keepHealthyEntries(vault: Vault): Vault {
-  return keepCredentials(vault, listKeepableCredentials(buildQueue(vault.credentials), isHealthy)).vault;
+export function refreshNamedCredentials(vault: Vault, names: readonly string[]): Vault {
+  return refreshItems(vault, findItems(vault, ...names));
 }
 
-/** Some entries refreshed over the last week, the healthy ones kept, one skipped. */
+export function keepStrongItems(vault: Vault): Vault {
+  const { strongItems } = buildPlan(buildQueue(vault.credentials));
+  return changeItems(vault, strongItems, (credential, now) => closeCredential(credential, 'kept', [], now));
+}
+
+export function skipItems(vault: Vault, items: readonly QueueItem[]): Vault {
+  return changeItems(vault, items, (credential) => skipCredential(credential, 'later'));
+}
+
+/** The plan's first eight credentials are refreshed, the strong ones kept, and the last one skipped. */
 export function buildPartWayVault(vault: Vault): Vault {
-  const names = [
-    'Home router',
-    'Daily Lantern',
-    'www.chatterbox.example',
-    'www.pixelarcade.example',
-    'Streamly',
-    'signin.streamly.example',
-    'Gridline Energy',
-    'Ticket Booth',
-  ];
-  return changeEntry(keepHealthyEntries(refreshEntries(vault, names)), 'Allotment Forum', {
-    status: 'skipped',
-  });
+  const items = buildPlan(buildQueue(vault.credentials)).steps.map(({ item }) => item);
+  return skipItems(keepStrongItems(refreshItems(vault, items.slice(0, 8))), items.slice(-1));
 }
 
-/** Every entry is done, other than those in `remainingNames`. */
+/** Every credential is done, other than those with a display name in `remainingNames`. */
 export function buildFinishedVault(vault: Vault, remainingNames: readonly string[] = []): Vault {
-  const keptVault = keepHealthyEntries(vault);
-  const openNames = keptVault.credentials.filter(({ status }) => status !== 'done').map(({ name }) => name);
-  return refreshEntries(
-    keptVault,
-    openNames.filter((name) => !remainingNames.includes(name)),
+  const keptVault = keepStrongItems(vault);
+  const openItems = buildQueue(keptVault.credentials).filter(
+    ({ status, displayName }) => status !== 'done' && !remainingNames.includes(displayName),
   );
+  return refreshItems(keptVault, openItems);
 }
 
 export function markUnchecked(vault: Vault): Vault {
-  return changeCredentials(vault, vault.credentials, (credential) => ({
+  return changeItems(vault, buildQueue(vault.credentials), (credential) => ({
     ...credential,
-    breachState: 'pending',
-    breachCount: 0,
-    breachCheckedAt: null,
+    checks: { ...credential.checks, breachState: 'pending', breachCount: 0, breachCheckedAt: null },
   }));
 }
 
 export function addAppLogin(vault: Vault): Vault {
-  return changeEntry(vault, 'Streamly', {
-    url: 'android://c2FtcGxl@example.streamly.android/',
-    host: 'example.streamly.android',
-  });
-}
-
-export function groupStreamlyEntries(vault: Vault): Vault {
-  const members = vault.credentials.filter(({ host }) => host.includes('streamly'));
-  return changeCredentials(vault, members, (credential) => ({
-    ...credential,
-    breachCount: 3,
-    accountGroupId: 'streamly',
-  }));
+  return changeSavedLogin(vault, 'Streamly', { url: 'android://c2FtcGxl@example.streamly.android/' });
 }
 
 export function addLongNames(vault: Vault): Vault {
-  const longNameVault = changeEntry(vault, 'Home router', {
+  const longNameVault = changeSavedLogin(vault, 'Home router', {
     name: 'The Amalgamated Society of Allotment Holders and Smallholders, members’ area',
     username: 'samantha.alexandra.keller-montgomery@students.university-of-somewhere.example',
   });
-  const rightToLeftVault = changeEntry(longNameVault, 'Fastpost Mail', {
+  const rightToLeftVault = changeSavedLogin(longNameVault, 'Fastpost Mail', {
     name: 'بريد الشركة الوطنية',
     username: 'سامي.كيلر',
   });
-  return changeEntry(rightToLeftVault, 'Trailhead Outfitters', {
-    name: 'accounts.customer-self-service-portal.eu-west.trailheadoutfitters.example',
-  });
+  const host = 'accounts.customer-self-service-portal.eu-west.trailheadoutfitters.example';
+  return changeSavedLogin(rightToLeftVault, 'Trailhead Outfitters', { name: host, url: `https://${host}/` });
 }

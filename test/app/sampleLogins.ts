@@ -1,10 +1,14 @@
 import type { Credential } from '../../src/domain/credential/credential';
-import { buildCredential, NOW } from '../fixtures/buildCredential';
+import {
+  buildCredential,
+  buildHistoryEntry,
+  REFRESHED_STATUS,
+  type CredentialOverrides,
+} from '../fixtures/buildCredential';
 
-/** Returns a healthy login at `<name>.example`, changed by `overrides`. */
-export function buildLogin(name: string, overrides: Partial<Credential> = {}): Credential {
-  const host = `${name.toLowerCase()}.example`;
-  return buildCredential({ name, host, url: `https://${host}/login`, ...overrides });
+/** Returns a healthy credential at `<name>.example`, changed by `overrides`. */
+export function buildLogin(name: string, overrides: CredentialOverrides = {}): Credential {
+  return buildCredential({ name, url: `https://${name.toLowerCase()}.example/login`, ...overrides });
 }
 
 /** Breached and weak, so it sorts before every other sample. */
@@ -18,19 +22,21 @@ export const HEALTHY_LOGIN = buildLogin('Tidepool');
 /** Refreshed in the app, so its password exists nowhere else. */
 export const REFRESHED_LOGIN = buildLogin('Railway', {
   password: 'Qd4nVu8sX!e2Lm7pWz9c',
-  status: 'done',
-  isSavedInBrowser: false,
-  history: [{ password: 'Winter2023', kind: 'previous', at: new Date(2027, 0, 8, 12).toISOString() }],
+  passwordOrigin: 'local',
+  status: REFRESHED_STATUS,
+  browserPassword: 'Winter2023',
+  history: [{ ...buildHistoryEntry('Winter2023'), recordedAt: new Date(2027, 0, 8, 12).toISOString() }],
 });
 
 /** Has a new password that was copied but not marked as updated. */
 export const INTERRUPTED_LOGIN = buildLogin('Gymnasium', {
   password: 'xv7pw',
-  pendingPassword: { value: 'bZ3@hY6fJ#c8Ns5w', optionsKey: 'earlier-options', isCopied: true },
-  history: [{ password: 'bZ3@hY6fJ#c8Ns5w', kind: 'candidate', at: NOW }],
+  pendingPassword: {
+    kind: 'generated',
+    value: 'bZ3@hY6fJ#c8Ns5w',
+    optionsKey: 'earlier-options',
+    isCopied: true,
+  },
 });
 
-export const APP_LOGIN = buildLogin('Streamly', {
-  url: 'android://c2lnbmF0dXJl@com.streamly.app/',
-  host: 'com.streamly.app',
-});
+export const APP_LOGIN = buildLogin('Streamly', { url: 'android://c2lnbmF0dXJl@com.streamly.app/' });

@@ -1,9 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Credential, PendingPassword } from '../../src/domain/credential/credential';
-import type { ImportMode } from '../../src/domain/vault/applyImport';
+import type { ImportChoices } from '../../src/domain/import/importExport';
+import type { QueueItem } from '../../src/domain/queue/buildQueue';
 import type { Vault } from '../../src/domain/vault/vault';
 import { createStores, type Stores } from '../../src/stores/createStores';
 import { getVisibleNotice, type WarningCode } from '../../src/stores/noticeStore';
+import type { ChangeResult } from '../../src/stores/vaultStore';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
 import type { FakePlatform } from '../fakes/fakePlatform';
 import { CHROME_HEADER, formatCsv } from '../fixtures/exportFiles';
@@ -75,24 +77,38 @@ export function chooseCsv({ adapters, importStore }: TestApp, content: string): 
   return importStore.getState().chooseFile();
 }
 
-export async function importCsv(app: TestApp, content: string, mode: ImportMode = 'merge'): Promise<void> {
+export async function importCsv(
+  app: TestApp,
+  content: string,
+  choices: Partial<ImportChoices> = {},
+): Promise<ChangeResult> {
   await chooseCsv(app, content);
-  await app.importStore.getState().confirmImport(mode);
+  app.importStore.getState().changeChoices(choices);
+  const result = await app.importStore.getState().confirmImport();
   await waitUntilIdle();
+  return result;
 }
 
-export function importLogins(app: TestApp, logins: Login[], mode?: ImportMode): Promise<void> {
-  return importCsv(app, formatLogins(logins), mode);
+export function importLogins(
+  app: TestApp,
+  logins: Login[],
+  choices?: Partial<ImportChoices>,
+): Promise<ChangeResult> {
+  return importCsv(app, formatLogins(logins), choices);
 }
 
 export function getVault({ vaultStore }: TestApp): Vault {
   return vaultStore.getState().vault;
 }
 
+export function getItem({ vaultStore }: TestApp, name: string): QueueItem {
+  const item = vaultStore.getState().queue.find(({ displayName }) => displayName === name);
+  if (!item) throw new Error(`No credential has the display name ${name}`);
+  return item;
+}
+
 export function getCredential(app: TestApp, name: string): Credential {
-  const credential = getVault(app).credentials.find((entry) => entry.name === name);
-  if (!credential) throw new Error(`No credential has the name ${name}`);
-  return credential;
+  return getItem(app, name).credential;
 }
 
 /** Opens the refresh of the credential with `name`, and returns the password that it shows. */
@@ -112,13 +128,16 @@ export async function copyNewPassword(app: TestApp, name: string): Promise<Pendi
 /** Copies the new password and marks it as updated. Returns that password. */
 export async function refreshPassword(app: TestApp, name: string): Promise<string> {
   const shownPassword = await copyNewPassword(app, name);
-  await app.refreshActions.markAsUpdated(getCredential(app, name), shownPassword);
+  await app.refreshActions.markAsUpdated(getCredential(app, name).id, shownPassword.value);
   await waitUntilIdle();
   return shownPassword.value;
 }
 
-export async function groupLogins(app: TestApp, ...names: string[]): Promise<void> {
-  await app.credentialActions.groupCredentials([names.map((name) => getCredential(app, name))]);
+export async function undoChange(result: ChangeResult): Promise<boolean> {
+  if (result.kind !== 'saved') throw new Error(`Expected a saved change, received ${result.kind}`);
+  const isUndone = await result.undo();
+  await waitUntilIdle();
+  return isUndone;
 }
 
 export function getWarningCode({ noticeStore }: TestApp): WarningCode | undefined {

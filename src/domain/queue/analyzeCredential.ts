@@ -6,6 +6,7 @@ import type { Credential, LoginFields } from '../credential/credential';
 import { getLoginFields, getPrimaryLogin } from '../credential/savedLogins';
 import { foldText } from '../removeAccents';
 import { findService, type Service } from '../site/catalogue';
+import { isAppAddress } from '../site/siteAddress';
 import type { SiteCategory } from '../site/siteCategory';
 import { inferCategory } from '../site/siteRules';
 
@@ -26,11 +27,11 @@ interface CredentialAnalysis {
 /** Credentials are immutable, so each is analyzed once. */
 const analysisByCredential = new WeakMap<Credential, CredentialAnalysis>();
 
-/** A title that the user wrote wins. Browsers name a login by its host or its domain. */
-function getDisplayName({ name, host }: LoginFields, service: Service | null): string {
-  const hostName = name.toLowerCase().replace(/^www\./, '');
-  if (!hostName.includes('.') || !host.includes(hostName)) return name;
-  return service?.name ?? hostName;
+/** A title that the user wrote wins. Browsers name a login by its host, its domain or its reversed package. */
+function getDisplayName(login: LoginFields, service: Service | null): string {
+  const hostName = login.name.toLowerCase().replace(/^www\./, '');
+  const isBrowserName = hostName.includes('.') && (login.host.includes(hostName) || isAppAddress(login));
+  return isBrowserName ? (service?.name ?? hostName) : login.name;
 }
 
 /**

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/colors';
 import { RADIUS } from '../theme/tokens';
+import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Toggle } from './Toggle';
 
@@ -24,6 +25,30 @@ export function RadioRow({ isChecked, ...rowProps }: Props): ReactElement {
     </View>
   );
   return <ListRow {...rowProps} role="radio" aria-checked={isChecked} leading={indicator} />;
+}
+
+export function CheckboxRow({ isChecked, ...rowProps }: Props): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      role="checkbox"
+      aria-checked={isChecked}
+      leading={<Checkbox isChecked={isChecked} />}
+    />
+  );
+}
+
+/** The picture of a checkbox. The control around it carries the role and the state. */
+export function Checkbox({ isChecked }: { isChecked: boolean }): ReactElement {
+  const { accent, textMuted } = useColors();
+  const appearance = isChecked
+    ? { borderColor: accent, backgroundColor: accent }
+    : { borderColor: textMuted };
+  return (
+    <View style={[styles.ring, appearance]}>
+      {isChecked && <Icon name="check" color="onAccent" size={15} strokeWidth={3} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,26 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Credential } from '../../domain/credential/credential';
+import type { QueueItem } from '../../domain/queue/buildQueue';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { SPACING } from '../theme/tokens';
-import { Monogram } from './Monogram';
+import { SiteIcon } from './SiteIcon';
 
-export function CredentialHeading({
-  credential,
-  subtitle,
-}: {
-  credential: Credential;
+interface Props {
+  item: QueueItem;
+  /** A line above the name, such as the position in the plan. */
+  overline?: string;
   subtitle: string;
-}): ReactElement {
+}
+
+export function CredentialHeading({ item, overline, subtitle }: Props): ReactElement {
   return (
     <Row gap="md" style={styles.heading}>
-      <Monogram credential={credential} size={56} />
+      <SiteIcon item={item} size={56} />
       <Column isFlexible>
+        {overline !== undefined && (
+          <Text variant="footnoteStrong" color="accent">
+            {overline}
+          </Text>
+        )}
         <Text role="heading" variant="title" numberOfLines={3}>
-          {credential.name}
+          {item.displayName}
         </Text>
-        <Text color="textMuted" numberOfLines={3}>
+        <Text variant="footnote" color="textMuted" numberOfLines={3}>
           {subtitle}
         </Text>
       </Column>

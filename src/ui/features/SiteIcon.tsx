@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getDomainWithoutSuffix } from 'tldts';
+import type { QueueItem } from '../../domain/queue/buildQueue';
 import type { Service } from '../../domain/site/catalogue';
 import { Text } from '../components/Text';
 import { getBrandTileColors } from '../theme/brandColors';
@@ -15,14 +16,14 @@ const GLYPH_SIZE_RATIO = 0.56;
 const ICON_BY_SLUG: Record<string, { color: string; path: string } | undefined> = siteIcons;
 
 interface Props {
-  site: { displayName: string; host: string; service: Service | null };
+  item: Pick<QueueItem, 'displayName' | 'login' | 'service'>;
   size?: number;
 }
 
 /** Draws the service's logo on its brand colour, or a monogram. It is hidden from screen readers. */
-export function SiteIcon({ site, size = SITE_ICON_SIZE }: Props): ReactElement {
-  const icon = ICON_BY_SLUG[site.service?.iconSlug ?? ''];
-  if (icon === undefined) return <Monogram site={site} size={size} />;
+export function SiteIcon({ item, size = SITE_ICON_SIZE }: Props): ReactElement {
+  const icon = ICON_BY_SLUG[item.service?.iconSlug ?? ''];
+  if (icon === undefined) return <Monogram item={item} size={size} />;
 
   const { glyph, outline } = getBrandTileColors(icon.color);
   const glyphSize = Math.round(size * GLYPH_SIZE_RATIO);
@@ -44,8 +45,8 @@ export function SiteIcon({ site, size = SITE_ICON_SIZE }: Props): ReactElement {
   );
 }
 
-function Monogram({ site: { displayName, host, service }, size }: Required<Props>): ReactElement {
-  const { foreground, background } = useMonogramColors(service?.name ?? (host || displayName));
+function Monogram({ item: { displayName, login, service }, size }: Required<Props>): ReactElement {
+  const { foreground, background } = useMonogramColors(service?.name ?? (login.host || displayName));
   return (
     <View aria-hidden style={[styles.tile, getTileShape(size), { backgroundColor: background }]}>
       <Text

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Credential } from '../../domain/credential/credential';
-import { hasUnsavedPassword } from '../../domain/credential/passwordHistory';
+import { hasUnsavedPassword } from '../../domain/credential/passwords';
 import { Callout } from '../components/Callout';
 import { formatCount } from '../formatCount';
 

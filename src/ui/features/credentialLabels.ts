@@ -1,21 +1,39 @@
-import type { Credential } from '../../domain/credential/credential';
+import type { DoneOutcome, LoginFields } from '../../domain/credential/credential';
+import type { Stage } from '../../domain/plan/buildPlan';
+import type { QueueItem } from '../../domain/queue/buildQueue';
 import { parseSite } from '../../domain/site/site';
+import { formatCount } from '../formatCount';
 
-export function getUsernameLabel({ username }: Pick<Credential, 'username'>): string {
+export const STAGE_LABELS: Record<Stage, string> = {
+  key: 'Key accounts',
+  everyday: 'Everyday accounts',
+  other: 'Everything else',
+};
+
+const OUTCOME_LABELS: Record<DoneOutcome, string> = {
+  refreshed: 'Done',
+  kept: 'Kept',
+  siteGone: 'Set aside',
+  otherSignIn: 'Set aside',
+  otherOwner: 'Set aside',
+};
+
+export function getUsernameLabel({ username }: Pick<LoginFields, 'username'>): string {
   return username || 'No username';
 }
 
-/** Tells apart the entries of one account: the host, or the name for an app or an entry with no host. */
-export function getAddressLabel({ name, url, host }: Credential): string {
+/** Tells apart the saved logins of one account: the host, or the name for an app or a login with no host. */
+export function getAddressLabel({ name, url, host }: LoginFields): string {
   return parseSite(url).kind === 'app' ? `${name} app` : host || name;
 }
 
-const STATUS_LABELS: Record<Credential['status'], string> = {
-  todo: 'To do',
-  skipped: 'Skipped',
-  done: 'Done',
-};
+export function getStatusLabel({ status, credential }: QueueItem): string {
+  if (status === 'done' && credential.status.kind === 'done')
+    return OUTCOME_LABELS[credential.status.outcome];
+  return status === 'skipped' ? 'Skipped' : 'To do';
+}
 
-export function getStatusLabel({ status, isKept }: Credential): string {
-  return isKept ? 'Kept' : STATUS_LABELS[status];
+/** Returns the name of the only one of `items`, or else their count, such as "50 logins". */
+export function getItemsLabel(items: readonly QueueItem[]): string {
+  return (items.length === 1 && items[0]?.displayName) || formatCount(items.length, 'login');
 }

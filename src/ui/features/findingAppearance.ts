@@ -1,6 +1,6 @@
 import { listFindingKinds, type FindingKind, type Findings } from '../../domain/audit/findings';
-import type { QueueItem } from '../../domain/queue/buildQueue';
-import { isChecked, isHealthy } from '../../domain/queue/queueItemState';
+import { isChecked } from '../../domain/credential/credential';
+import { isHealthy, type QueueItem } from '../../domain/queue/buildQueue';
 import type { BadgeProps } from '../components/Badge';
 import type { IconName } from '../components/icons';
 import { formatCompactNumber } from '../formatCount';
@@ -28,5 +28,5 @@ export function listBadges(item: QueueItem): BadgeProps[] {
     label: getFindingLabel(kind, item.findings),
     tone: FINDING_APPEARANCE[kind].tone,
   }));
-  return isChecked(item) ? badges : [...badges, { label: 'Not checked yet', tone: 'neutral' }];
+  return isChecked(item.credential) ? badges : [...badges, { label: 'Not checked yet', tone: 'neutral' }];
 }

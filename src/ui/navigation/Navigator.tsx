@@ -12,7 +12,6 @@ import { GeneratorSettingsScreen } from '../screens/generator/GeneratorSettingsS
 import { ImportRowsScreen } from '../screens/import/ImportRowsScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
-import { AccountGroupsScreen } from '../screens/queue/AccountGroupsScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { RefreshScreen } from '../screens/refresh/RefreshScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -50,7 +49,6 @@ export function Navigator(): ReactElement {
           component={AuditScreen}
           options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         />
-        <Stack.Screen name="AccountGroups" component={AccountGroupsScreen} />
         <Stack.Screen name="Refresh" component={RefreshScreen} />
         <Stack.Screen name="GeneratorSettings" component={GeneratorSettingsScreen} />
         <Stack.Screen name="GeneratorHistory" component={GeneratorHistoryScreen} />

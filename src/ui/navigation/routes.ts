@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FindingKind } from '../../domain/audit/findings';
+import type { Stage } from '../../domain/plan/buildPlan';
+import type { RefreshTarget } from '../../domain/plan/planNavigation';
 
 export type TabParamList = {
   Queue: undefined;
@@ -11,20 +14,31 @@ export type TabParamList = {
 
 export type ImportRowGroup = 'skipped' | 'duplicate' | 'stale';
 
+/** The list behind a count. */
+export type CredentialListParams =
+  | { kind: 'finding'; finding: FindingKind }
+  | { kind: 'sharedPassword'; credentialId: string }
+  | { kind: 'strong' | 'unfinished' | 'refreshed' | 'kept' | 'keptBreached' | 'setAside' | 'skipped' };
+
 /** Parameters carry identifiers, never a password. */
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Import: undefined;
   ImportRows: { group: ImportRowGroup };
   Audit: undefined;
-  AccountGroups: undefined;
-  Refresh: { credentialId: string };
+  PlanSummary: undefined;
+  Plan: { stage: Stage };
+  Milestone: { stage: Stage };
+  CredentialList: CredentialListParams;
+  Refresh: RefreshTarget;
   GeneratorSettings: undefined;
   GeneratorHistory: undefined;
   Detail: { credentialId: string };
-  Edit: { credentialId: string };
+  /** Without `savedLoginIndex`, it edits the first saved login. */
+  Edit: { credentialId: string; savedLoginIndex?: number };
   History: { credentialId: string };
   SavePasswords: undefined;
+  DeleteExport: undefined;
   Privacy: undefined;
 };
 

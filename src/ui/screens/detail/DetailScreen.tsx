@@ -4,7 +4,7 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { CredentialHeading } from '../../features/CredentialHeading';
 import { getStatusLabel } from '../../features/credentialLabels';
-import { DeleteCredentialSheet } from '../../features/DeleteCredentialSheet';
+import { DeleteCredentialsSheet } from '../../features/DeleteCredentialsSheet';
 import { StackHeader } from '../../features/Headers';
 import { getFormatLabel } from '../../features/importMessages';
 import { Screen, ScrollContent } from '../../features/Screen';
@@ -13,7 +13,6 @@ import { useQueueItem, useStores } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 import { FieldsCard } from './FieldsCard';
 import { FindingsCard } from './FindingsCard';
-import { SharedPasswordCard } from './SharedPasswordCard';
 
 export function DetailScreen({ navigation, route }: StackScreenProps<'Detail'>): ReactElement {
   const { credentialId } = route.params;
@@ -52,12 +51,11 @@ export function DetailScreen({ navigation, route }: StackScreenProps<'Detail'>):
     >
       <ScrollContent>
         <CredentialHeading
-          credential={credential}
+          item={item}
           subtitle={`${getStatusLabel(credential)} · imported from ${getFormatLabel(credential.source)}`}
         />
         <FieldsCard credential={credential} />
         <FindingsCard item={item} />
-        <SharedPasswordCard credential={credential} />
         <ListCard>
           {!credential.isSavedInBrowser && (
             <ListRow
@@ -105,8 +103,8 @@ export function DetailScreen({ navigation, route }: StackScreenProps<'Detail'>):
         </ListCard>
       </ScrollContent>
       {isConfirmingDelete && (
-        <DeleteCredentialSheet
-          credential={credential}
+        <DeleteCredentialsSheet
+          items={[item]}
           onConfirm={() => void deleteCredential()}
           onCancel={() => setIsConfirmingDelete(false)}
         />

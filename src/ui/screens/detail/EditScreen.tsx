@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { Credential } from '../../../domain/credential/credential';
-import { isAcceptableUrl } from '../../../domain/credential/credentialChanges';
+import { isAcceptableUrl } from '../../../domain/credential/savedLogins';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/TextField';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { listFindingKinds } from '../../../domain/audit/findings';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { isChecked, isHealthy } from '../../../domain/queue/queueItemState';
+import { isHealthy } from '../../../domain/queue/buildQueue';
+import { isChecked } from '../../../domain/credential/credential';
 import { ListCard, SectionLabel } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { FINDING_APPEARANCE, getFindingLabel } from '../../features/findingAppearance';
@@ -33,7 +34,7 @@ export function FindingsCard({ item }: { item: QueueItem }): ReactElement {
             subtitle="Strong, used only here, and not in any known leak."
           />
         )}
-        {!isChecked(item) && (
+        {!isChecked(item.credential) && (
           <ListRow
             icon="pending"
             tone="neutral"

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { hasUnsavedPassword } from '../../../domain/credential/passwordHistory';
+import { hasUnsavedPassword } from '../../../domain/credential/passwords';
 import type { ImportMode } from '../../../domain/vault/applyImport';
 import { RadioRow } from '../../components/ChoiceRows';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';

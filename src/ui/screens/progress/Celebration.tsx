@@ -12,7 +12,7 @@ import { useColors } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Confetti } from './Confetti';
 
-function describeResult({ skippedCount, isAllClear }: QueueSummary): { title: string; message: string } {
+function describeResult({ skippedCount, isComplete }: QueueSummary): { title: string; message: string } {
   if (skippedCount > 0) {
     return {
       title: 'End of the queue',
@@ -21,7 +21,7 @@ function describeResult({ skippedCount, isAllClear }: QueueSummary): { title: st
   }
   return {
     title: 'You did it',
-    message: isAllClear
+    message: isComplete
       ? 'All clear. You’ve been through every password.'
       : 'You’ve been through every password.',
   };

@@ -14,7 +14,7 @@ const ALL_CLEAR_MESSAGE = { title: 'All clear', message: 'Every login is checked
 
 export function ProgressHero({ summary }: { summary: QueueSummary }): ReactElement {
   const isStacked = useIsNarrowLayout();
-  const { title, message } = summary.isAllClear
+  const { title, message } = summary.isComplete
     ? ALL_CLEAR_MESSAGE
     : getMotivation(computePercent(summary.doneCount, summary.totalCount));
   return (

@@ -7,7 +7,6 @@ import { ListCard } from '../../components/Card';
 import { StatusMessage } from '../../components/StatusMessage';
 import { BreachCheckBanner } from '../../features/BreachCheckBanner';
 import { TabHeader } from '../../features/Headers';
-import { KeepHealthyRow } from '../../features/KeepHealthyRow';
 import { SavePasswordsRow } from '../../features/SavePasswordsRow';
 import { Screen, ScrollContent } from '../../features/Screen';
 import { formatCount } from '../../formatCount';
@@ -36,9 +35,7 @@ function EmptyProgress(): ReactElement {
 
 /** A kept entry counts as done, so 100% alone would hide that its password has leaked. */
 function KeptBreachedNote(): ReactElement | null {
-  const count = useVaultState((state) => state.queue).filter(
-    ({ credential, findings }) => credential.isKept && findings.breachCount > 0,
-  ).length;
+  const count = useVaultState(({ summary }) => summary.keptBreachedCount);
   if (count === 0) return null;
   return (
     <Callout
@@ -72,7 +69,6 @@ export function ProgressScreen({
           {isCelebrating ? <Celebration summary={summary} /> : <ProgressHero summary={summary} />}
           <BreachCheckBanner />
           <ListCard>
-            {summary.healthyOpenCount > 0 && <KeepHealthyRow healthyCount={summary.healthyOpenCount} />}
             {notInBrowserCount > 0 && <SavePasswordsRow notInBrowserCount={notInBrowserCount} />}
           </ListCard>
           <StreakCard />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { QueueSummary } from '../../../domain/queue/summarizeQueue';
-import { findFirstRiskyItem } from '../../../domain/refresh/nextItem';
+import { findStartTarget } from '../../../domain/plan/planNavigation';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
@@ -15,8 +15,8 @@ import { useVaultState } from '../../hooks/useStores';
 const MIN_TEXT_WIDTH = 90;
 
 function describeQueue(summary: QueueSummary): { title: string; subtitle: string } {
-  const { isAllClear, toRefreshCount, healthyOpenCount, openFindingCounts } = summary;
-  if (isAllClear) return { title: 'All clear', subtitle: 'Every login is checked and done' };
+  const { isComplete, toRefreshCount, healthyOpenCount, openFindingCounts } = summary;
+  if (isComplete) return { title: 'All clear', subtitle: 'Every login is checked and done' };
   if (toRefreshCount === 0) {
     const isRestHealthy = healthyOpenCount > 0 && healthyOpenCount === summary.totalCount - summary.doneCount;
     return isRestHealthy
@@ -36,7 +36,7 @@ export function QueueHero(): ReactElement {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const summary = useVaultState((state) => state.summary);
-  const firstId = useVaultState(({ queue }) => findFirstRiskyItem(queue)?.credential.id);
+  const firstId = useVaultState(({ plan }) => findStartTarget(plan.steps)?.credentialId);
   const { title, subtitle } = describeQueue(summary);
   return (
     <Card background="hero">

@@ -2,21 +2,21 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
-import type { Credential } from '../../../domain/credential/credential';
-import { hasUnsavedPassword } from '../../../domain/credential/passwordHistory';
+import { hasLocalPassword } from '../../../domain/credential/passwords';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { filterQueue, type QueueFilter } from '../../../domain/queue/filterQueue';
+import { searchQueue } from '../../../domain/queue/searchQueue';
+import { getItemsLabel } from '../../features/credentialLabels';
+import { useUndoOffer } from '../../hooks/useUndoOffer';
 import { Chips } from '../../components/Chips';
 import { Column } from '../../components/Stack';
 import { BreachCheckBanner } from '../../features/BreachCheckBanner';
-import { DeleteCredentialSheet } from '../../features/DeleteCredentialSheet';
+import { DeleteCredentialsSheet } from '../../features/DeleteCredentialsSheet';
 import { SCROLL_PROPS } from '../../features/Screen';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { MOTION_MS, SPACING } from '../../theme/tokens';
 import { EmptyQueueMessage } from './EmptyQueueMessage';
 import { QueueHero } from './QueueHero';
 import { QueueRow, type RowAction } from './QueueRow';
-import { QueueSuggestions } from './QueueSuggestions';
 import { SearchField } from './SearchField';
 
 const ROW_TRANSITION = LinearTransition.duration(MOTION_MS.standard);
@@ -27,32 +27,44 @@ export function QueueList(): ReactElement {
   // Deferred, so that a keystroke and the screen above this one render before the rows do.
   const queue = useDeferredValue(useVaultState((state) => state.queue));
   const summary = useVaultState((state) => state.summary);
-  const [filter, setFilter] = useState<QueueFilter>('all');
+  const [filter, setFilter] = useState<'all' | QueueItem['status']>('all');
   const [query, setQuery] = useState('');
-  const [credentialToDelete, setCredentialToDelete] = useState<Credential | null>(null);
+  const [credentialToDelete, setCredentialToDelete] = useState<QueueItem | null>(null);
   const appliedQuery = useDeferredValue(query);
-  const items = useMemo(() => filterQueue(queue, filter, appliedQuery), [appliedQuery, filter, queue]);
+  const items = useMemo(
+    () => searchQueue(queue, appliedQuery).filter(({ status }) => filter === 'all' || status === filter),
+    [appliedQuery, filter, queue],
+  );
   const isSearching = appliedQuery.trim() !== '';
   const list = useRef<FlatList<QueueItem>>(null);
   useScrollToTop(list);
 
-  const handleRowAction = useCallback(
-    (action: RowAction, credential: Credential) => {
-      if (action === 'open')
-        navigation.navigate(credential.status === 'done' ? 'Detail' : 'Refresh', {
-          credentialId: credential.id,
-        });
-      else if (action === 'skip') void credentialActions.skipCredential(credential);
-      else if (hasUnsavedPassword(credential)) setCredentialToDelete(credential);
-      else void credentialActions.deleteCredential(credential);
+  const offerUndo = useUndoOffer();
+
+  const confirmDeletion = useCallback(
+    (item: QueueItem) => {
+      setCredentialToDelete(null);
+      void offerUndo(
+        credentialActions.deleteCredentials([item.credential.id]),
+        `${getItemsLabel([item])} deleted`,
+      );
     },
-    [credentialActions, navigation],
+    [credentialActions, offerUndo],
   );
 
-  function confirmDeletion(credential: Credential): void {
-    setCredentialToDelete(null);
-    void credentialActions.deleteCredential(credential);
-  }
+  const handleRowAction = useCallback(
+    (action: RowAction, item: QueueItem) => {
+      if (action === 'open')
+        navigation.navigate(item.status === 'done' ? 'Detail' : 'Refresh', {
+          credentialId: item.credential.id,
+        });
+      else if (action === 'skip')
+        void offerUndo(credentialActions.skipCredentials([item]), `${item.displayName} skipped`);
+      else if (hasLocalPassword(item.credential)) setCredentialToDelete(item);
+      else confirmDeletion(item);
+    },
+    [confirmDeletion, credentialActions, navigation, offerUndo],
+  );
 
   function showAll(): void {
     setFilter('all');
@@ -72,7 +84,6 @@ export function QueueList(): ReactElement {
       <BreachCheckBanner />
       <SearchField query={query} onChange={setQuery} />
       <Chips label="Filter" options={filterOptions} selectedValue={filter} onSelect={setFilter} />
-      {!isSearching && filter === 'all' && <QueueSuggestions />}
     </Column>
   );
 
@@ -101,8 +112,8 @@ export function QueueList(): ReactElement {
         windowSize={5}
       />
       {credentialToDelete && (
-        <DeleteCredentialSheet
-          credential={credentialToDelete}
+        <DeleteCredentialsSheet
+          items={[credentialToDelete]}
           onConfirm={() => confirmDeletion(credentialToDelete)}
           onCancel={() => setCredentialToDelete(null)}
         />

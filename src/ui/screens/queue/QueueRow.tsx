@@ -1,7 +1,6 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type { Credential } from '../../../domain/credential/credential';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCardSegment, type ListPosition } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
@@ -10,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
 import { listBadges } from '../../features/findingAppearance';
 import { FindingBadges } from '../../features/FindingBadges';
-import { Monogram, MONOGRAM_SIZE } from '../../features/Monogram';
+import { SITE_ICON_SIZE, SiteIcon } from '../../features/SiteIcon';
 import { useColors } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { SWIPE_ACTION_WIDTH, SwipeAction } from './SwipeAction';
@@ -19,34 +18,33 @@ export type RowAction = 'open' | 'skip' | 'delete';
 
 interface Props extends ListPosition {
   item: QueueItem;
-  onAction: (action: RowAction, credential: Credential) => void;
+  onAction: (action: RowAction, item: QueueItem) => void;
 }
 
 const SKIP_ACTION = { name: 'skip', label: 'Skip', icon: 'skip', tone: 'warning' } as const;
 const DELETE_ACTION = { name: 'delete', label: 'Delete', icon: 'delete', tone: 'danger' } as const;
 
 function RowContent({ item }: { item: QueueItem }): ReactElement {
-  const { credential } = item;
   const { fontScale } = useWindowDimensions();
   // A host has no spaces, so at the normal text size a second line would split a word.
-  const nameLineCount = Math.round((credential.name.includes(' ') ? 2 : 1) * Math.max(1, fontScale));
+  const nameLineCount = Math.round((item.displayName.includes(' ') ? 2 : 1) * Math.max(1, fontScale));
   return (
     <Column gap="xs">
       <Column>
         <Row isSpread>
           <Text variant="headline" numberOfLines={nameLineCount} style={styles.name}>
-            {credential.name}
+            {item.displayName}
           </Text>
           <Text
             variant="footnote"
-            color={credential.status === 'done' ? 'accent' : 'textMuted'}
+            color={item.status === 'done' ? 'accent' : 'textMuted'}
             style={styles.status}
           >
-            {getStatusLabel(credential)}
+            {getStatusLabel(item)}
           </Text>
         </Row>
         <Text variant="footnote" color="textMuted" numberOfLines={1}>
-          {getUsernameLabel(credential)}
+          {getUsernameLabel(item.login)}
         </Text>
       </Column>
       <FindingBadges item={item} />
@@ -55,17 +53,16 @@ function RowContent({ item }: { item: QueueItem }): ReactElement {
 }
 
 export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: Props): ReactElement {
-  const { credential } = item;
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
   // Closed actions are not mounted, which also keeps them out of the accessibility tree.
   const [areActionsExposed, setAreActionsExposed] = useState(false);
-  const actions = credential.status === 'todo' ? [SKIP_ACTION, DELETE_ACTION] : [DELETE_ACTION];
+  const actions = item.status === 'todo' ? [SKIP_ACTION, DELETE_ACTION] : [DELETE_ACTION];
   const badgeLabels = listBadges(item).map(({ label }) => label);
 
   function runAction(action: RowAction): void {
     swipeable.current?.close();
-    onAction(action, credential);
+    onAction(action, item);
   }
 
   const renderActions = (): ReactElement => (
@@ -89,9 +86,9 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
         <Touchable
           isSwipeable
           accessibilityLabel={[
-            credential.name,
-            getStatusLabel(credential),
-            getUsernameLabel(credential),
+            item.displayName,
+            getStatusLabel(item),
+            getUsernameLabel(item.login),
             ...badgeLabels,
           ].join(', ')}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
@@ -107,7 +104,7 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
         </Touchable>
         {/* Outside the control, so that the control's label is exactly its visible text. */}
         <View style={styles.monogram}>
-          <Monogram credential={credential} />
+          <SiteIcon item={item} />
         </View>
       </Swipeable>
     </ListCardSegment>
@@ -116,7 +113,7 @@ export const QueueRow = memo(function QueueRow({ item, onAction, ...position }: 
 
 const styles = StyleSheet.create({
   row: {
-    paddingLeft: SPACING.lg + MONOGRAM_SIZE + SPACING.md,
+    paddingLeft: SPACING.lg + SITE_ICON_SIZE + SPACING.md,
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.md,
   },

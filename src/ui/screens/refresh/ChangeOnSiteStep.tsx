@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Credential, PendingPassword } from '../../../domain/credential/credential';
+import { getPrimaryLogin } from '../../../domain/credential/savedLogins';
 import { getChangePasswordUrl, parseSite, type Site } from '../../../domain/site/site';
 import { Button } from '../../components/Button';
 import { Link } from '../../components/Link';
@@ -38,7 +39,8 @@ export function ChangeOnSiteStep({
   const navigation = useNavigation();
   const { clipboardStore, refreshActions } = useStores();
   const { copyText } = clipboardStore.getState();
-  const { id, name, url, username, password } = credential;
+  const { id, password } = credential;
+  const { name, url, username } = getPrimaryLogin(credential);
   const site = parseSite(url);
   const changePasswordUrl = getChangePasswordUrl(url);
   const { title, instruction } = describeDestination(site, name);

@@ -2,8 +2,6 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { isHealthy } from '../../../domain/queue/queueItemState';
-import { lacksOnlySymbol } from '../../../domain/refresh/keepableItems';
 import { Button } from '../../components/Button';
 import { CredentialHeading } from '../../features/CredentialHeading';
 import { getUsernameLabel } from '../../features/credentialLabels';
@@ -11,7 +9,6 @@ import { FindingBadges } from '../../features/FindingBadges';
 import { ScrollContent } from '../../features/Screen';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { SPACING } from '../../theme/tokens';
-import { HealthyNote, NoSymbolNote, SameAccountNote } from './RefreshNotes';
 import { RefreshSteps } from './RefreshSteps';
 
 interface Props {
@@ -28,7 +25,7 @@ export function RefreshContent({ item, onKeep, onFinished }: Props): ReactElemen
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isCopied = credential.pendingPassword?.isCopied === true;
-  const canKeep = credential.status !== 'done' && !isCopied;
+  const canKeep = item.status !== 'done' && !isCopied;
   const isScrolledToLastStep = useRef(false);
 
   /** After a copy, the last step must be in view on return from the site. A replacement starts at the first. */
@@ -42,15 +39,12 @@ export function RefreshContent({ item, onKeep, onFinished }: Props): ReactElemen
   return (
     <Animated.View style={[styles.content, fadeStyle]}>
       <ScrollContent ref={scrollView} onContentSizeChange={scrollToActiveStep}>
-        <CredentialHeading credential={credential} subtitle={getUsernameLabel(credential)} />
+        <CredentialHeading item={item} subtitle={getUsernameLabel(item.login)} />
         {!isCopied && (
           <View style={styles.badges}>
             <FindingBadges item={item} />
           </View>
         )}
-        {canKeep && isHealthy(item) && <HealthyNote onKept={onFinished} />}
-        {canKeep && lacksOnlySymbol(item) && <NoSymbolNote onKept={onFinished} />}
-        <SameAccountNote credential={credential} />
         <RefreshSteps credential={credential} onMarked={onFinished} />
         {canKeep && <Button label="Keep the current password" variant="text" icon="keep" onPress={onKeep} />}
       </ScrollContent>

@@ -1,7 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import type { Credential } from '../../../domain/credential/credential';
-import { isDoubleTap } from '../../../domain/refresh/doubleTap';
-import { findNextItem } from '../../../domain/refresh/nextItem';
+import { type ReactElement } from 'react';
+import { findStartTarget } from '../../../domain/plan/planNavigation';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { StackHeader } from '../../features/Headers';
@@ -9,40 +7,31 @@ import { Screen } from '../../features/Screen';
 import { useQueueItem, useStores } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 import { RefreshContent } from './RefreshContent';
-import { useRefreshPosition } from './useRefreshPosition';
 
 export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>): ReactElement {
   const { credentialId } = route.params;
-  const { clock, credentialActions, vaultStore } = useStores();
+  const { credentialActions, vaultStore } = useStores();
   const item = useQueueItem(credentialId);
-  const position = useRefreshPosition(credentialId);
-  const lastAdvanceTime = useRef<number | null>(null);
   if (!item) return <Screen />;
-  const { credential } = item;
 
   function showNextItem(): void {
     // The user may have left while the save was running.
     if (!navigation.isFocused()) return;
-    lastAdvanceTime.current = clock.getMonotonicTime();
-    const nextItem = findNextItem(vaultStore.getState().queue, credentialId);
-    if (nextItem) navigation.setParams({ credentialId: nextItem.credential.id });
+    const target = findStartTarget(
+      vaultStore.getState().plan.steps.filter((step) => step.item.status === 'todo'),
+    );
+    if (target) navigation.setParams(target);
     else navigation.popTo('Tabs', { screen: 'Progress', params: { hasFinishedQueue: true } });
-  }
-
-  /** The next entry has its buttons in the same position, so the second tap of a double tap would reach it. */
-  async function runActionAndAdvance(action: (credential: Credential) => Promise<boolean>): Promise<void> {
-    if (isDoubleTap(lastAdvanceTime.current, clock.getMonotonicTime())) return;
-    if (await action(credential)) showNextItem();
   }
 
   const footer = (
     <Row gap="xs" isWrapping>
-      {credential.status !== 'done' && (
+      {item.status !== 'done' && (
         <Button
           label="Skip for now"
           variant="text"
           isFlexible
-          onPress={() => void runActionAndAdvance(credentialActions.skipCredential)}
+          onPress={() => void credentialActions.skipCredentials([item]).then(showNextItem)}
         />
       )}
       <Button
@@ -57,7 +46,6 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
     <Screen
       header={
         <StackHeader
-          title={position}
           action={{
             icon: 'info',
             label: 'Details',
@@ -70,7 +58,7 @@ export function RefreshScreen({ navigation, route }: StackScreenProps<'Refresh'>
       <RefreshContent
         key={credentialId}
         item={item}
-        onKeep={() => void runActionAndAdvance(credentialActions.keepCredential)}
+        onKeep={() => void credentialActions.keepCredential(item).then(showNextItem)}
         onFinished={showNextItem}
       />
     </Screen>

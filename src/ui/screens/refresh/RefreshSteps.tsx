@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Credential, PendingPassword } from '../../../domain/credential/credential';
+import { getPrimaryLogin } from '../../../domain/credential/savedLogins';
 import { getNextPolicy } from '../../../domain/generator/passwordPolicy';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -32,7 +33,8 @@ export function RefreshSteps({ credential, onMarked }: Props): ReactElement | nu
   async function markAsUpdated(shownPassword: PendingPassword): Promise<boolean> {
     if (markedPassword) return true;
     setMarkedPassword(shownPassword);
-    const isMarked = await refreshActions.markAsUpdated(credential, shownPassword);
+    const isMarked =
+      (await refreshActions.markAsUpdated(credential.id, shownPassword.value)).kind !== 'failed';
     if (isMarked) onMarked();
     else setMarkedPassword(null);
     return isMarked;
@@ -71,7 +73,7 @@ export function RefreshSteps({ credential, onMarked }: Props): ReactElement | nu
       />
       <ChangeOnSiteStep credential={credential} newPassword={newPassword} />
       <ConfirmStep
-        name={credential.name}
+        name={getPrimaryLogin(credential).name}
         newPassword={newPassword}
         onMark={() => void markAsUpdated(newPassword)}
         onRejected={offerNextCandidate}
@@ -91,7 +93,7 @@ export function RefreshSteps({ credential, onMarked }: Props): ReactElement | nu
           currentPassword={credential.password}
           title="Which password did you use?"
           confirmLabel="Save and mark as updated"
-          onSubmit={(value) => markAsUpdated({ value, optionsKey: null, isCopied: false })}
+          onSubmit={(value) => markAsUpdated({ kind: 'entered', value, isCopied: false })}
           onClose={closeSheet}
         />
       )}

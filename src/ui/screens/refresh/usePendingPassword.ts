@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Credential } from '../../../domain/credential/credential';
-import { needsPendingPassword } from '../../../domain/refresh/pendingPassword';
+import { needsPendingPassword } from '../../../domain/refresh/newPassword';
 import { useStores, useVaultState } from '../../hooks/useStores';
 
 /** Has a pending password generated and saved while `credential` lacks a valid one, unless `isSuspended`. */

@@ -14,7 +14,7 @@ export function BreachCheckRow(): ReactElement {
   const { accent } = useColors();
   const formatTime = useTimeFormatter();
   const { phase, progress, runAudit } = useStore(useStores().auditStore);
-  const { totalCount, lastCheckedAt } = useVaultState((state) => state.summary);
+  const { totalCount, oldestCheckedAt } = useVaultState((state) => state.summary);
 
   if (phase === 'running') {
     return (
@@ -32,7 +32,7 @@ export function BreachCheckRow(): ReactElement {
   function describeLastRun(): string {
     if (totalCount === 0) return 'Import your passwords first';
     if (hasFailed) return `${AUDIT_MESSAGES[phase].title}. Tap to try again.`;
-    return lastCheckedAt ? `Last run ${formatTime(lastCheckedAt)}` : 'Not run yet';
+    return oldestCheckedAt ? `Last run ${formatTime(oldestCheckedAt)}` : 'Not run yet';
   }
 
   return (

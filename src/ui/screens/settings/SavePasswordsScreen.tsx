@@ -9,7 +9,6 @@ import { NumberedSteps } from '../../components/NumberedSteps';
 import { StatusMessage, type StatusMessageProps } from '../../components/StatusMessage';
 import { getUsernameLabel } from '../../features/credentialLabels';
 import { StackHeader } from '../../features/Headers';
-import { Monogram } from '../../features/Monogram';
 import { Screen, ScrollContent } from '../../features/Screen';
 import { formatCount } from '../../formatCount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -101,7 +100,7 @@ export function SavePasswordsScreen({ navigation }: StackScreenProps<'SavePasswo
               {omittedCredentials.map((credential) => (
                 <ListRow
                   key={credential.id}
-                  leading={<Monogram credential={credential} size={36} />}
+
                   title={credential.name}
                   subtitle={getUsernameLabel(credential)}
                   hasChevron
