@@ -104,6 +104,12 @@ describe('the iOS project', () => {
     expect(readInfoPlist()).toContain(expectedEntry);
   });
 
+  it('disables the shared URL cache before it creates React Native', () => {
+    expect(readOutput('ios/PasswordRefreshCoach/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]+URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0,[^}]+ExpoReactNativeFactory\(/,
+    );
+  });
+
   it('asks for no permission besides Face ID', () => {
     expect(readInfoPlist().match(/\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
   });
