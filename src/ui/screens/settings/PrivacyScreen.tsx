@@ -4,28 +4,17 @@ import { ListRow } from '../../components/ListRow';
 import { StackHeader } from '../../features/Headers';
 import { Screen, ScrollContent } from '../../features/Screen';
 import { PrivacyCard } from './PrivacyCard';
+import { PRIVACY_POLICY } from './privacyPolicy';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <Screen header={<StackHeader title="Privacy and credits" />}>
+    <Screen header={<StackHeader title="Privacy policy" />}>
       <ScrollContent>
         <PrivacyCard />
         <ListCard>
-          <ListRow
-            icon="scan"
-            title="One kind of request"
-            subtitle="The breach service sees those 5 characters and your internet address. It can’t tell which password or site is yours."
-          />
-          <ListRow
-            icon="lock"
-            title="Encrypted on this phone"
-            subtitle="The key never leaves it and nothing is backed up, so bring new passwords to your browser too."
-          />
-          <ListRow
-            icon="clipboardClear"
-            title="Copies don’t linger"
-            subtitle="The clipboard clears after 60 seconds. A keyboard with its own clipboard history may keep a copy."
-          />
+          {PRIVACY_POLICY.map(({ icon, title, text }) => (
+            <ListRow key={title} icon={icon} title={title} subtitle={text} />
+          ))}
         </ListCard>
         <SectionLabel>Credits</SectionLabel>
         <ListCard>
@@ -39,6 +28,11 @@ export function PrivacyScreen(): ReactElement {
           />
           <ListRow title="zxcvbn-ts" subtitle="Common passwords and pattern checks, MIT licence" />
           <ListRow title="Figtree and JetBrains Mono" subtitle="Fonts under the SIL Open Font License" />
+          <ListRow title="Simple Icons" subtitle="Site icons, CC0. Each brand’s mark belongs to its owner." />
+          <ListRow
+            title="Password Manager Resources"
+            subtitle="Change-password pages from Apple’s open list, MIT licence"
+          />
           <ListRow title="Lucide" subtitle="Icons under the ISC licence" />
           <ListRow
             title="Simple Icons"

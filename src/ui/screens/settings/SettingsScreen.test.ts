@@ -105,7 +105,7 @@ describe('information', () => {
   });
 
   it('opens the privacy explanation with its credits', async () => {
-    await pressButton('Privacy and credits');
+    await pressButton('Privacy policy and credits');
 
     expect(screen.getByText('One kind of request')).toBeOnTheScreen();
     expect(screen.getByText('Pwned Passwords')).toBeOnTheScreen();

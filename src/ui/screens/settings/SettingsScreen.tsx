@@ -76,7 +76,7 @@ export function SettingsScreen(): ReactElement {
         </ListCard>
         <SectionLabel>Privacy</SectionLabel>
         <PrivacyCard>
-          <Link label="Privacy and credits" onPress={() => navigation.navigate('Privacy')} />
+          <Link label="Privacy policy and credits" onPress={() => navigation.navigate('Privacy')} />
         </PrivacyCard>
         <SectionLabel>Your data</SectionLabel>
         <ListCard>
