@@ -1,5 +1,6 @@
 import type { Clipboard, Clock } from '../../src/ports';
 import type { FakeAppLifecycle } from './fakeAppLifecycle';
+import { assertFiniteNumber } from './fakeClock';
 import type { FakePlatform } from './fakePlatform';
 
 export interface FakeClipboard extends Clipboard {
@@ -30,19 +31,23 @@ export function createFakeClipboard({ platform, clock, appLifecycle }: FakeClipb
     return hasSystemExpiry && clock.getTime() >= content.expiresAt ? '' : content.text;
   }
 
-  async function writeText(text: string, expiresAt: number): Promise<void> {
+  async function setContent(text: string, expiresAt: number): Promise<void> {
+    if (typeof text !== 'string') throw new TypeError(`text must be a string, not ${typeof text}`);
     if (!canWrite) throw new Error('Injected clipboard write failure');
     content = { text, expiresAt };
   }
 
   return {
     hasSystemExpiry,
-    writeText,
+    writeText(text, expiresAt) {
+      assertFiniteNumber('expiresAt', expiresAt);
+      return setContent(text, expiresAt);
+    },
     async readText() {
       readCount += 1;
       return platform === 'android' && !appLifecycle.hasFocus() ? '' : getText();
     },
-    clear: () => writeText('', Infinity),
+    clear: () => setContent('', Infinity),
     getText,
     copyFromOtherApp(text) {
       content = { text, expiresAt: Infinity };

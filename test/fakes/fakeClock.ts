@@ -7,13 +7,17 @@ export interface FakeClock extends Clock {
   advanceTime(durationMs: number): void;
   /** Moves the wall clock only, as the device's settings do. No timer fires. */
   setTime(time: number): void;
-  getTimerCount(): number;
   clearTimers(): void;
 }
 
 interface Timer {
   dueTime: number;
   callback(): void;
+}
+
+/** Tests have no type check, and a NaN time would make every later comparison false. */
+export function assertFiniteNumber(parameterName: string, value: number): void {
+  if (!Number.isFinite(value)) throw new TypeError(`${parameterName} must be a finite number, not ${value}`);
 }
 
 /** Returns a clock that starts at noon, local time, on 10 January 2027. */
@@ -32,6 +36,7 @@ export function createFakeClock(): FakeClock {
     getTime: () => monotonicTime + wallClockOffset,
     getMonotonicTime: () => monotonicTime,
     startTimer(callback, delayMs) {
+      assertFiniteNumber('delayMs', delayMs);
       const timer = { callback, dueTime: monotonicTime + Math.max(0, delayMs) };
       timers.add(timer);
       return () => {
@@ -40,6 +45,8 @@ export function createFakeClock(): FakeClock {
     },
     yieldToEventLoop: () => Promise.resolve(),
     advanceTime(durationMs) {
+      assertFiniteNumber('durationMs', durationMs);
+      if (durationMs < 0) throw new RangeError(`durationMs must not be negative, but is ${durationMs}`);
       const endTime = monotonicTime + durationMs;
       for (let timer = findDueTimer(endTime); timer; timer = findDueTimer(endTime)) {
         timers.delete(timer);
@@ -49,9 +56,9 @@ export function createFakeClock(): FakeClock {
       monotonicTime = endTime;
     },
     setTime(time) {
+      assertFiniteNumber('time', time);
       wallClockOffset = time - monotonicTime;
     },
-    getTimerCount: () => timers.size,
     clearTimers: () => timers.clear(),
   };
 }

@@ -3,6 +3,6 @@
  * takes most of the time of a test that launches the app often.
  */
 export const smallDictionary = {
-  adjacencyGraphs: {},
+  adjacencyGraphs: { qwerty: {}, qwertz: {}, azerty: {} },
   dictionary: { 'passwords-common': ['password', 'summer'] },
 };
