@@ -34,7 +34,7 @@ export type AuthenticationResult = 'succeeded' | 'cancelled' | 'failed' | 'unava
 export interface Authenticator {
   /** Resolves to false only when the device reports no passcode and no biometrics. Never rejects. */
   hasScreenLock(): Promise<boolean>;
-  /** Never rejects. */
+  /** Never rejects. A prompt started in the background may not settle until the next call cancels it. */
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
 }
 

@@ -7,6 +7,8 @@ export function createDeviceAppLifecycle(): AppLifecycle {
   return {
     subscribe(listener) {
       let isInBackground = AppState.currentState === 'background';
+      // The user can leave before the JavaScript has started.
+      if (isInBackground) listener('background');
 
       // iOS reports `inactive` under Face ID and Control Center, while the app is still on screen.
       const changeSubscription = AppState.addEventListener('change', (state) => {

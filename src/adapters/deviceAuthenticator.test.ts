@@ -5,6 +5,7 @@ jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   __esModule: true,
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
 

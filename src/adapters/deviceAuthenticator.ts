@@ -1,9 +1,11 @@
 import {
   authenticateAsync,
+  cancelAuthenticate,
   getEnrolledLevelAsync,
   SecurityLevel,
   type LocalAuthenticationError,
 } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 import type { AuthenticationResult, Authenticator } from '../ports';
 
 const CANCELLATION_ERRORS: readonly LocalAuthenticationError[] = [
@@ -28,6 +30,9 @@ async function hasScreenLock(): Promise<boolean> {
 
 async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
   try {
+    // Android drops a prompt that starts while the activity is stopped. Its promise never settles, and the
+    // module refuses every later prompt until that one is cancelled.
+    if (Platform.OS === 'android') await cancelAuthenticate();
     const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false });
     if (result.success) return 'succeeded';
     if (CANCELLATION_ERRORS.includes(result.error)) return 'cancelled';

@@ -1,10 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  hasTimeoutElapsed,
-  LOCK_TIMEOUT_MS,
-  SYSTEM_UI_LOCK_TIMEOUT_MS,
-  type ClockReading,
-} from '../domain/lock/lockTimeout';
+import { hasLockTimeoutElapsed, type ClockReading } from '../domain/lock/lockTimeout';
 import type { Adapters, AuthenticationResult } from '../ports';
 import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';
@@ -16,12 +11,12 @@ interface LockState {
   hasScreenLock: boolean;
   hasAuthenticationFailed: boolean;
   lockAtLaunch(): Promise<void>;
+  /** In the background, where the system shows no prompt, defers it until the return to the app. */
   unlockApp(): Promise<void>;
   /** Both directions need authentication: turning the lock on proves that the user can pass it. */
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
   /** Resolves to true after authentication, or when the device has no screen lock to ask for. */
   authenticateUser(promptMessage: string): Promise<boolean>;
-  /** Runs `task`, which shows a system prompt or picker, without counting it as leaving the app. */
   runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
   handleBackground(): void;
   handleForeground(): Promise<void>;
@@ -34,17 +29,12 @@ export function createLockStore(
   vaultStore: VaultStore,
   noticeStore: NoticeStore,
 ): LockStore {
-  let systemUiCount = 0;
-  /** The app locks on its return when any of these has elapsed. Empty in the foreground. */
-  let backgroundTimeouts: { start: ClockReading; timeoutMs: number }[] = [];
+  const { showWarning, withdrawWarning } = noticeStore.getState();
+  /** When the lock timeout started. Null in the foreground. */
+  let backgroundStart: ClockReading | null = null;
+  let isPromptDeferred = false;
 
   const readClock = (): ClockReading => ({ time: clock.getTime(), monotonicTime: clock.getMonotonicTime() });
-  const isLockEnabled = (): boolean => vaultStore.getState().vault.isLockEnabled === true;
-
-  function startBackgroundTimeout(): void {
-    const timeoutMs = systemUiCount > 0 ? SYSTEM_UI_LOCK_TIMEOUT_MS : LOCK_TIMEOUT_MS;
-    backgroundTimeouts.push({ start: readClock(), timeoutMs });
-  }
 
   return createStore<LockState>((set, get) => {
     // Unreadable data hides the lock setting, so a later successful load must not find the app unlocked.
@@ -52,12 +42,28 @@ export function createLockStore(
       if (loadState !== 'loaded') set({ lockStatus: 'undetermined' });
     });
 
-    function authenticate(promptMessage: string): Promise<AuthenticationResult> {
-      return get().runWithSystemUi(() => authenticator.authenticate(promptMessage));
+    /** Until it is stored, the setting is on when there are credentials and a screen lock. */
+    function isLockEnabled(): boolean {
+      const { vault } = vaultStore.getState();
+      return vault.isLockEnabled ?? (vault.credentials.length > 0 && get().hasScreenLock);
     }
 
     async function refreshScreenLockState(): Promise<void> {
       set({ hasScreenLock: await authenticator.hasScreenLock() });
+      const { vault, updateVault } = vaultStore.getState();
+      if (vault.isLockEnabled !== null || !isLockEnabled()) return;
+      // The screen lock was added after the first import.
+      void updateVault((latestVault) => ({ ...latestVault, isLockEnabled: true }), { isSilent: true });
+    }
+
+    async function authenticateWithPrompt(promptMessage: string): Promise<AuthenticationResult> {
+      const result = await authenticator.authenticate(promptMessage);
+      if (result === 'succeeded') {
+        withdrawWarning('authenticationFailed');
+        // Android can show its passcode entry as another activity; that time does not count.
+        backgroundStart &&= readClock();
+      }
+      return result;
     }
 
     return {
@@ -72,8 +78,10 @@ export function createLockStore(
       },
 
       async unlockApp() {
-        if (get().lockStatus !== 'locked' || systemUiCount > 0) return;
-        const result = await authenticate('Unlock your passwords');
+        if (get().lockStatus !== 'locked') return;
+        isPromptDeferred = get().isInBackground;
+        if (isPromptDeferred) return;
+        const result = await authenticateWithPrompt('Unlock your passwords');
         if (result === 'cancelled' || result === 'failed') {
           set({ hasAuthenticationFailed: result === 'failed' });
           return;
@@ -83,49 +91,37 @@ export function createLockStore(
           hasAuthenticationFailed: false,
           hasScreenLock: result === 'succeeded',
         });
-        if (result === 'unavailable') {
-          noticeStore.getState().showWarning('noScreenLock');
-        }
+        if (result === 'unavailable') showWarning('noScreenLock');
       },
 
-      async setLockEnabled(isLockEnabled) {
-        if (!(await get().authenticateUser(isLockEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
-        await vaultStore.getState().updateVault((vault) => ({ ...vault, isLockEnabled }));
+      async setLockEnabled(isEnabled) {
+        if (!(await get().authenticateUser(isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
+        await vaultStore.getState().updateVault((vault) => ({ ...vault, isLockEnabled: isEnabled }));
       },
 
       async authenticateUser(promptMessage) {
-        const result = await authenticate(promptMessage);
-        if (result === 'failed') {
-          noticeStore.getState().showWarning('authenticationFailed');
-        }
+        const result = await authenticateWithPrompt(promptMessage);
+        if (result === 'failed') showWarning('authenticationFailed');
         return result === 'succeeded' || result === 'unavailable';
       },
 
-      async runWithSystemUi(task) {
-        systemUiCount += 1;
-        try {
-          return await task();
-        } finally {
-          systemUiCount -= 1;
-          // Leaving the app dismisses a prompt, and the longer timeout ends with it.
-          if (get().isInBackground) startBackgroundTimeout();
-        }
-      },
+      runWithSystemUi: (task) => task(),
 
       handleBackground() {
-        startBackgroundTimeout();
+        backgroundStart ??= readClock();
         set({ isInBackground: true });
       },
 
       async handleForeground() {
-        const mustLock =
-          isLockEnabled() &&
-          backgroundTimeouts.some(({ start, timeoutMs }) => hasTimeoutElapsed(start, readClock(), timeoutMs));
-        backgroundTimeouts = [];
+        const hasTimedOut = backgroundStart !== null && hasLockTimeoutElapsed(backgroundStart, readClock());
+        const mustLock = (): boolean => hasTimedOut && isLockEnabled();
+        backgroundStart = null;
         // One synchronous update, so that no frame shows content between the cover and the lock.
-        set({ isInBackground: false, lockStatus: mustLock ? 'locked' : get().lockStatus });
+        set({ isInBackground: false, lockStatus: mustLock() ? 'locked' : get().lockStatus });
         await refreshScreenLockState();
-        if (mustLock) await get().unlockApp();
+        // A screen lock that was added in the meantime is known only now.
+        if (mustLock()) set({ lockStatus: 'locked' });
+        if (mustLock() || isPromptDeferred) await get().unlockApp();
       },
     };
   });
