@@ -5,7 +5,7 @@ import { formatLocalDate, type RefreshEvent } from './refreshEvent';
 
 const RECENT_DAY_COUNT = 7;
 
-interface Streak {
+export interface Streak {
   currentStreak: number;
   bestStreak: number;
   lastActiveDay: string | null;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../../../test/app/renderApp';
 import { BANK, HEALTHY_LOGIN, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
 import { getButton, getHeading } from '../../../../test/app/screenQueries';
-import { leaveAndReturn, pressButton, selectTab } from '../../../../test/app/userSteps';
+import { advanceClock, leaveAndReturn, pressButton, selectTab } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
 import type { Credential } from '../../../domain/credential/credential';
 import type { RefreshEvent } from '../../../domain/progress/refreshEvent';
@@ -87,6 +87,14 @@ describe('streak', () => {
 
     await leaveAndReturn(adapters, 24 * 60 * 60 * 1000);
 
-    expect(screen.getByText('No streak yet')).toBeOnTheScreen();
+    expect(screen.getByText('Start a new streak')).toBeOnTheScreen();
+  });
+
+  it('starts a new day at midnight while the screen is open', async () => {
+    const adapters = await launchProgress([BANK], ['2027-01-10']);
+
+    await advanceClock(adapters, 12 * 60 * 60 * 1000);
+
+    expect(screen.getByLabelText('Today: 0 passwords refreshed')).toBeOnTheScreen();
   });
 });

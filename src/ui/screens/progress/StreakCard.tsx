@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { computeStreak, countRecentUpdates } from '../../../domain/progress/streak';
+import { computeStreak, countRecentUpdates, type Streak } from '../../../domain/progress/streak';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Column, Row } from '../../components/Stack';
@@ -63,24 +63,31 @@ function DayBar({ weekday, count, maxCount, isToday }: DayBarProps): ReactElemen
   );
 }
 
+function describeStreak(
+  { currentStreak, lastActiveDay }: Streak,
+  today: string,
+): { title: string; subtitle?: string } {
+  if (lastActiveDay === null) return { title: 'No streak yet', subtitle: 'Refresh one password to start' };
+  if (currentStreak === 0) return { title: 'Start a new streak', subtitle: 'One password today is enough' };
+  return {
+    title: `${currentStreak}-day streak`,
+    subtitle: lastActiveDay < today ? 'Refresh one today to keep it' : undefined,
+  };
+}
+
 export function StreakCard(): ReactElement {
   const events = useVaultState(({ vault }) => vault.events);
   const today = useToday();
-  const { currentStreak, bestStreak, lastActiveDay } = useMemo(
-    () => computeStreak(events, today),
-    [events, today],
-  );
+  const streak = useMemo(() => computeStreak(events, today), [events, today]);
   const days = useMemo(() => countRecentUpdates(events, today), [events, today]);
-  const reminder = currentStreak > 0 ? 'Refresh one today to keep it' : 'Refresh one password to start';
   const maxCount = Math.max(1, ...days.map(({ count }) => count));
   return (
     <Card style={styles.card}>
       <ListRow
         icon="streak"
-        tone={currentStreak > 0 ? 'warning' : 'neutral'}
-        title={currentStreak > 0 ? `${currentStreak}-day streak` : 'No streak yet'}
-        subtitle={lastActiveDay === today ? undefined : reminder}
-        trailing={<Text color="textMuted">Best {bestStreak}</Text>}
+        tone={streak.currentStreak > 0 ? 'warning' : 'neutral'}
+        {...describeStreak(streak, today)}
+        trailing={streak.bestStreak > 0 && <Text color="textMuted">Best {streak.bestStreak}</Text>}
       />
       <Row style={styles.chart}>
         {days.map(({ localDate, weekday, count }) => (
