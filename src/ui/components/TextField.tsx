@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { createContext, useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
 import {
   INPUT_MONOSPACE_FONT_FAMILY,
   LARGE_BUTTON_HEIGHT,
+  MOTION_MS,
   RADIUS,
   SPACING,
   TYPOGRAPHY,
@@ -22,16 +23,42 @@ export const PRIVATE_INPUT_PROPS = {
   smartInsertDelete: false,
 } satisfies TextInputProps;
 
+/** The state of the modal around a field, if any. */
+export const ModalStateContext = createContext<'none' | 'opening' | 'shown'>('none');
+
+/** iOS draws the cursor in `selectionColor` and a translucent highlight. Android's highlight is opaque. */
+export function useCursorColors(): Pick<
+  TextInputProps,
+  'cursorColor' | 'selectionColor' | 'selectionHandleColor'
+> {
+  const { accent, accentSoft } = useColors();
+  return {
+    cursorColor: accent,
+    selectionHandleColor: accent,
+    selectionColor: Platform.OS === 'ios' ? accent : accentSoft,
+  };
+}
+
 interface Props extends TextInputProps {
   label: string;
   error?: string | null;
   isMonospaced?: boolean;
 }
 
-export function TextField({ label, error, isMonospaced, ...inputProps }: Props): ReactElement {
+export function TextField({ label, error, isMonospaced, autoFocus, ...inputProps }: Props): ReactElement {
   const colors = useColors();
+  const cursorColors = useCursorColors();
+  const modalState = useContext(ModalStateContext);
+  const input = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
+  // Android's modal window cannot take focus when the field attaches, so `autoFocus` would show no keyboard.
+  // The window gains focus shortly after it is shown; the delay is the sheet's entry animation.
+  useEffect(() => {
+    if (!autoFocus || modalState !== 'shown') return;
+    const timer = setTimeout(() => input.current?.focus(), MOTION_MS.standard);
+    return () => clearTimeout(timer);
+  }, [autoFocus, modalState]);
   const fontFamily = isMonospaced ? INPUT_MONOSPACE_FONT_FAMILY : TYPOGRAPHY.value.fontFamily;
   const idleBorderColor = isFocused ? colors.accent : colors.inset;
   return (
@@ -41,13 +68,14 @@ export function TextField({ label, error, isMonospaced, ...inputProps }: Props):
       </Text>
       <TextInput
         {...PRIVATE_INPUT_PROPS}
+        {...cursorColors}
         {...inputProps}
+        ref={input}
+        autoFocus={autoFocus && modalState === 'none'}
         aria-label={label}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accentSoft}
-        cursorColor={colors.accent}
         style={[
           styles.input,
           {

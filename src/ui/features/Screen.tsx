@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/colors';
-import { SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { NoticeBar } from './NoticeBar';
 
 interface FrameProps {
@@ -35,7 +35,7 @@ export function ScreenFrame({ header, footer, children }: PropsWithChildren<Fram
       behavior="padding"
       style={[styles.fill, { backgroundColor: useColors().background }]}
     >
-      <View style={[styles.fill, padding]}>
+      <View style={[styles.frame, padding]}>
         {header}
         {children}
         {!!footer && <View style={[styles.footer, hasBottomInset && styles.footerAboveInset]}>{footer}</View>}
@@ -74,6 +74,7 @@ export function ScrollContent({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  frame: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   spaced: { gap: SPACING.md },
   centered: { justifyContent: 'center' },

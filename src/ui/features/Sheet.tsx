@@ -1,14 +1,15 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
+import { ModalStateContext } from '../components/TextField';
 import { Touchable } from '../components/Touchable';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useIsContentHidden } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
-import { MOTION_MS, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, MOTION_MS, SPACING } from '../theme/tokens';
 
 const ENTRY_OFFSET = 48;
 
@@ -25,6 +26,7 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
   const insets = useSafeAreaInsets();
   // A modal is drawn above the lock screen, so it has to hide with the rest of the content.
   const isContentHidden = useIsContentHidden();
+  const [isShown, setIsShown] = useState(false);
   const offset = useAnimatedNumber(0, ENTRY_OFFSET, MOTION_MS.standard);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: 1 - offset.get() / ENTRY_OFFSET,
@@ -37,6 +39,7 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -64,7 +67,7 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
               </Text>
               {message !== undefined && <Text color="textMuted">{message}</Text>}
             </Column>
-            {children}
+            <ModalStateContext value={isShown ? 'shown' : 'opening'}>{children}</ModalStateContext>
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -75,6 +78,14 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end' },
   backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: 'hidden' },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    overflow: 'hidden',
+  },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
 });

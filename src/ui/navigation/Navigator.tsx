@@ -50,7 +50,12 @@ export function Navigator(): ReactElement {
           options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         />
         <Stack.Screen name="Refresh" component={RefreshScreen} />
-        <Stack.Screen name="GeneratorSettings" component={GeneratorSettingsScreen} />
+        {/* From iOS 26 the back swipe starts anywhere by default, and would take the drag of a slider. */}
+        <Stack.Screen
+          name="GeneratorSettings"
+          component={GeneratorSettingsScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="GeneratorHistory" component={GeneratorHistoryScreen} />
         <Stack.Screen name="Detail" component={DetailScreen} />
         <Stack.Screen name="Edit" component={EditScreen} />

@@ -8,6 +8,9 @@ export const MIN_TOUCH_SIZE = Platform.OS === 'android' ? 48 : 44;
 
 export const LARGE_BUTTON_HEIGHT = 52;
 
+/** On a tablet, content is centred at this width. */
+export const MAX_CONTENT_WIDTH = 600;
+
 export const MOTION_MS = { fast: 150, standard: 220, slow: 300 } as const;
 
 export const OPACITY = { pressed: 0.65, disabled: 0.4 } as const;

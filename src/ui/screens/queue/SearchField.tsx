@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
-import { PRIVATE_INPUT_PROPS } from '../../components/TextField';
+import { PRIVATE_INPUT_PROPS, useCursorColors } from '../../components/TextField';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useColors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
@@ -18,6 +18,7 @@ export function SearchField({
   onChange: (query: string) => void;
 }): ReactElement {
   const colors = useColors();
+  const cursorColors = useCursorColors();
   const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row style={[styles.field, { backgroundColor: colors.inset }]}>
@@ -27,8 +28,7 @@ export function SearchField({
         aria-label={LABEL}
         placeholder={isNarrowLayout ? 'Search' : LABEL}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accentSoft}
-        cursorColor={colors.accent}
+        {...cursorColors}
         enterKeyHint="search"
         value={query}
         onChangeText={onChange}
