@@ -48,11 +48,24 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
   'generator-64-characters': buildGeneratorScenario({ length: 64, symbolSet: 'all' }, '420 bits'),
   'generator-passphrase': buildGeneratorScenario({ mode: 'passphrase' }, '64 bits'),
   'generator-weak': buildGeneratorScenario({ length: 8, upper: false, symbols: false }, 'Weak'),
+  'generator-long-passphrase': buildGeneratorScenario({ mode: 'passphrase', words: 10 }, '129 bits'),
+  'generator-digits-only': buildGeneratorScenario(
+    { lower: false, upper: false, symbols: false },
+    'Only digits',
+  ),
+  'generator-symbols-only': buildGeneratorScenario(
+    { length: 12, lower: false, upper: false, digits: false },
+    'Too little variety',
+  ),
   'generator-last-toggle': buildGeneratorScenario(
     { upper: false, digits: false, symbols: false },
     /has to stay on/,
   ),
   'generator-copied': buildTabScenario('Generator', undefined, ['Copy'], 'Clears in 60 s'),
+  'generator-copied-on-android': {
+    ...buildTabScenario('Generator', undefined, ['Copy'], 'Clears in 60 s'),
+    platform: 'android',
+  },
   'generator-history': buildTabScenario('Generator', undefined, HISTORY_STEPS, /^Copied today/),
   'generator-history-empty': buildTabScenario(
     'Generator',
@@ -69,6 +82,10 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
   'progress-empty': buildTabScenario('Progress', undefined, [], 'Nothing to track yet'),
   'progress-zero': buildTabScenario('Progress', getSampleVault, [], '0%'),
   'progress-part-way': buildTabScenario('Progress', buildPartWayVault, [], '4-day streak'),
+  'progress-broken-streak': {
+    ...buildTabScenario('Progress', buildPartWayVault, [], 'Start a new streak'),
+    configureDevice: ({ clock }) => clock.advanceTime(2 * 24 * 60 * 60 * 1000),
+  },
   'progress-celebration': {
     buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
     async runSteps(driver) {
@@ -105,7 +122,7 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
   'settings-privacy-and-credits': buildTabScenario(
     'Settings',
     undefined,
-    ['Privacy and credits'],
+    ['Privacy policy and credits'],
     'Pwned Passwords',
   ),
   'settings-save-passwords': buildTabScenario(

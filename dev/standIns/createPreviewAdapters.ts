@@ -22,14 +22,23 @@ function createDelayedBreachSource(): BreachSource {
   };
 }
 
-/** Behaves as Android's does. The text also goes to the real clipboard where the browser permits it. */
+/** Behaves as Android's does, on the browser's own clipboard. */
 function createBrowserClipboard(): Clipboard {
-  let copiedText = '';
+  /** The result of a read that the browser denies. Empty, as unreadable, once another app could have copied. */
+  let knownText = '';
+  document.addEventListener('copy', () => (knownText = String(document.getSelection())));
+  window.addEventListener('blur', () => (knownText = ''));
+
   async function writeText(text: string): Promise<void> {
-    copiedText = text;
+    knownText = text;
     await Promise.allSettled([navigator.clipboard.writeText(text)]);
   }
-  return { hasSystemExpiry: false, writeText, readText: async () => copiedText, clear: () => writeText('') };
+  return {
+    hasSystemExpiry: false,
+    writeText,
+    readText: () => navigator.clipboard.readText().catch(() => knownText),
+    clear: () => writeText(''),
+  };
 }
 
 function createBrowserLifecycle(): AppLifecycle {

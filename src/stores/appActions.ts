@@ -45,14 +45,17 @@ export function createAppActions(
   }
 
   async function eraseAllData(): Promise<boolean> {
+    const { loadState, vault } = vaultStore.getState();
     // The erase waits for every earlier save, so the steps below also stop what those saves started.
     const isErased = await vaultStore.getState().eraseVault();
     auditStore.getState().resetAudit();
     importStore.getState().discardImport();
     noticeStore.getState().clearNotices();
-    const isClipboardCleared = await clipboardStore.getState().clearCopiedText();
+    const isClipboardCleared = await clipboardStore
+      .getState()
+      .clearCopiedText(loadState === 'loaded' ? vault : null);
     const areFilesDeleted = await importStore.getState().deleteTemporaryFiles();
-    generatorStore.getState().resetGenerator();
+    generatorStore.getState().regeneratePassword();
     // A failed erase reloads the data, which can succeed where the load at launch did not.
     const isFirstLoad =
       vaultStore.getState().loadState === 'loaded' && lockStore.getState().lockStatus === 'undetermined';
@@ -68,7 +71,7 @@ export function createAppActions(
         vaultStore.getState().loadVault(),
       ]);
       if (vaultStore.getState().loadState !== 'loaded') return;
-      generatorStore.getState().resetGenerator();
+      generatorStore.getState().regeneratePassword();
       await lockStore.getState().lockAtLaunch();
       await Promise.all([
         clipboardStore.getState().restoreDeadline(),

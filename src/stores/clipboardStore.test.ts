@@ -3,6 +3,7 @@ import type { FakePlatform } from '../../test/fakes/fakePlatform';
 import {
   advanceTime,
   getVault,
+  getWarningCode,
   leaveApp,
   PLATFORMS,
   restartApp,
@@ -132,7 +133,7 @@ describe.each(PLATFORMS)('the clipboard on %s', (platform) => {
     app.adapters.clipboard.failWrites();
 
     expect(await app.clipboardStore.getState().copyText(SECRET)).toBe(false);
-    expect(app.noticeStore.getState().notice?.message).toBe('Couldn’t copy. Try again.');
+    expect(getWarningCode(app)).toBe('copyFailed');
   });
 });
 
@@ -169,7 +170,7 @@ describe('the clipboard on android only', () => {
 
   it('retains text that another app copied while it is unreadable', async () => {
     const app = await setUpCopy('android');
-    await leaveApp(app);
+    await leaveApp(app, 0);
     app.adapters.clipboard.copyFromOtherApp('shopping list');
 
     await advanceTime(app, 60_000);

@@ -1,25 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { generatePassword } from '../domain/generator/generatePassword';
 import { addToGeneratorHistory } from '../domain/generator/generatorHistory';
-import {
-  changeSettings,
-  DEFAULT_GENERATOR_SETTINGS,
-  type GeneratorSettings,
-} from '../domain/generator/generatorSettings';
+import { changeSettings, type GeneratorSettings } from '../domain/generator/generatorSettings';
 import type { Adapters } from '../ports';
 import type { ClipboardStore } from './clipboardStore';
 import type { VaultStore } from './vaultStore';
 
 interface GeneratorState {
-  /** Ahead of the stored settings while a save is running, so that the controls update without waiting for it. */
-  settings: GeneratorSettings;
+  /** Non-null only while their save is running, so that the controls update without waiting for it. */
+  unsavedSettings: GeneratorSettings | null;
   password: string;
 
-  /** Adopts the stored settings and generates a password. */
-  resetGenerator(): void;
   regeneratePassword(): void;
   updateSettings(changes: Partial<GeneratorSettings>): Promise<void>;
-  /** Saves `password` in the history, then copies it. Copies nothing when the save fails. */
+  /** Saves `password` in the history, then copies it. Copies nothing unless the stored history has it. */
   copyPassword(): Promise<void>;
   clearHistory(): Promise<boolean>;
 }
@@ -33,37 +27,43 @@ export function createGeneratorStore(
 ): GeneratorStore {
   const { updateVault } = vaultStore.getState();
 
+  const isInHistory = (password: string): boolean =>
+    vaultStore.getState().vault.generatorHistory.some((entry) => entry.password === password);
+
   return createStore<GeneratorState>((set, get) => {
-    function generateWithSettings(settings: GeneratorSettings): void {
-      set({ settings, password: generatePassword(settings, cryptoProvider.getRandomUint32) });
-    }
+    const getSettings = (): GeneratorSettings =>
+      get().unsavedSettings ?? vaultStore.getState().vault.generatorSettings;
 
     return {
-      settings: DEFAULT_GENERATOR_SETTINGS,
+      unsavedSettings: null,
       password: '',
 
-      resetGenerator: () => generateWithSettings(vaultStore.getState().vault.generatorSettings),
-
-      regeneratePassword: () => generateWithSettings(get().settings),
+      regeneratePassword: () =>
+        set({ password: generatePassword(getSettings(), cryptoProvider.getRandomUint32) }),
 
       async updateSettings(changes) {
-        generateWithSettings(changeSettings(get().settings, changes));
-        // Reads the settings when the queued change runs, so a burst of changes needs few saves.
+        const settings = changeSettings(getSettings(), changes);
+        const isLatestChange = (): boolean => get().unsavedSettings === settings;
+        set({ unsavedSettings: settings });
+        get().regeneratePassword();
+        // A superseded change is not saved, so a drag of the slider needs few saves.
         const isSaved = await updateVault((vault) =>
-          vault.generatorSettings === get().settings
-            ? vault
-            : { ...vault, generatorSettings: get().settings },
+          isLatestChange() ? { ...vault, generatorSettings: settings } : vault,
         );
-        if (!isSaved) get().resetGenerator();
+        if (!isLatestChange()) return;
+        set({ unsavedSettings: null });
+        if (!isSaved) get().regeneratePassword();
       },
 
       async copyPassword() {
         const { password } = get();
-        const isSaved = await updateVault((vault, { now }) => ({
-          ...vault,
-          generatorHistory: addToGeneratorHistory(vault.generatorHistory, password, now),
-        }));
-        if (isSaved) await clipboardStore.getState().copyText(password);
+        const isStored =
+          isInHistory(password) ||
+          (await updateVault((vault, { now }) => ({
+            ...vault,
+            generatorHistory: addToGeneratorHistory(vault.generatorHistory, password, now),
+          })));
+        if (isStored) await clipboardStore.getState().copyText(password);
       },
 
       clearHistory: () => updateVault((vault) => ({ ...vault, generatorHistory: [] })),

@@ -14,7 +14,7 @@ const MASK = '••••••••';
 
 interface Props {
   password: string;
-  variant?: 'password' | 'code';
+  variant?: 'password' | 'code' | 'smallCode';
   isMasked?: boolean;
 }
 

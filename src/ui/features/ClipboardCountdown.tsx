@@ -1,12 +1,22 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../../domain/clipboard/clipboardTimeout';
-import { Badge } from '../components/Badge';
+import type { CopyStatus } from '../../stores/clipboardStore';
+import { Badge, type BadgeProps } from '../components/Badge';
 import { ProgressRing } from '../components/ProgressRing';
 import { Text } from '../components/Text';
-import { useIsOnClipboard, useStores } from '../hooks/useStores';
+import { useCopyStatus } from '../hooks/useCopyStatus';
+import { useStores } from '../hooks/useStores';
 
 const TICK_INTERVAL_MS = 250;
+
+const STATUS_BADGES: Record<Exclude<CopyStatus, 'onClipboard'>, BadgeProps> = {
+  cleared: { tone: 'neutral', icon: 'clipboardClear', label: 'Clipboard cleared' },
+  expired: { tone: 'neutral', icon: 'pending', label: 'Copy expired' },
+  replaced: { tone: 'warning', icon: 'alert', label: 'Other text was copied' },
+  failed: { tone: 'warning', icon: 'alert', label: 'Not copied' },
+  unknown: { tone: 'neutral', icon: 'copy', label: 'Copy again to paste it' },
+};
 
 function useRemainingSeconds(copiedAt: number): number {
   const { clock } = useStores();
@@ -28,7 +38,7 @@ function useRemainingSeconds(copiedAt: number): number {
 
 function Countdown({ copiedAt }: { copiedAt: number }): ReactElement {
   const remainingSeconds = useRemainingSeconds(copiedAt);
-  if (remainingSeconds === 0) return <Badge tone="neutral" icon="pending" label="Copy expired" />;
+  if (remainingSeconds === 0) return <Badge {...STATUS_BADGES.expired} />;
   return (
     <Badge
       tone="accent"
@@ -46,13 +56,11 @@ function Countdown({ copiedAt }: { copiedAt: number }): ReactElement {
   );
 }
 
-/** Counts down only for `password`: a countdown for other copied text would invite the wrong paste. */
+/** Says what has become of the copy of `password`. A countdown for other text would invite the wrong paste. */
 export function ClipboardCountdown({ password }: { password: string }): ReactElement {
-  const isOnClipboard = useIsOnClipboard(password);
-  const copiedAt = useStore(useStores().clipboardStore, ({ deadline }) => deadline?.copiedAt);
-  if (copiedAt === undefined) return <Badge tone="neutral" icon="clipboardClear" label="Clipboard cleared" />;
-  if (!isOnClipboard) return <Badge tone="warning" icon="alert" label="Copy again to paste it" />;
-  return <Countdown copiedAt={copiedAt} />;
+  const status = useCopyStatus(password);
+  const copiedAt = useStore(useStores().clipboardStore, ({ deadline }) => deadline?.copiedAt ?? 0);
+  return status === 'onClipboard' ? <Countdown copiedAt={copiedAt} /> : <Badge {...STATUS_BADGES[status]} />;
 }
 
 /** States the limit of a platform that cannot clear the clipboard from the background. */

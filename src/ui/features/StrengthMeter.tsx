@@ -1,39 +1,62 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { computeEntropyBits } from '../../domain/audit/entropy';
-import { getStrength } from '../../domain/generator/strength';
+import { rateStrength, type StrengthLevel, type StrengthLimit } from '../../domain/generator/strength';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { useColors } from '../theme/colors';
 import { RADIUS } from '../theme/tokens';
 
-const LEVELS = [1, 2, 3, 4];
+const LEVEL_LABELS: Record<StrengthLevel, string> = { 1: 'Weak', 2: 'Fair', 3: 'Strong', 4: 'Very strong' };
 
-export function StrengthMeter({ password }: { password: string }): ReactElement {
+const LIMIT_LABELS: Record<StrengthLimit, string> = {
+  onlyDigits: 'Only digits',
+  common: 'Very common',
+  smallPool: 'Too little variety',
+  short: 'Short',
+};
+
+interface Props {
+  password: string;
+  /** Rates it Weak: a check that needs more than the password, such as reuse or a pattern, flagged it. */
+  isFlagged?: boolean;
+  hasBitCount?: boolean;
+}
+
+export function StrengthMeter({ password, isFlagged, hasBitCount }: Props): ReactElement {
   const colors = useColors();
-  const entropyBits = computeEntropyBits(password);
-  const { level, label } = getStrength(entropyBits);
+  const { level: ownLevel, limit, entropyBits } = rateStrength(password);
+  const level = isFlagged ? 1 : ownLevel;
   const color = level > 2 ? 'accent' : 'warning';
   return (
     <Column gap="sm">
       <Row gap="xs">
-        {LEVELS.map((barLevel) => (
+        {Object.keys(LEVEL_LABELS).map((barLevel, index) => (
           <View
             key={barLevel}
-            style={[styles.bar, { backgroundColor: barLevel <= level ? colors[color] : colors.inset }]}
+            style={[styles.bar, { backgroundColor: index < level ? colors[color] : colors.inset }]}
           />
         ))}
       </Row>
-      <Row isSpread>
-        <Text variant="footnoteStrong" color={color}>
-          {label}
+      {/* Always one line, so that a new rating does not move the controls below. */}
+      <Row>
+        <Text variant="footnoteStrong" color={color} numberOfLines={1} style={styles.fixed}>
+          {LEVEL_LABELS[level]}
         </Text>
-        <Text variant="footnote" color="textMuted" isCounter>
-          {entropyBits} bits
+        <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.limit}>
+          {limit && LIMIT_LABELS[limit]}
         </Text>
+        {hasBitCount && (
+          <Text variant="footnote" color="textMuted" isCounter numberOfLines={1}>
+            {entropyBits} bits
+          </Text>
+        )}
       </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ bar: { flex: 1, height: 6, borderRadius: RADIUS.capsule } });
+const styles = StyleSheet.create({
+  bar: { flex: 1, height: 6, borderRadius: RADIUS.capsule },
+  fixed: { flexShrink: 0 },
+  limit: { flex: 1 },
+});

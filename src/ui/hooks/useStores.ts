@@ -28,8 +28,3 @@ export function useIsContentHidden(): boolean {
     ({ lockStatus, isInBackground }) => lockStatus === 'locked' || isInBackground,
   );
 }
-
-/** True while `text` is what this app last copied and has not cleared. */
-export function useIsOnClipboard(text: string): boolean {
-  return useStore(useStores().clipboardStore, ({ copiedText }) => copiedText === text);
-}

@@ -5,7 +5,7 @@ import { isPresetActive, PRESETS } from '../../../domain/generator/presets';
 import { Chips } from '../../components/Chips';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ScrollContent } from '../../features/Screen';
-import { useStores } from '../../hooks/useStores';
+import { useStores, useVaultState } from '../../hooks/useStores';
 import { PassphraseOptions, PasswordOptions } from './GeneratorOptions';
 
 const MODES = [
@@ -18,7 +18,8 @@ const PRESET_OPTIONS = PRESETS.map((preset) => ({ value: preset, label: preset.l
 /** The mode, the presets and the options, around `children`, which shows their result. */
 export function GeneratorForm({ children }: PropsWithChildren): ReactElement {
   const { generatorStore } = useStores();
-  const settings = useStore(generatorStore, (state) => state.settings);
+  const storedSettings = useVaultState(({ vault }) => vault.generatorSettings);
+  const settings = useStore(generatorStore, (state) => state.unsavedSettings) ?? storedSettings;
   const changeSettings = (changes: Partial<GeneratorSettings>): void =>
     void generatorStore.getState().updateSettings(changes);
   const Options = settings.mode === 'password' ? PasswordOptions : PassphraseOptions;

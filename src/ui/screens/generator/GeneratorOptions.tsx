@@ -12,6 +12,7 @@ import {
 } from '../../../domain/generator/generatorSettings';
 import { ListCard } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
 import { ChoiceOption, RangeOption, SwitchOption } from './OptionControls';
 
 interface Props {
@@ -41,47 +42,47 @@ export function PasswordOptions({ settings, onChange }: Props): ReactElement {
       label={label}
       example={example}
       isOn={settings[characterClass]}
-      disabledReason={
-        isLastEnabledClass(settings, characterClass)
-          ? 'At least one kind of character has to stay on.'
-          : undefined
-      }
+      isDisabled={isLastEnabledClass(settings, characterClass)}
       onChange={(isOn) => onChange({ [characterClass]: isOn })}
     />
   );
+  // No row comes or goes with a setting, which would move the controls under the finger.
   return (
-    <ListCard>
-      <RangeOption
-        label="Length"
-        value={settings.length}
-        range={LENGTH_RANGE}
-        onChange={(length) => onChange({ length })}
-      />
-      {renderClassSwitch('lower', 'Lowercase', 'a–z')}
-      {renderClassSwitch('upper', 'Uppercase', 'A–Z')}
-      {renderClassSwitch('digits', 'Digits', '0–9')}
-      {renderClassSwitch(
-        'symbols',
-        'Symbols',
-        settings.symbolSet === 'common' ? SYMBOL_SETS.common : '!@#$%&*…',
-      )}
-      <SwitchOption
-        label="Avoid look-alikes"
-        example="0O 1lI"
-        isOn={settings.avoidSimilar}
-        onChange={(avoidSimilar) => onChange({ avoidSimilar })}
-      />
-      {settings.symbols && (
+    <>
+      <ListCard>
+        <RangeOption
+          label="Length"
+          value={settings.length}
+          range={LENGTH_RANGE}
+          onChange={(length) => onChange({ length })}
+        />
+        {renderClassSwitch('lower', 'Lowercase', 'a–z')}
+        {renderClassSwitch('upper', 'Uppercase', 'A–Z')}
+        {renderClassSwitch('digits', 'Digits', '0–9')}
+        {renderClassSwitch(
+          'symbols',
+          'Symbols',
+          settings.symbolSet === 'common' ? SYMBOL_SETS.common : '!@#$%&*…',
+        )}
+        <SwitchOption
+          label="Avoid look-alikes"
+          example="0O 1lI"
+          isOn={settings.avoidSimilar}
+          onChange={(avoidSimilar) => onChange({ avoidSimilar })}
+        />
         <ChoiceOption label="Which symbols">
           <SegmentedControl
             label="Which symbols"
             options={SYMBOL_SET_OPTIONS}
             selectedValue={settings.symbolSet}
-            onSelect={(symbolSet) => onChange({ symbolSet })}
+            onSelect={(symbolSet) => onChange({ symbolSet, symbols: true })}
           />
         </ChoiceOption>
-      )}
-    </ListCard>
+      </ListCard>
+      <Text variant="footnote" color="textMuted" isCentered>
+        At least one kind of character has to stay on.
+      </Text>
+    </>
   );
 }
 

@@ -74,6 +74,15 @@ describe('password mode', () => {
     expect(screen.getByText('47 bits')).toBeOnTheScreen();
   });
 
+  it('rates 20 digits as weak, as the audit does', async () => {
+    await toggleSwitch('Lowercase');
+    await toggleSwitch('Uppercase');
+    await toggleSwitch('Symbols');
+
+    expect(screen.getByText('Weak')).toBeOnTheScreen();
+    expect(screen.getByText('66 bits')).toBeOnTheScreen();
+  });
+
   it('generates another password on Regenerate', async () => {
     const firstPassword = getShownPassword();
 
@@ -114,6 +123,15 @@ describe('Copy', () => {
     expect(screen.getByText('Clears in 60 s')).toBeOnTheScreen();
   });
 
+  it('shows no countdown for the new password after a restart', async () => {
+    await pressButton('Copy');
+
+    await restartApp(adapters);
+    await selectTab('Generator');
+
+    expect(screen.queryByText(/^Clears in/)).toBeNull();
+  });
+
   it('announces the copy', async () => {
     await pressButton('Copy');
 
@@ -146,6 +164,18 @@ describe('history', () => {
     await pressLastButton('Copy password');
 
     expect(adapters.clipboard.getText()).toBe(firstPassword);
+  });
+
+  it('is not said to hold the password after Clear history', async () => {
+    await pressButton('Copy');
+    expect(screen.getByText('Saved in your history')).toBeOnTheScreen();
+    await pressButton('Copied passwords');
+
+    await pressButton('Clear history');
+    await pressButton('Clear');
+    await pressButton('Back');
+
+    expect(screen.queryByText('Saved in your history')).toBeNull();
   });
 
   it('is cleared after a confirmation', async () => {

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { CLIPBOARD_TIMEOUT_MS } from '../../../domain/clipboard/clipboardTimeout';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { PasswordText } from '../../components/PasswordText';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ClipboardCountdown, ClipboardLimitNote } from '../../features/ClipboardCountdown';
@@ -12,15 +14,51 @@ import { TabHeader } from '../../features/Headers';
 import { Screen } from '../../features/Screen';
 import { StrengthMeter } from '../../features/StrengthMeter';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsOnClipboard, useStores } from '../../hooks/useStores';
+import { useCopyStatus } from '../../hooks/useCopyStatus';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useStores, useVaultState } from '../../hooks/useStores';
 import { LARGE_BUTTON_HEIGHT } from '../../theme/tokens';
+import { GeneratedPassword } from './GeneratedPassword';
 import { GeneratorForm } from './GeneratorForm';
+
+/** Has the same height before and after a copy, so that the controls below do not move. */
+function CopyDetails({
+  password,
+  isOnClipboard,
+}: {
+  password: string;
+  isOnClipboard: boolean;
+}): ReactElement {
+  const isInHistory = useVaultState(({ vault }) =>
+    vault.generatorHistory.some((entry) => entry.password === password),
+  );
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <Column gap="sm">
+      <Row isSpread style={isNarrow && styles.stacked}>
+        <Text variant="footnote" color="textMuted">
+          {isInHistory ? 'Saved in your history' : 'Saved when you copy'}
+        </Text>
+        {isOnClipboard ? (
+          <ClipboardCountdown password={password} />
+        ) : (
+          <Badge
+            tone="neutral"
+            icon="clipboardClear"
+            label={`A copy lasts ${CLIPBOARD_TIMEOUT_MS / 1000} s`}
+          />
+        )}
+      </Row>
+      <ClipboardLimitNote />
+    </Column>
+  );
+}
 
 export function GeneratorScreen(): ReactElement {
   const navigation = useNavigation();
   const { generatorStore } = useStores();
   const { password, copyPassword, regeneratePassword } = useStore(generatorStore);
-  const isOnClipboard = useIsOnClipboard(password);
+  const isOnClipboard = useCopyStatus(password) === 'onClipboard';
   useAnnouncement(isOnClipboard ? 'Password copied' : null);
   return (
     <Screen
@@ -37,8 +75,8 @@ export function GeneratorScreen(): ReactElement {
     >
       <GeneratorForm>
         <Card>
-          <PasswordText password={password} />
-          <StrengthMeter password={password} />
+          <GeneratedPassword password={password} />
+          <StrengthMeter password={password} hasBitCount />
           <Row>
             <Column isFlexible>
               <Button
@@ -57,19 +95,11 @@ export function GeneratorScreen(): ReactElement {
               onPress={regeneratePassword}
             />
           </Row>
-          {isOnClipboard && (
-            <>
-              <Row isSpread isWrapping>
-                <Text variant="footnote" color="textMuted">
-                  Saved in your history
-                </Text>
-                <ClipboardCountdown password={password} />
-              </Row>
-              <ClipboardLimitNote />
-            </>
-          )}
+          <CopyDetails password={password} isOnClipboard={isOnClipboard} />
         </Card>
       </GeneratorForm>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column', alignItems: 'flex-start' } });

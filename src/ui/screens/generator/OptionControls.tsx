@@ -39,8 +39,7 @@ interface SwitchOptionProps {
   label: string;
   example: string;
   isOn: boolean;
-  /** Why the switch cannot be changed; undefined when it can. */
-  disabledReason?: string;
+  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
@@ -48,33 +47,26 @@ export function SwitchOption({
   label,
   example,
   isOn,
-  disabledReason,
+  isDisabled,
   onChange,
 }: SwitchOptionProps): ReactElement {
   return (
-    <Column>
-      <Touchable
-        role="switch"
-        aria-label={label}
-        aria-checked={isOn}
-        isDisabled={disabledReason !== undefined}
-        onPress={() => onChange(!isOn)}
-        style={styles.switch}
-      >
-        <Row isWrapping style={styles.switchLabel}>
-          <Text variant="headline">{label}</Text>
-          <Text variant="smallCode" color="textMuted">
-            {example}
-          </Text>
-        </Row>
-        <Toggle isOn={isOn} />
-      </Touchable>
-      {disabledReason !== undefined && (
-        <Text variant="footnote" color="textMuted" style={styles.reason}>
-          {disabledReason}
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={styles.switch}
+    >
+      <Row isWrapping style={styles.switchLabel}>
+        <Text variant="headline">{label}</Text>
+        <Text variant="smallCode" color="textMuted">
+          {example}
         </Text>
-      )}
-    </Column>
+      </Row>
+      <Toggle isOn={isOn} />
+    </Touchable>
   );
 }
 
@@ -92,6 +84,5 @@ const styles = StyleSheet.create({
   slider: { height: MIN_TOUCH_SIZE },
   switch: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   switchLabel: { flex: 1, rowGap: 0 },
-  reason: { paddingBottom: SPACING.md },
   choice: { paddingVertical: SPACING.md },
 });

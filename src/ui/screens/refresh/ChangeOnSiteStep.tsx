@@ -9,7 +9,8 @@ import { Link } from '../../components/Link';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ClipboardCountdown, ClipboardLimitNote } from '../../features/ClipboardCountdown';
-import { useIsOnClipboard, useStores } from '../../hooks/useStores';
+import { useCopyStatus } from '../../hooks/useCopyStatus';
+import { useStores } from '../../hooks/useStores';
 import { StepCard } from './StepCard';
 
 function describeDestination(site: Site, name: string): { title: string; instruction?: string } {
@@ -45,7 +46,7 @@ export function ChangeOnSiteStep({
   const changePasswordUrl = getChangePasswordUrl(url);
   const { title, instruction } = describeDestination(site, name);
   const { isCopied } = newPassword;
-  const isOnClipboard = useIsOnClipboard(newPassword.value);
+  const isOnClipboard = useCopyStatus(newPassword.value) === 'onClipboard';
 
   async function copyNewPassword(openUrl?: string): Promise<void> {
     if (!(await refreshActions.copyNewPassword(id, newPassword))) return;

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { computeEntropyBits } from '../../../domain/audit/entropy';
 import type { Credential, PasswordPolicy, PendingPassword } from '../../../domain/credential/credential';
-import { getStrength } from '../../../domain/generator/strength';
+import { rateStrength } from '../../../domain/generator/strength';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { IconButton } from '../../components/IconButton';
@@ -33,7 +32,7 @@ export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules
   const { value, isCopied, optionsKey } = newPassword;
   const isOwn = optionsKey === null;
   const policy = isOwn ? null : credential.passwordPolicy;
-  const isWeak = getStrength(computeEntropyBits(value)).level === 1;
+  const isWeak = rateStrength(value).level === 1;
   const hasEarlierCandidate = credential.history.some(
     ({ kind, password }) => kind === 'candidate' && password !== value,
   );
