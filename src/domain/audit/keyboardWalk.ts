@@ -1,4 +1,4 @@
-/** The characters of the neighbouring keys of each character, by direction; null at an edge of the keyboard. */
+/** The neighbouring keys of each character by direction, each without and with Shift (`wW`); null at an edge. */
 export type KeyboardGraph = Readonly<Record<string, readonly (string | null)[]>>;
 
 const RUN_LENGTH = 3;
@@ -7,15 +7,19 @@ const MIN_WALK_LENGTH = 8;
 /** Leaves room for a year and a symbol. More characters than this can be strong by themselves. */
 const MAX_OTHER_CHARACTER_COUNT = 5;
 
-/** Returns every sequence of three keys in a straight line on one of `graphs`, with or without Shift. */
+/**
+ * Returns every sequence of three keys in a straight line on one of `graphs`. Shift may change only after the
+ * first key, as in `Qwe`: other changes are far more common in random text than in typed walks.
+ */
 export function collectKeyRuns(graphs: readonly KeyboardGraph[]): ReadonlySet<string> {
   const keyRuns = new Set<string>();
   for (const graph of graphs) {
     for (const [first, neighbours] of Object.entries(graph)) {
       neighbours.forEach((neighbour, direction) => {
-        for (const second of neighbour ?? '') {
-          for (const third of graph[second]?.[direction] ?? '') keyRuns.add(first + second + third);
-        }
+        Array.from(neighbour ?? '').forEach((second, shiftIndex) => {
+          const third = graph[second]?.[direction]?.[shiftIndex];
+          if (third) keyRuns.add(first + second + third);
+        });
       });
     }
   }
