@@ -5,9 +5,8 @@ import { SiteIcon } from './SiteIcon';
 const HIDDEN = { includeHiddenElements: true };
 
 function renderSiteIcon(host, displayName) {
-  return render(
-    <SiteIcon site={{ displayName, host, service: findService({ url: `https://${host}`, host }) }} />,
-  );
+  const login = { url: `https://${host}`, host };
+  return render(<SiteIcon item={{ displayName, login, service: findService(login) }} />);
 }
 
 describe('SiteIcon', () => {
