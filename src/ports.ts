@@ -87,6 +87,8 @@ export interface CryptoProvider {
 
 export interface PickedFile {
   name: string;
+  /** Of the user's own file. Null when the picker provides only a copy. */
+  uri: string | null;
   byteCount: number;
   /** Rejects when the file cannot be read. */
   readBytes(): Promise<Uint8Array>;
@@ -99,9 +101,15 @@ export interface FilePicker {
   pickFile(): Promise<PickResult>;
   /** Deletes every copy that the picker made, never the user's own file. Rejects on failure. */
   deleteTemporaryFiles(): Promise<void>;
+  /** True while the app has access to the picked or saved file at `uri`. Never rejects. */
+  canAccessFile(uri: string): Promise<boolean>;
+  /** Deletes the picked or saved file at `uri`. Resolves to false when it may remain, and never rejects. */
+  deleteFile(uri: string): Promise<boolean>;
 }
 
-export type FileSaveResult = 'saved' | 'cancelled' | 'failed';
+/** `name` differs from the requested one when that was in use. `uri` is null when the app's access has ended. */
+export type FileSaveResult =
+  { kind: 'saved'; name: string; uri: string | null } | { kind: 'cancelled' } | { kind: 'failed' };
 
 export interface FileSaver {
   /** Writes `text` as UTF-8 in a directory that the user picks. Never overwrites a file and never rejects. */

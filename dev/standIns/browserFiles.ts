@@ -6,6 +6,7 @@ function createPickResult(file: File | undefined): PickResult {
     kind: 'picked',
     file: {
       name: file.name,
+      uri: null,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     },
@@ -26,6 +27,8 @@ export function createBrowserFilePicker(): FilePicker {
       }),
     // A browser reads the user's file in place and makes no copy.
     deleteTemporaryFiles: () => Promise.resolve(),
+    canAccessFile: () => Promise.resolve(false),
+    deleteFile: () => Promise.resolve(false),
   };
 }
 
@@ -35,7 +38,7 @@ export function createBrowserFileSaver(): FileSaver {
       const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       URL.revokeObjectURL(href);
-      return 'saved';
+      return { kind: 'saved', name: fileName, uri: null };
     },
   };
 }

@@ -12,23 +12,55 @@ const MIME_TYPES = [
   'application/x-zip-compressed',
 ];
 
+/** An Android provider reports this type when the app that wrote the file gave none. */
+const ANDROID_MIME_TYPES = [...MIME_TYPES, 'application/octet-stream'];
+
 export function createDeviceFilePicker(): FilePicker {
-  return { pickFile, deleteTemporaryFiles };
+  return { pickFile, deleteTemporaryFiles, canAccessFile, deleteFile };
 }
 
 async function pickFile(): Promise<PickResult> {
+  const isAndroid = Platform.OS === 'android';
   try {
     // Without the cache copy, Android reads the user's file directly and iOS makes one copy instead of two.
-    const result = await getDocumentAsync({ type: MIME_TYPES, copyToCacheDirectory: false, multiple: false });
+    const result = await getDocumentAsync({
+      type: isAndroid ? ANDROID_MIME_TYPES : MIME_TYPES,
+      copyToCacheDirectory: false,
+      multiple: false,
+    });
     const asset = result.assets?.[0];
     if (!asset) return { kind: 'cancelled' };
     const file = new File(asset.uri);
     return {
       kind: 'picked',
-      file: { name: asset.name, byteCount: asset.size ?? file.size, readBytes: () => file.bytes() },
+      file: {
+        name: asset.name,
+        uri: isAndroid ? asset.uri : null,
+        byteCount: asset.size ?? file.size,
+        readBytes: () => file.bytes(),
+      },
     };
   } catch {
     return { kind: 'failed' };
+  }
+}
+
+/** Android's grant for a picked file ends with the activity, after which `exists` is false or throws. */
+async function canAccessFile(uri: string): Promise<boolean> {
+  try {
+    return new File(uri).exists;
+  } catch {
+    return false;
+  }
+}
+
+/** `delete` throws when the grant has ended, and when the document provider does not support deletion. */
+async function deleteFile(uri: string): Promise<boolean> {
+  try {
+    new File(uri).delete();
+    return true;
+  } catch {
+    return false;
   }
 }
 

@@ -1,15 +1,23 @@
 import { Directory, Paths, type File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { FileSaver } from '../ports';
+
+/** From Android 11 the picker refuses the storage root, where it starts by default, and Downloads. */
+const ANDROID_DOCUMENTS_URI = 'content://com.android.externalstorage.documents/document/primary%3ADocuments';
 
 export function createDeviceFileSaver(): FileSaver {
   return {
     async saveCsvFile(fileName, text) {
+      const isAndroid = Platform.OS === 'android';
       try {
-        const directory = await Directory.pickDirectoryAsync();
-        await writeOrDelete(directory.createFile(findUnusedName(directory, fileName), 'text/csv'), text);
-        return 'saved';
+        const directory = await Directory.pickDirectoryAsync(isAndroid ? ANDROID_DOCUMENTS_URI : undefined);
+        const name = findUnusedName(directory, fileName);
+        const file = directory.createFile(name, 'text/csv');
+        await writeOrDelete(file, text);
+        // Android persists the grant for the directory; on iOS it ends with `directory`.
+        return { kind: 'saved', name, uri: isAndroid ? file.uri : null };
       } catch (error) {
-        return isCancellation(error) ? 'cancelled' : 'failed';
+        return { kind: isCancellation(error) ? 'cancelled' : 'failed' };
       }
     },
   };

@@ -14,14 +14,14 @@ export function createExportActions(
   vaultStore: VaultStore,
   lockStore: LockStore,
 ): ExportActions {
-  const { authenticateUser, runWithSystemUi } = lockStore.getState();
+  const { authenticateUser } = lockStore.getState();
 
   return {
     async saveUpdatedPasswords() {
-      if (!(await authenticateUser('Save your updated passwords'))) return 'cancelled';
+      if (!(await authenticateUser('Save your updated passwords'))) return { kind: 'cancelled' };
       const { csvText } = exportCredentials(vaultStore.getState().vault.credentials);
       const fileName = `Updated passwords ${formatLocalDate(new Date(clock.getTime()))}.csv`;
-      return runWithSystemUi(() => fileSaver.saveCsvFile(fileName, csvText));
+      return fileSaver.saveCsvFile(fileName, csvText);
     },
   };
 }

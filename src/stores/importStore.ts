@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { addPlaintextFile } from '../domain/export/plaintextFiles';
 import type { ImportError } from '../domain/import/importError';
 import { findFileSizeError } from '../domain/import/importLimits';
 import {
@@ -18,6 +19,7 @@ import { createChangeContext, type ChangeResult, type VaultStore } from './vault
 export interface ImportPreview {
   kind: 'preview';
   fileName: string;
+  fileUri: string | null;
   parsedExport: ParsedExport;
   choices: ImportChoices;
 }
@@ -68,7 +70,13 @@ export function createImportStore(
     if (result.kind === 'refused') return result;
     const isOwnFile = result.parsedExport.isOwnFile || OWN_FILE_NAME_PATTERN.test(file.name);
     const parsedExport = { ...result.parsedExport, isOwnFile };
-    return { kind: 'preview', fileName: file.name, parsedExport, choices: DEFAULT_IMPORT_CHOICES };
+    return {
+      kind: 'preview',
+      fileName: file.name,
+      fileUri: file.uri,
+      parsedExport,
+      choices: DEFAULT_IMPORT_CHOICES,
+    };
   }
 
   return createStore<ImportState>((set, get) => {
@@ -123,6 +131,11 @@ export function createImportStore(
           (vault, context) => ({
             ...importExport(vault, step.parsedExport, step.choices, context).vault,
             isLockEnabled: vault.isLockEnabled ?? (hasScreenLock ? true : null),
+            plaintextFiles: addPlaintextFile(vault.plaintextFiles, {
+              kind: 'imported',
+              name: step.fileName,
+              uri: step.fileUri,
+            }),
           }),
           { isSilent: true },
         );

@@ -8,6 +8,8 @@ interface FakeFile {
   /** Overrides the reported size, so that a test of the size limit needs no large content. */
   byteCount?: number;
   isUnreadable?: boolean;
+  /** As on Android, where the app receives the user's own file. */
+  uri?: string;
 }
 
 /** Each `pickFile` call consumes the prepared result. With none prepared, the user cancels. */
@@ -20,13 +22,19 @@ export interface FakeFilePicker extends FilePicker {
   getReadCount(): number;
   /** Returns the names of the picker's copies that have not been deleted. */
   getTemporaryFileNames(): string[];
-  /** Fails `deleteTemporaryFiles` until `restore`. */
+  /** Returns the URIs of the user's own picked files that have not been deleted. */
+  getUserFileUris(): string[];
+  /** Ends the access to the files picked so far, as the end of an Android activity does. */
+  revokeAccess(): void;
+  /** Fails `deleteTemporaryFiles` and `deleteFile` until `restore`. */
   failDeletion(): void;
   restore(): void;
 }
 
 export function createFakeFilePicker(): FakeFilePicker {
   const temporaryFiles = new Set<FakeFile>();
+  const userFileUris = new Set<string>();
+  const accessibleUris = new Set<string>();
   let nextSelection: FakeFile | 'cancelled' | 'failed' = 'cancelled';
   let pickCount = 0;
   let readCount = 0;
@@ -36,10 +44,15 @@ export function createFakeFilePicker(): FakeFilePicker {
     const copy = { ...file };
     const bytes = typeof copy.content === 'string' ? utf8ToBytes(copy.content) : copy.content;
     temporaryFiles.add(copy);
+    if (file.uri) {
+      userFileUris.add(file.uri);
+      accessibleUris.add(file.uri);
+    }
     return {
       kind: 'picked',
       file: {
         name: copy.name,
+        uri: copy.uri ?? null,
         byteCount: copy.byteCount ?? bytes.length,
         async readBytes() {
           readCount += 1;
@@ -61,6 +74,10 @@ export function createFakeFilePicker(): FakeFilePicker {
       if (!canDelete) throw new Error('Injected file deletion failure');
       temporaryFiles.clear();
     },
+    canAccessFile: async (uri) => accessibleUris.has(uri),
+    deleteFile: async (uri) => canDelete && accessibleUris.delete(uri) && userFileUris.delete(uri),
+    getUserFileUris: () => [...userFileUris],
+    revokeAccess: () => accessibleUris.clear(),
     setNextFile(file) {
       nextSelection = file;
     },

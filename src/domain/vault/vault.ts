@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { credentialSchema, type Credential } from '../credential/credential';
+import { plaintextFileSchema } from '../export/plaintextFiles';
 import { DEFAULT_GENERATOR_SETTINGS, generatorSettingsSchema } from '../generator/generatorSettings';
 import { formatLocalDate, refreshEventSchema, type RefreshEvent } from '../progress/refreshEvent';
 
@@ -24,6 +25,8 @@ export const vaultSchema = v.object({
   /** Null until the first import or the user's own choice sets it. */
   isLockEnabled: v.nullable(v.boolean()),
   clipboardDeadline: v.nullable(clipboardDeadlineSchema),
+  /** Newest first. */
+  plaintextFiles: v.optional(v.array(plaintextFileSchema), []),
 });
 
 export type Vault = v.InferOutput<typeof vaultSchema>;
@@ -36,6 +39,7 @@ export const EMPTY_VAULT: Vault = {
   generatorHistory: [],
   isLockEnabled: null,
   clipboardDeadline: null,
+  plaintextFiles: [],
 };
 
 /** The time and the identifier source of one change, passed in so that domain functions stay pure. */

@@ -21,7 +21,7 @@ const BROWSER_STEPS = [
   '*Delete the file.* Your next import here shows which ones your browser has.',
 ];
 
-function describeState(result: FileSaveResult | null, exportedCount: number): StatusMessageProps {
+function describeState(result: FileSaveResult['kind'] | null, exportedCount: number): StatusMessageProps {
   if (result === 'saved')
     return {
       icon: 'check',
@@ -55,7 +55,7 @@ export function SavePasswordsScreen({ navigation }: StackScreenProps<'SavePasswo
     () => exportCredentials(credentials),
     [credentials],
   );
-  const [result, setResult] = useState<FileSaveResult | null>(null);
+  const [result, setResult] = useState<FileSaveResult['kind'] | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const state = describeState(result, exportedCredentials.length);
   const hasFile = exportedCredentials.length > 0;
@@ -63,7 +63,7 @@ export function SavePasswordsScreen({ navigation }: StackScreenProps<'SavePasswo
 
   async function saveFile(): Promise<void> {
     setIsSaving(true);
-    setResult(await exportActions.saveUpdatedPasswords());
+    setResult((await exportActions.saveUpdatedPasswords()).kind);
     setIsSaving(false);
   }
 
