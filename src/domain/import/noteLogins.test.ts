@@ -34,14 +34,14 @@ describe('an unclosed note that a later quote closes', () => {
     expect(parsedExport.rows).toMatchObject([{ note: expect.stringContaining('second') }, { name: 'D' }]);
   });
 
-  it('gives every row, in file order, when its logins are imported', () => {
+  it('gives its logins as appended rows with unique numbers when they are imported', () => {
     expect(importLoginsFromNotes(parsedExport)).toMatchObject({
       rowCount: 4,
       rows: [
-        { password: 'first', note: 'my note' },
-        { password: 'second', note: '' },
-        { password: 'third', note: 'TV is 55' },
-        { password: 'fourth' },
+        { rowNumber: 2, password: 'first', note: 'my note' },
+        { rowNumber: 3, password: 'fourth' },
+        { rowNumber: 4, password: 'second', note: '' },
+        { rowNumber: 5, password: 'third', note: 'TV is 55' },
       ],
       notesWithLogins: [],
     });

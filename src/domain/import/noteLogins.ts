@@ -16,16 +16,28 @@ export function containsLoginRows(note: string): boolean {
   return note.split(LINE_BREAK_PATTERN).some(resemblesExportRow);
 }
 
-/** Returns `parsedExport` with the logins of `notesWithLogins` as rows, each after the row whose note held it. */
+/**
+ * Returns `parsedExport` with the logins of `notesWithLogins` removed from their notes and appended as rows.
+ * They are numbered after the last row, so that every `rowNumber` stays unique and unchanged.
+ */
 export function importLoginsFromNotes(parsedExport: ParsedExport): ParsedExport {
-  const notesByRowNumber = new Map(parsedExport.notesWithLogins.map((note) => [note.rowNumber, note]));
-  const rows = parsedExport.rows.flatMap((row) => {
-    const note = notesByRowNumber.get(row.rowNumber);
-    return note ? [{ ...row, note: note.remainingNote }, ...note.rows] : [row];
-  });
+  const { notesWithLogins, skippedRows } = parsedExport;
+  const remainingNotes = new Map(notesWithLogins.map((note) => [note.rowNumber, note.remainingNote]));
+  const fileRows = parsedExport.rows.map((row) => ({
+    ...row,
+    note: remainingNotes.get(row.rowNumber) ?? row.note,
+  }));
+  const lastRowNumber = [...fileRows, ...skippedRows].reduce(
+    (maximum, row) => Math.max(maximum, row.rowNumber),
+    0,
+  );
+  const noteRows = notesWithLogins
+    .flatMap((note) => note.rows)
+    .map((row, index) => ({ ...row, rowNumber: lastRowNumber + index + 1 }));
+  const rows = [...fileRows, ...noteRows];
   return {
     ...parsedExport,
-    rowCount: rows.length + parsedExport.skippedRows.length,
+    rowCount: rows.length + skippedRows.length,
     rows,
     notesWithLogins: [],
     possiblyAlteredRows: findPossiblyAlteredRows(parsedExport.format, rows),

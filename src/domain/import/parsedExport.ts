@@ -1,10 +1,7 @@
 import type { ExportFormat } from '../credential/credential';
 
 export interface ExportRow {
-  /**
-   * As a spreadsheet counts: from 1, with the header and blank rows, and a multi-line row once. Rows that were
-   * read from a note share the number of the row with that note, so it is not a unique key.
-   */
+  /** As a spreadsheet counts: from 1, with the header and blank rows, and a multi-line row once. */
   rowNumber: number;
   /** Never empty: without a title it is the host or the username. */
   name: string;
@@ -48,7 +45,7 @@ export interface NoteWithLogins {
   rowNumber: number;
   /** The `name` of that row. */
   name: string;
-  /** The logins in the note; at least one. */
+  /** The logins in the note; at least one. Until they are imported, all have the note's `rowNumber`. */
   rows: ExportRow[];
   /** The note without the lines of `rows`. */
   remainingNote: string;
