@@ -94,7 +94,7 @@ export function createImportStore(
         const choosingStep: ImportStep = { kind: 'choosing' };
         set({ step: choosingStep, saveState: 'idle' });
         try {
-          const result = await lockStore.getState().runWithSystemUi(() => filePicker.pickFile());
+          const result = await filePicker.pickFile();
           if (result.kind !== 'picked') {
             advanceStep(choosingStep, result.kind === 'failed' ? UNREADABLE_FILE_STEP : { kind: 'idle' });
             return;

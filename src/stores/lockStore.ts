@@ -17,7 +17,6 @@ interface LockState {
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
   /** Resolves to true after authentication, or when the device has no screen lock to ask for. */
   authenticateUser(promptMessage: string): Promise<boolean>;
-  runWithSystemUi<Result>(task: () => Promise<Result>): Promise<Result>;
   handleBackground(): void;
   handleForeground(): Promise<void>;
 }
@@ -104,8 +103,6 @@ export function createLockStore(
         if (result === 'failed') showWarning('authenticationFailed');
         return result === 'succeeded' || result === 'unavailable';
       },
-
-      runWithSystemUi: (task) => task(),
 
       handleBackground() {
         backgroundStart ??= readClock();

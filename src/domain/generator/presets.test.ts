@@ -19,46 +19,44 @@ const CUSTOM_SETTINGS: GeneratorSettings = {
   addDigit: true,
 };
 
-function applyPreset(label: string): GeneratorSettings {
-  return changeSettings(CUSTOM_SETTINGS, { ...PRESETS.find((preset) => preset.label === label)?.options });
+function applyPreset(name: string): GeneratorSettings {
+  return changeSettings(CUSTOM_SETTINGS, { ...PRESETS.find((preset) => preset.name === name)?.options });
 }
 
-function listActiveLabels(settings: GeneratorSettings): string[] {
-  return PRESETS.filter((preset) => isPresetActive(preset, settings)).map(({ label }) => label);
+function listActiveNames(settings: GeneratorSettings): string[] {
+  return PRESETS.filter((preset) => isPresetActive(preset, settings)).map(({ name }) => name);
 }
 
 describe('PRESETS', () => {
   it.each([
-    ['Strong', /^[A-Za-z0-9!@#$]{20}$/],
-    ['Max', /^[A-Za-z0-9!@#$]{32}$/],
-    ['PIN-friendly', /^[A-Za-z0-9]{16}$/],
-    ['Passphrase', /^[a-z]+(-[a-z]+){4}$/],
-  ])('%s overrides custom settings and generates %s', (label, expectedPattern) => {
-    expect(generatePassword(applyPreset(label), createSeededRandom(1))).toMatch(expectedPattern);
+    ['strong', /^[A-Za-z0-9!@#$]{20}$/],
+    ['max', /^[A-Za-z0-9!@#$]{32}$/],
+    ['pinFriendly', /^[A-Za-z0-9]{16}$/],
+    ['passphrase', /^[a-z]+(-[a-z]+){4}$/],
+  ])('%s overrides custom settings and generates %s', (name, expectedPattern) => {
+    expect(generatePassword(applyPreset(name), createSeededRandom(1))).toMatch(expectedPattern);
   });
 
   it.each([
-    ['Strong', 131],
-    ['Max', 210],
-    ['PIN-friendly', 95],
-    ['Passphrase', 64],
-  ])('%s gives %i bits', (label, expectedBits) => {
-    expect(computeEntropyBits(generatePassword(applyPreset(label), createSeededRandom(1)))).toBe(
-      expectedBits,
-    );
+    ['strong', 131],
+    ['max', 210],
+    ['pinFriendly', 95],
+    ['passphrase', 64],
+  ])('%s gives %i bits', (name, expectedBits) => {
+    expect(computeEntropyBits(generatePassword(applyPreset(name), createSeededRandom(1)))).toBe(expectedBits);
   });
 });
 
 describe('isPresetActive', () => {
-  it.each(PRESETS.map(({ label }) => label))('is true only for %s after it is applied', (label) => {
-    expect(listActiveLabels(applyPreset(label))).toEqual([label]);
+  it.each(PRESETS.map(({ name }) => name))('is true only for %s after it is applied', (name) => {
+    expect(listActiveNames(applyPreset(name))).toEqual([name]);
   });
 
   it('is true for Strong by default', () => {
-    expect(listActiveLabels(DEFAULT_GENERATOR_SETTINGS)).toEqual(['Strong']);
+    expect(listActiveNames(DEFAULT_GENERATOR_SETTINGS)).toEqual(['strong']);
   });
 
   it('is false after an option of the preset changes', () => {
-    expect(listActiveLabels({ ...applyPreset('Strong'), avoidSimilar: true })).toEqual([]);
+    expect(listActiveNames({ ...applyPreset('strong'), avoidSimilar: true })).toEqual([]);
   });
 });

@@ -1,8 +1,8 @@
 import { getOptionsKey } from './generatePassword';
 import type { GeneratorSettings } from './generatorSettings';
 
-interface Preset {
-  label: 'Strong' | 'Max' | 'PIN-friendly' | 'Passphrase';
+export interface Preset {
+  name: 'strong' | 'max' | 'pinFriendly' | 'passphrase';
   /** Every option of the preset's mode, so that the result does not depend on earlier settings. */
   options: Partial<GeneratorSettings>;
 }
@@ -18,11 +18,11 @@ const ALL_CLASSES: Partial<GeneratorSettings> = {
 };
 
 export const PRESETS: readonly Preset[] = [
-  { label: 'Strong', options: { ...ALL_CLASSES, length: 20 } },
-  { label: 'Max', options: { ...ALL_CLASSES, length: 32 } },
-  { label: 'PIN-friendly', options: { ...ALL_CLASSES, length: 16, symbols: false } },
+  { name: 'strong', options: { ...ALL_CLASSES, length: 20 } },
+  { name: 'max', options: { ...ALL_CLASSES, length: 32 } },
+  { name: 'pinFriendly', options: { ...ALL_CLASSES, length: 16, symbols: false } },
   {
-    label: 'Passphrase',
+    name: 'passphrase',
     options: { mode: 'passphrase', words: 5, separator: '-', capitalize: false, addDigit: false },
   },
 ];

@@ -7,7 +7,7 @@ function buildEvents(localDates: string[], overrides: Partial<RefreshEvent> = {}
   return localDates.map((localDate, index) => ({
     id: `event-${index}`,
     credentialId: 'credential',
-    at: `${localDate}T12:00:00.000Z`,
+    occurredAt: `${localDate}T12:00:00.000Z`,
     localDate,
     action: 'updated',
     ...overrides,
@@ -16,7 +16,7 @@ function buildEvents(localDates: string[], overrides: Partial<RefreshEvent> = {}
 
 describe('computeStreak', () => {
   it('is zero without events', () => {
-    expect(computeStreak([], TODAY)).toEqual({ currentStreak: 0, bestStreak: 0, lastActiveDay: null });
+    expect(computeStreak([], TODAY, 0)).toEqual({ currentStreak: 0, bestStreak: 0, lastActiveDay: null });
   });
 
   it.each([
@@ -26,9 +26,10 @@ describe('computeStreak', () => {
     ['follows a gap', 1, ['2027-01-08', '2027-01-10']],
     ['has two updates on one day', 1, ['2027-01-10', '2027-01-10']],
     ['is out of order', 3, ['2027-01-10', '2027-01-08', '2027-01-09']],
-    ['includes tomorrow after travel across the date line', 2, ['2027-01-09', '2027-01-10', '2027-01-11']],
+    ['ends tomorrow after the date turned back', 3, ['2027-01-09', '2027-01-10', '2027-01-11']],
+    ['has only tomorrow after the date turned back', 1, ['2027-01-11']],
   ])('counts a sequence that %s as %i', (_description, expectedStreak, localDates) => {
-    expect(computeStreak(buildEvents(localDates), TODAY).currentStreak).toBe(expectedStreak);
+    expect(computeStreak(buildEvents(localDates), TODAY, 0).currentStreak).toBe(expectedStreak);
   });
 
   it.each([
@@ -36,13 +37,13 @@ describe('computeStreak', () => {
     ['a leap day', '2028-02-29', '2028-03-01'],
     ['a daylight saving change', '2027-03-28', '2027-03-29'],
   ])('continues across %s', (_description, yesterday, today) => {
-    expect(computeStreak(buildEvents([yesterday, today]), today).currentStreak).toBe(2);
+    expect(computeStreak(buildEvents([yesterday, today]), today, 0).currentStreak).toBe(2);
   });
 
   it('reports an earlier, longer streak as the best', () => {
     const events = buildEvents(['2027-01-01', '2027-01-02', '2027-01-03', '2027-01-09']);
 
-    expect(computeStreak(events, TODAY)).toEqual({
+    expect(computeStreak(events, TODAY, 0)).toEqual({
       currentStreak: 1,
       bestStreak: 3,
       lastActiveDay: '2027-01-09',
@@ -50,13 +51,32 @@ describe('computeStreak', () => {
   });
 
   it.each(['skipped', 'deleted'] as const)('ignores a %s event', (action) => {
-    expect(computeStreak(buildEvents([TODAY], { action }), TODAY).currentStreak).toBe(0);
+    expect(computeStreak(buildEvents([TODAY], { action }), TODAY, 0).currentStreak).toBe(0);
   });
 
   it('uses the stored local date instead of the timestamp', () => {
-    const events = buildEvents(['2027-01-09', '2027-01-10'], { at: '2027-01-09T23:00:00.000Z' });
+    const events = buildEvents(['2027-01-09', '2027-01-10'], { occurredAt: '2027-01-09T23:00:00.000Z' });
 
-    expect(computeStreak(events, TODAY).currentStreak).toBe(2);
+    expect(computeStreak(events, TODAY, 0).currentStreak).toBe(2);
+  });
+});
+
+describe('computeStreak after two days in Los Angeles', () => {
+  const SYDNEY_OFFSET = 660;
+  const NEW_YORK_OFFSET = -300;
+  const earlierEvents = buildEvents(['2027-01-07', '2027-01-08'], { utcOffsetMinutes: -480 });
+
+  it.each([
+    ['Sydney, where a date was skipped', 2, SYDNEY_OFFSET],
+    ['New York, where a date was missed', 0, NEW_YORK_OFFSET],
+  ])('in %s, is %i', (_description, expectedStreak, utcOffsetMinutes) => {
+    expect(computeStreak(earlierEvents, TODAY, utcOffsetMinutes).currentStreak).toBe(expectedStreak);
+  });
+
+  it('continues with an update in Sydney, from wherever it is viewed later', () => {
+    const events = [...earlierEvents, ...buildEvents([TODAY], { utcOffsetMinutes: SYDNEY_OFFSET })];
+
+    expect(computeStreak(events, '2027-02-01', NEW_YORK_OFFSET).bestStreak).toBe(3);
   });
 });
 

@@ -2,7 +2,12 @@ import * as v from 'valibot';
 import { credentialSchema, type Credential } from '../credential/credential';
 import { plaintextFileSchema } from '../export/plaintextFiles';
 import { DEFAULT_GENERATOR_SETTINGS, generatorSettingsSchema } from '../generator/generatorSettings';
-import { formatLocalDate, refreshEventSchema, type RefreshEvent } from '../progress/refreshEvent';
+import {
+  formatLocalDate,
+  getUtcOffsetMinutes,
+  refreshEventSchema,
+  type RefreshEvent,
+} from '../progress/refreshEvent';
 
 const clipboardDeadlineSchema = v.object({
   /** SHA-1 of the copied text, which identifies it without another stored copy. */
@@ -71,6 +76,7 @@ export function logEvents(
     action,
     occurredAt: now,
     localDate,
+    utcOffsetMinutes: getUtcOffsetMinutes(now),
   }));
   return { ...vault, events: vault.events.concat(events) };
 }

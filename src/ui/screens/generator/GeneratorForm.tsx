@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { GeneratorSettings } from '../../../domain/generator/generatorSettings';
-import { isPresetActive, PRESETS } from '../../../domain/generator/presets';
+import { isPresetActive, PRESETS, type Preset } from '../../../domain/generator/presets';
 import { Chips } from '../../components/Chips';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ScrollContent } from '../../features/Screen';
@@ -13,7 +13,14 @@ const MODES = [
   { value: 'passphrase', label: 'Passphrase' },
 ] as const;
 
-const PRESET_OPTIONS = PRESETS.map((preset) => ({ value: preset, label: preset.label }));
+const PRESET_LABELS: Record<Preset['name'], string> = {
+  strong: 'Strong',
+  max: 'Max',
+  pinFriendly: 'PIN-friendly',
+  passphrase: 'Passphrase',
+};
+
+const PRESET_OPTIONS = PRESETS.map((preset) => ({ value: preset, label: PRESET_LABELS[preset.name] }));
 
 /** The mode, the presets and the options, around `children`, which shows their result. */
 export function GeneratorForm({ children }: PropsWithChildren): ReactElement {

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { getUtcOffsetMinutes } from '../../../domain/progress/refreshEvent';
 import { computeStreak, countRecentUpdates, type Streak } from '../../../domain/progress/streak';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -8,7 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../formatCount';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { useVaultState } from '../../hooks/useStores';
+import { useStores, useVaultState } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { useColors } from '../../theme/colors';
 import { RADIUS } from '../../theme/tokens';
@@ -78,7 +79,11 @@ function describeStreak(
 export function StreakCard(): ReactElement {
   const events = useVaultState(({ vault }) => vault.events);
   const today = useToday();
-  const streak = useMemo(() => computeStreak(events, today), [events, today]);
+  const utcOffsetMinutes = getUtcOffsetMinutes(useStores().clock.getTime());
+  const streak = useMemo(
+    () => computeStreak(events, today, utcOffsetMinutes),
+    [events, today, utcOffsetMinutes],
+  );
   const days = useMemo(() => countRecentUpdates(events, today), [events, today]);
   const maxCount = Math.max(1, ...days.map(({ count }) => count));
   return (
