@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { addPlaintextFile } from '../domain/export/plaintextFiles';
+import type { Credential } from '../domain/credential/credential';
 import type { ImportError } from '../domain/import/importError';
 import { findFileSizeError } from '../domain/import/importLimits';
 import {
@@ -8,6 +9,7 @@ import {
   type ImportChoices,
   type ImportResult,
 } from '../domain/import/importExport';
+import { importLoginsFromNotes } from '../domain/import/noteLogins';
 import type { ParsedExport } from '../domain/import/parsedExport';
 import { readExportFile } from '../domain/import/readExportFile';
 import type { Adapters, PickedFile } from '../ports';
@@ -16,12 +18,28 @@ import type { LockStore } from './lockStore';
 import type { NoticeStore } from './noticeStore';
 import { createChangeContext, type ChangeResult, type VaultStore } from './vaultStore';
 
+export interface PreviewChoices extends ImportChoices {
+  importsNoteLogins: boolean;
+}
+
+export interface ImportSimulation extends ImportResult {
+  /** The file, with the logins from its notes when they are imported. */
+  importedExport: ParsedExport;
+  /** As they were before the import. */
+  storedCredentials: Credential[];
+}
+
 export interface ImportPreview {
   kind: 'preview';
   fileName: string;
   fileUri: string | null;
   parsedExport: ParsedExport;
-  choices: ImportChoices;
+  choices: PreviewChoices;
+  /**
+   * What the import does before `chosenRowNumbers` and `setsMissingAside` apply, neither of which changes a
+   * count. It is a snapshot, so the preview stays as it is while the saved import's screen closes.
+   */
+  simulation: ImportSimulation;
 }
 
 type ImportStep =
@@ -32,9 +50,7 @@ interface ImportState {
   saveState: 'idle' | 'saving' | 'failed';
   chooseFile(): Promise<void>;
   /** Changes the choices of the preview. */
-  changeChoices(changes: Partial<ImportChoices>): void;
-  /** Returns what `confirmImport` would do with `preview`, and stores nothing. */
-  simulateImport(preview: ImportPreview): ImportResult;
+  changeChoices(changes: Partial<PreviewChoices>): void;
   /** Saves the previewed rows and starts the audit. After a failure the preview is intact. */
   confirmImport(): Promise<ChangeResult>;
   /** Drops the parsed passwords from memory, and the result of a read that is still running. */
@@ -48,6 +64,11 @@ export type ImportStore = StoreApi<ImportState>;
 /** A file that release 1 saved has Safari's columns, so only its name identifies it. */
 const OWN_FILE_NAME_PATTERN = /^Updated passwords \d{4}-\d\d-\d\d/;
 
+const DEFAULT_CHOICES: PreviewChoices = { ...DEFAULT_IMPORT_CHOICES, importsNoteLogins: false };
+
+/** The choices on which `ImportPreview.simulation` depends. */
+const SIMULATED_CHOICES = ['mode', 'removesIrreplaceable', 'importsNoteLogins'] as const;
+
 const UNREADABLE_FILE_STEP: ImportStep = { kind: 'refused', error: { kind: 'unreadableFile' } };
 
 export function createImportStore(
@@ -59,6 +80,22 @@ export function createImportStore(
     vaultStore,
   }: { auditStore: AuditStore; lockStore: LockStore; noticeStore: NoticeStore; vaultStore: VaultStore },
 ): ImportStore {
+  function simulateImport(
+    parsedExport: ParsedExport,
+    { mode, removesIrreplaceable, importsNoteLogins }: PreviewChoices,
+  ): ImportSimulation {
+    const { vault } = vaultStore.getState();
+    const importedExport = importsNoteLogins ? importLoginsFromNotes(parsedExport) : parsedExport;
+    const choices = { ...DEFAULT_IMPORT_CHOICES, mode, removesIrreplaceable };
+    const result = importExport(
+      vault,
+      importedExport,
+      choices,
+      createChangeContext({ clock, cryptoProvider }),
+    );
+    return { ...result, importedExport, storedCredentials: vault.credentials };
+  }
+
   async function readFile(file: PickedFile): Promise<ImportStep> {
     const sizeError = findFileSizeError(file.name, file.byteCount);
     if (sizeError) return { kind: 'refused', error: sizeError };

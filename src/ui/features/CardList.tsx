@@ -6,7 +6,7 @@ import { SCROLL_PROPS } from './Screen';
 
 interface Props<Item> {
   items: readonly Item[];
-  getKey: (item: Item) => string;
+  getKey: (item: Item, index: number) => string;
   renderRow: (item: Item) => ReactElement;
   header: ReactElement;
 }

@@ -12,7 +12,20 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type ImportRowGroup = 'skipped' | 'duplicate' | 'stale';
+/** The list behind a count of the import preview. */
+export type ImportListKind =
+  | 'added'
+  | 'changed'
+  | 'conflicting'
+  | 'outOfDate'
+  | 'duplicate'
+  | 'combined'
+  | 'skipped'
+  | 'missing'
+  | 'removed'
+  | 'retained'
+  | 'noteLogins'
+  | 'altered';
 
 /** The list behind a count. */
 export type CredentialListParams =
@@ -24,7 +37,7 @@ export type CredentialListParams =
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Import: undefined;
-  ImportRows: { group: ImportRowGroup };
+  ImportRows: { kind: ImportListKind };
   Audit: undefined;
   PlanSummary: undefined;
   Plan: { stage: Stage };

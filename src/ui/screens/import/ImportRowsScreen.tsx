@@ -1,45 +1,86 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import type { RowOutcome } from '../../../domain/import/importExport';
+import type { ImportPreview } from '../../../stores/importStore';
 import { Callout } from '../../components/Callout';
-import { ListRow } from '../../components/ListRow';
 import { CardList } from '../../features/CardList';
 import { StackHeader } from '../../features/Headers';
 import { Screen } from '../../features/Screen';
 import { useStores } from '../../hooks/useStores';
-import type { ImportRowGroup, StackScreenProps } from '../../navigation/routes';
-import { getGroupTitle, groupImportRows, type DescribedRow } from './importRowGroups';
+import type { ImportListKind, StackScreenProps } from '../../navigation/routes';
+import { describeList } from './listDescriptions';
+import { buildPreviewLists, chooseRowPassword } from './previewLists';
+import {
+  CredentialListRow,
+  ExportListRow,
+  OutcomeListRow,
+  PasswordChoiceRow,
+  SkippedListRow,
+} from './previewRows';
 
-const EXPLANATIONS: Record<ImportRowGroup, string> = {
-  skipped:
-    'These rows are left out. The numbers are the ones a spreadsheet shows, with the headings as a row.',
-  duplicate:
-    'These have the same site and username as another login, so Merge doesn’t add them again. A replaced password stays in the history.',
-  stale:
-    'You changed these passwords after your browser saved them. Merge keeps the newer ones. To update your browser, use Save updated passwords in Settings.',
-};
+function PreviewList({ kind, preview }: { kind: ImportListKind; preview: ImportPreview }): ReactElement {
+  const { changeChoices } = useStores().importStore.getState();
+  const { choices, parsedExport, simulation } = preview;
+  const lists = useMemo(() => buildPreviewLists(parsedExport, simulation), [parsedExport, simulation]);
+  const { title, explanation } = describeList(kind, lists, preview);
 
-function ImportRow({ row: { rowNumber, name, description } }: { row: DescribedRow }): ReactElement {
-  const rowLabel = `Row ${rowNumber}`;
-  return (
-    <ListRow
-      title={name ?? rowLabel}
-      subtitle={name === undefined ? description : `${rowLabel} · ${description}`}
-    />
-  );
+  function choosePassword(outcome: RowOutcome, isFileChosen: boolean): void {
+    changeChoices({
+      chosenRowNumbers: chooseRowPassword(
+        choices.chosenRowNumbers,
+        simulation.outcomes,
+        outcome,
+        isFileChosen,
+      ),
+    });
+  }
+
+  function renderList<Item>(items: Item[], renderRow: (item: Item) => ReactElement): ReactElement {
+    return (
+      <Screen header={<StackHeader title={title} />}>
+        <CardList
+          items={items}
+          // A row number is not unique, and the list never changes while it is open.
+          getKey={(_item, index) => String(index)}
+          header={<Callout tone="neutral" icon="info" message={explanation} />}
+          renderRow={renderRow}
+        />
+      </Screen>
+    );
+  }
+
+  switch (kind) {
+    case 'added':
+    case 'changed':
+    case 'duplicate':
+    case 'combined':
+      return renderList(lists[kind], (outcome) => <OutcomeListRow outcome={outcome} />);
+    case 'conflicting':
+    case 'outOfDate':
+      return renderList(lists[kind], (outcome) => (
+        <PasswordChoiceRow
+          outcome={outcome}
+          isFileChosen={choices.chosenRowNumbers.has(outcome.row.rowNumber)}
+          onChoose={(isFileChosen) => choosePassword(outcome, isFileChosen)}
+        />
+      ));
+    case 'skipped':
+      return renderList(lists[kind], (row) => <SkippedListRow row={row} />);
+    case 'missing':
+    case 'removed':
+    case 'retained':
+      return renderList(lists[kind], (credential) => <CredentialListRow credential={credential} />);
+    case 'noteLogins':
+    case 'altered':
+      return renderList(lists[kind], (row) => <ExportListRow row={row} />);
+  }
 }
 
 export function ImportRowsScreen({ route }: StackScreenProps<'ImportRows'>): ReactElement {
-  const { group } = route.params;
   const step = useStore(useStores().importStore, (state) => state.step);
-  const rows = step.kind === 'preview' ? groupImportRows(step)[group] : [];
-  return (
-    <Screen header={<StackHeader title={getGroupTitle(group, rows.length)} />}>
-      <CardList
-        items={rows}
-        getKey={({ rowNumber }) => String(rowNumber)}
-        header={<Callout tone="neutral" icon="info" message={EXPLANATIONS[group]} />}
-        renderRow={(row) => <ImportRow row={row} />}
-      />
-    </Screen>
+  return step.kind === 'preview' ? (
+    <PreviewList kind={route.params.kind} preview={step} />
+  ) : (
+    <Screen header={<StackHeader title="Import" />} />
   );
 }

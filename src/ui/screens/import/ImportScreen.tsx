@@ -27,7 +27,14 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
   }
 
   if (step.kind === 'preview')
-    return <PreviewStep preview={step} onImported={showAudit} onCancel={() => navigation.goBack()} />;
+    return (
+      <PreviewStep
+        preview={step}
+        onImported={showAudit}
+        onUndone={() => navigation.popTo('Tabs')}
+        onCancel={() => navigation.goBack()}
+      />
+    );
 
   const header = <StackHeader title="Import" />;
   if (step.kind === 'reading') {

@@ -1,46 +1,70 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { hasUnsavedPassword } from '../../../domain/credential/passwords';
-import type { ImportMode } from '../../../domain/vault/applyImport';
+import type { Credential } from '../../../domain/credential/credential';
+import { analyzeCredential } from '../../../domain/queue/analyzeCredential';
+import type { ImportPreview } from '../../../stores/importStore';
+import { Callout } from '../../components/Callout';
 import { RadioRow } from '../../components/ChoiceRows';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';
-import { UnsavedPasswordsWarning } from '../../features/UnsavedPasswordsWarning';
-import { formatCount } from '../../formatCount';
-import { useVaultState } from '../../hooks/useStores';
+import { formatCount, formatNumber } from '../../formatCount';
+import { useStores } from '../../hooks/useStores';
+
+const MAX_LISTED_NAMES = 3;
 
 interface Props {
-  onConfirm: (mode: ImportMode) => void;
+  preview: ImportPreview;
+  onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ReplaceAllSheet({ onConfirm, onCancel }: Props): ReactElement {
-  const credentials = useVaultState(({ vault }) => vault.credentials);
-  const [mode, setMode] = useState<ImportMode>('replaceSaved');
+/** Returns, for example, "Chase, PayPal, Verizon and 4 more". */
+function listNames(credentials: readonly Credential[]): string {
+  const names = credentials
+    .slice(0, MAX_LISTED_NAMES)
+    .map((credential) => analyzeCredential(credential).displayName);
+  const unlistedCount = credentials.length - names.length;
+  return names.join(', ') + (unlistedCount > 0 ? ` and ${formatNumber(unlistedCount)} more` : '');
+}
+
+export function ReplaceAllSheet({ preview: { choices, simulation }, ...handlers }: Props): ReactElement {
+  const { changeChoices } = useStores().importStore.getState();
+  const { irreplaceableCredentials, removedCredentials } = simulation;
+  const isOne = irreplaceableCredentials.length === 1;
   return (
     <ConfirmationSheet
-      title={`Replace ${formatCount(credentials.length, 'login')}?`}
-      message="The logins in this app, with their password history, make way for the ones in the file. This can’t be undone."
+      {...handlers}
+      title={
+        removedCredentials.length > 0
+          ? `Replace ${formatCount(removedCredentials.length, 'login')}?`
+          : 'Replace all logins?'
+      }
+      message="The logins in this app make way for the ones in the file. Their progress, edits and password history go with them."
       confirmLabel="Replace and check"
       isDestructive
-      onConfirm={() => onConfirm(mode)}
-      onCancel={onCancel}
     >
-      <UnsavedPasswordsWarning credentials={credentials} />
-      {credentials.some(hasUnsavedPassword) && (
-        <View role="radiogroup" aria-label="Logins with new passwords">
-          <RadioRow
-            title="Keep those logins"
-            subtitle="Replace only the rest"
-            isChecked={mode === 'replaceSaved'}
-            onPress={() => setMode('replaceSaved')}
+      {irreplaceableCredentials.length > 0 && (
+        <>
+          <Callout
+            tone={choices.removesIrreplaceable ? 'danger' : 'warning'}
+            icon="alert"
+            title={`${formatCount(irreplaceableCredentials.length, 'login has a password', 'logins have passwords')} made here that this file lacks`}
+            message={`${listNames(irreplaceableCredentials)}. Removing ${isOne ? 'it' : 'them'} could lock you out.`}
           />
-          <RadioRow
-            title="Remove them too"
-            subtitle="Their new passwords are gone for good"
-            isChecked={mode === 'replaceAll'}
-            onPress={() => setMode('replaceAll')}
-          />
-        </View>
+          <View role="radiogroup" aria-label="Logins with passwords made here">
+            <RadioRow
+              title={isOne ? 'Keep that login' : 'Keep those logins'}
+              subtitle="Replace only the rest"
+              isChecked={!choices.removesIrreplaceable}
+              onPress={() => changeChoices({ removesIrreplaceable: false })}
+            />
+            <RadioRow
+              title={isOne ? 'Remove it too' : 'Remove them too'}
+              subtitle="The passwords made here are deleted"
+              isChecked={choices.removesIrreplaceable}
+              onPress={() => changeChoices({ removesIrreplaceable: true })}
+            />
+          </View>
+        </>
       )}
     </ConfirmationSheet>
   );
