@@ -112,7 +112,8 @@ export function createImportStore(
       fileName: file.name,
       fileUri: file.uri,
       parsedExport,
-      choices: DEFAULT_IMPORT_CHOICES,
+      choices: DEFAULT_CHOICES,
+      simulation: simulateImport(parsedExport, DEFAULT_CHOICES),
     };
   }
 
@@ -138,6 +139,8 @@ export function createImportStore(
           }
           const readingStep: ImportStep = { kind: 'reading' };
           advanceStep(choosingStep, readingStep);
+          // An Undo during the preview would change the credentials that it describes.
+          noticeStore.getState().clearNotices();
           advanceStep(readingStep, await readFile(result.file));
         } finally {
           await get().deleteTemporaryFiles();
@@ -145,17 +148,13 @@ export function createImportStore(
       },
 
       changeChoices(changes) {
-        const { step } = get();
-        if (step.kind === 'preview') set({ step: { ...step, choices: { ...step.choices, ...changes } } });
+        const { step, saveState } = get();
+        if (step.kind !== 'preview' || saveState === 'saving') return;
+        const choices = { ...step.choices, ...changes };
+        const isSimulationCurrent = SIMULATED_CHOICES.every((name) => choices[name] === step.choices[name]);
+        const simulation = isSimulationCurrent ? step.simulation : simulateImport(step.parsedExport, choices);
+        set({ step: { ...step, choices, simulation } });
       },
-
-      simulateImport: ({ parsedExport, choices }) =>
-        importExport(
-          vaultStore.getState().vault,
-          parsedExport,
-          choices,
-          createChangeContext({ clock, cryptoProvider }),
-        ),
 
       async confirmImport() {
         const { step, saveState } = get();
@@ -166,7 +165,7 @@ export function createImportStore(
         const { hasScreenLock } = lockStore.getState();
         const result = await vaultStore.getState().updateVaultWithUndo(
           (vault, context) => ({
-            ...importExport(vault, step.parsedExport, step.choices, context).vault,
+            ...importExport(vault, step.simulation.importedExport, step.choices, context).vault,
             isLockEnabled: vault.isLockEnabled ?? (hasScreenLock ? true : null),
             plaintextFiles: addPlaintextFile(vault.plaintextFiles, {
               kind: 'imported',
