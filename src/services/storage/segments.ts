@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { compareText } from '../../domain/compareText';
-import { type Vault, vaultSchema } from '../../domain/vault/vault';
+import { EMPTY_VAULT, type Vault, vaultSchema } from '../../domain/vault/vault';
 
 /** The values of each segment by segment name. A segment is the unit of encryption and of rewriting. */
 export type Segments = ReadonlyMap<string, readonly unknown[]>;
 
-const SETTINGS_SEGMENT_NAME = 'settings';
+/** Each top-level field other than the two lists is a segment, named with this prefix. */
+const SETTING_PREFIX = 'setting.';
 
 /** A reader does not depend on these counts. They are prime so that a short hash spreads evenly. */
 const BUCKET_COUNTS = { credentials: 61, events: 13 } as const;
@@ -20,7 +21,7 @@ const settingsSchema = v.omit(vaultSchema, ['credentials', 'events']);
 /** Splits `vault` so that a change to one credential or event affects one segment. Omits empty buckets. */
 export function splitVault(vault: Vault): Segments {
   return new Map<string, readonly unknown[]>([
-    [SETTINGS_SEGMENT_NAME, listSettings(vault)],
+    ...splitSettings(vault),
     ...splitList('credentials', vault.credentials),
     ...splitList('events', vault.events),
   ]);
@@ -31,27 +32,30 @@ export function splitVault(vault: Vault): Segments {
  * returned segments hold the same objects as the vault. Throws a `ValiError` when a value is invalid.
  */
 export function parseSegments(storedSegments: Segments): { vault: Vault; segments: Segments } {
-  const [generatorSettings, generatorHistory, isLockEnabled, clipboardDeadline] =
-    storedSegments.get(SETTINGS_SEGMENT_NAME) ?? [];
+  const settings = [...storedSegments]
+    .filter(([name]) => name.startsWith(SETTING_PREFIX))
+    .map(([name, [value]]) => [name.slice(SETTING_PREFIX.length), value]);
   const credentialSegments = parseList('credentials', vaultSchema.entries.credentials, storedSegments);
   const eventSegments = parseList('events', vaultSchema.entries.events, storedSegments);
   const vault: Vault = {
-    ...v.parse(settingsSchema, { generatorSettings, generatorHistory, isLockEnabled, clipboardDeadline }),
+    ...v.parse(settingsSchema, { ...EMPTY_VAULT, ...Object.fromEntries(settings) }),
     credentials: credentialSegments.flatMap(([, credentials]) => credentials),
     events: eventSegments
       .flatMap(([, events]) => events)
       .sort((left, right) => compareText(left.occurredAt, right.occurredAt)),
   };
   const segments = new Map<string, readonly unknown[]>([
-    [SETTINGS_SEGMENT_NAME, listSettings(vault)],
+    ...splitSettings(vault),
     ...credentialSegments,
     ...eventSegments,
   ]);
   return { vault, segments };
 }
 
-function listSettings(vault: Vault): unknown[] {
-  return [vault.generatorSettings, vault.generatorHistory, vault.isLockEnabled, vault.clipboardDeadline];
+function splitSettings(vault: Vault): [string, unknown[]][] {
+  return Object.entries<unknown>(vault)
+    .filter(([name, value]) => !(name in BUCKET_COUNTS) && value !== undefined)
+    .map(([name, value]) => [`${SETTING_PREFIX}${name}`, [value]]);
 }
 
 function splitList(listName: ListName, items: readonly { id: string }[]): [string, unknown[]][] {
