@@ -1,163 +1,250 @@
 import '../../test/stores/mockDictionary';
 import {
   buildLogin,
+  chooseCsv,
+  copyNewPassword,
+  formatLogins,
   getCredential,
-  getUndo,
+  getItem,
   getVault,
-  groupLogins,
   importLogins,
   refreshPassword,
   restartApp,
   setUpApp,
+  showNewPassword,
+  undoChange,
   waitUntilIdle,
 } from '../../test/stores/testApp';
+import { applyBreachResults } from '../domain/audit/checkResults';
+import { isRefreshUnfinished, listPasswords } from '../domain/credential/passwords';
+import { getSavedLoginKey } from '../domain/credential/savedLogins';
 
-const LOGINS = [buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'Summer2024')];
-const HEALTHY_LOGIN = buildLogin('Mail', 'tK7$wq2Rm#xH9vLe');
+const STRONG_PASSWORD = 'tK7$wq2Rm#xH9vLe';
+const BANK = buildLogin('Bank', 'Summer2024');
+const MOBILE_BANK = buildLogin('Mobile', 'Summer2024');
+const SHOP = buildLogin('Shop', STRONG_PASSWORD);
+
+const getId = (app, name) => getCredential(app, name).id;
+const combineBanks = (app) =>
+  app.credentialActions.confirmAccount(getId(app, 'Bank'), [getId(app, 'Mobile')]);
+
+function getStoredState(app) {
+  const { credentials, events } = getVault(app);
+  return { credentials: [...credentials].sort((left, right) => (left.id < right.id ? -1 : 1)), events };
+}
+
+function recordBreach(app, password) {
+  return app.vaultStore.getState().updateVault((vault) => ({
+    ...vault,
+    credentials: applyBreachResults(
+      vault.credentials,
+      [{ password, kind: 'checked', count: 52 }],
+      '2028-01-01T00:00:00.000Z',
+    ),
+  }));
+}
 
 describe.each([
-  ['skipCredential', [{ status: 'skipped' }], [{ action: 'skipped' }]],
-  ['keepCredential', [{ status: 'done', isKept: true, password: 'Summer2024' }], []],
-  ['deleteCredential', [], [{ action: 'deleted' }]],
-] as const)('%s', (actionName, credentials, events) => {
-  it('stores its change and its events', async () => {
-    const app = await setUpApp([LOGINS[0]]);
+  ['skip', (app, item) => app.credentialActions.skipCredentials([item])],
+  ['keep', (app, item) => app.credentialActions.keepCredential(item)],
+  ['keep strong', (app) => app.credentialActions.keepStrongCredentials()],
+  [
+    'set aside',
+    (app, { credential }) => app.credentialActions.setCredentialsAside([credential.id], 'siteGone'),
+  ],
+  ['mark as key', (app, { credential }) => app.credentialActions.setImportance([credential.id], 'key')],
+  ['delete', (app, { credential }) => app.credentialActions.deleteCredentials([credential.id])],
+  [
+    'combine',
+    (app, { credential }, otherId) => app.credentialActions.confirmAccount(credential.id, [otherId]),
+  ],
+])('the action %s', (_name, runAction) => {
+  async function setUpAction() {
+    const app = await setUpApp([BANK, MOBILE_BANK, SHOP]);
+    const actionArguments = [app, getItem(app, 'Bank'), getId(app, 'Mobile')];
+    return { app, stateBefore: getStoredState(app), performAction: () => runAction(...actionArguments) };
+  }
 
-    await app.credentialActions[actionName](getCredential(app, 'Bank'));
+  it('survives a restart', async () => {
+    const { app, performAction } = await setUpAction();
+    await performAction();
 
-    expect(getVault(await restartApp(app))).toMatchObject({ credentials, events });
+    expect(getStoredState(await restartApp(app))).toEqual(getStoredState(app));
   });
 
-  it('can be undone after a double tap', async () => {
-    const app = await setUpApp([LOGINS[0]]);
-    const vault = getVault(app);
-    await Promise.all([
-      app.credentialActions[actionName](vault.credentials[0]),
-      app.credentialActions[actionName](vault.credentials[0]),
+  it('changes nothing when it is repeated', async () => {
+    const { performAction } = await setUpAction();
+
+    expect(await Promise.all([performAction(), performAction()])).toMatchObject([
+      { kind: 'saved' },
+      { kind: 'unchanged' },
     ]);
-
-    await getUndo(app)();
-
-    expect(getVault(app)).toEqual(vault);
   });
 
-  it('is undone once by a double tap on Undo', async () => {
-    const app = await setUpApp([LOGINS[0]]);
-    const vault = getVault(app);
-    await app.credentialActions[actionName](vault.credentials[0]);
-    const undo = getUndo(app);
+  it('is reverted by its undo, with its events', async () => {
+    const { app, stateBefore, performAction } = await setUpAction();
 
-    await Promise.all([undo(), undo()]);
+    await undoChange(await performAction());
 
-    expect(getVault(app)).toEqual(vault);
+    expect(getStoredState(app)).toEqual(stateBefore);
+  });
+
+  it('changes nothing when the save fails', async () => {
+    const { app, stateBefore, performAction } = await setUpAction();
+    app.adapters.storage.failWrites();
+
+    expect([await performAction(), getStoredState(app)]).toEqual([{ kind: 'failed' }, stateBefore]);
   });
 });
 
-describe('a refreshed entry', () => {
-  it.each(['skipCredential', 'keepCredential'] as const)('is unchanged by %s', async (actionName) => {
-    const app = await setUpApp(LOGINS);
-    await refreshPassword(app, 'Bank');
+describe('keeping', () => {
+  it('accepts the risks that are known', async () => {
+    const app = await setUpApp([BANK, MOBILE_BANK]);
 
-    await app.credentialActions[actionName](getCredential(app, 'Bank'));
+    await app.credentialActions.keepCredential(getItem(app, 'Bank'));
 
-    expect(getCredential(app, 'Bank')).toMatchObject({ status: 'done', isKept: false });
+    expect(getItem(app, 'Bank').status).toBe('done');
   });
 
-  it('returns to to-do when it is reopened', async () => {
-    const app = await setUpApp(LOGINS);
+  it('does not accept a breach that is found after the tap', async () => {
+    const app = await setUpApp([SHOP]);
+    const item = getItem(app, 'Shop');
+
+    await Promise.all([recordBreach(app, STRONG_PASSWORD), app.credentialActions.keepCredential(item)]);
+
+    expect(getItem(app, 'Shop').reopeningRisks).toEqual(['breached']);
+  });
+
+  it('leaves a strong credential with a copied password in mid-refresh', async () => {
+    const app = await setUpApp([SHOP]);
+    await copyNewPassword(app, 'Shop');
+
+    await app.credentialActions.keepStrongCredentials();
+
+    expect(isRefreshUnfinished(getCredential(app, 'Shop'))).toBe(true);
+  });
+});
+
+it('does not skip a refreshed credential', async () => {
+  const app = await setUpApp([BANK]);
+  await refreshPassword(app, 'Bank');
+
+  expect(await app.credentialActions.skipCredentials([getItem(app, 'Bank')])).toEqual({ kind: 'unchanged' });
+});
+
+it('moves an edited saved login to its own credential when it is another account', async () => {
+  const app = await setUpApp([BANK, MOBILE_BANK]);
+  await combineBanks(app);
+  const { id, savedLogins } = getCredential(app, 'Bank');
+
+  await app.credentialActions.editSavedLogin(
+    id,
+    getSavedLoginKey(savedLogins[1]),
+    { name: 'Club', url: ' club.example ', username: 'kim' },
+    { isOtherAccount: true },
+  );
+
+  expect(getItem(app, 'Club').credential.savedLogins).toMatchObject([
+    { url: MOBILE_BANK.url, edit: { url: 'club.example', host: 'club.example' } },
+  ]);
+});
+
+describe('an undo', () => {
+  it('does not hide a breach that was found since a reopening', async () => {
+    const app = await setUpApp([BANK]);
     const password = await refreshPassword(app, 'Bank');
+    const reopening = await app.credentialActions.reopenCredential(getId(app, 'Bank'));
+    await recordBreach(app, password);
 
-    await app.credentialActions.reopenCredential(getCredential(app, 'Bank'));
+    await undoChange(reopening);
 
-    expect(getCredential(app, 'Bank')).toMatchObject({ status: 'todo', password });
+    expect(getItem(app, 'Bank')).toMatchObject({ status: 'todo', reopeningRisks: ['breached'] });
   });
 
-  it('leaves its event when it is deleted', async () => {
-    const app = await setUpApp(LOGINS);
-    await refreshPassword(app, 'Bank');
+  it('does not hide a breach that was found since a deletion', async () => {
+    const app = await setUpApp([BANK, MOBILE_BANK]);
+    const deletion = await app.credentialActions.deleteCredentials([getId(app, 'Bank')]);
+    await recordBreach(app, BANK.password);
 
-    await app.credentialActions.deleteCredential(getCredential(app, 'Bank'));
+    await undoChange(deletion);
 
-    expect(getVault(app).events).toMatchObject([{ action: 'updated' }, { action: 'deleted' }]);
-  });
-});
-
-describe('keepHealthyCredentials', () => {
-  it('keeps only the entries with no finding', async () => {
-    const app = await setUpApp([...LOGINS, HEALTHY_LOGIN]);
-
-    await app.credentialActions.keepHealthyCredentials();
-
-    expect(getVault(app).credentials.filter(({ isKept }) => isKept)).toMatchObject([{ name: 'Mail' }]);
-    expect(app.noticeStore.getState().notice?.message).toBe('1 healthy password kept');
+    expect(getItem(app, 'Bank').findings.breachCount).toBe(52);
   });
 
-  it('does not keep an unchecked entry', async () => {
-    const app = await setUpApp();
-    app.adapters.networkMonitor.setOnline(false);
-    await importLogins(app, [HEALTHY_LOGIN]);
+  it('of a deletion leaves one credential when a merge has added the login again', async () => {
+    const app = await setUpApp([BANK]);
+    const password = await refreshPassword(app, 'Bank');
+    const deletion = await app.credentialActions.deleteCredentials([getId(app, 'Bank')]);
+    await chooseCsv(app, formatLogins([BANK]));
+    await app.importStore.getState().confirmImport();
 
-    await app.credentialActions.keepHealthyCredentials();
+    await undoChange(deletion);
 
-    expect(getCredential(app, 'Mail').status).toBe('todo');
+    expect(getVault(app).credentials.map(listPasswords)).toEqual([[password, BANK.password]]);
   });
-});
 
-describe('restorePassword', () => {
-  it('exchanges the current password with one from the history and checks it', async () => {
-    const app = await setUpApp(LOGINS);
-    const newPassword = await refreshPassword(app, 'Bank');
+  it('of Mark as Updated leaves the marked password pending and copied', async () => {
+    const app = await setUpApp([BANK]);
+    const { value } = await showNewPassword(app, 'Bank');
 
-    await app.credentialActions.restorePassword(getCredential(app, 'Bank').id, 'Summer2024');
-    await waitUntilIdle();
+    await undoChange(await app.refreshActions.markAsUpdated(getId(app, 'Bank'), value));
 
     expect(getCredential(app, 'Bank')).toMatchObject({
-      password: 'Summer2024',
-      history: [{ password: newPassword }],
-      status: 'todo',
-      breachState: 'checked',
+      password: BANK.password,
+      pendingPassword: { value, isCopied: true },
+      history: [],
     });
   });
 
-  it('reopens a kept entry whose password becomes reused', async () => {
-    const app = await setUpApp(LOGINS);
-    await refreshPassword(app, 'Bank');
-    await app.credentialActions.keepCredential(getCredential(app, 'Shop'));
+  it('of Mark as Updated retains a password that was entered for it', async () => {
+    const app = await setUpApp([BANK]);
 
-    await app.credentialActions.restorePassword(getCredential(app, 'Bank').id, 'Summer2024');
+    await undoChange(await app.refreshActions.markAsUpdated(getId(app, 'Bank'), 'entered'));
 
-    expect(getCredential(app, 'Shop')).toMatchObject({ status: 'todo', isKept: false });
-  });
-});
-
-describe('an account group', () => {
-  it('is not reuse', async () => {
-    const app = await setUpApp(LOGINS);
-
-    await groupLogins(app, 'Bank', 'Shop');
-
-    expect(app.vaultStore.getState().summary.openFindingCounts.reused).toBe(0);
+    expect(getCredential(app, 'Bank').history).toMatchObject([{ password: 'entered', kind: 'candidate' }]);
   });
 
-  it('reopens its done members when they are separated', async () => {
-    const app = await setUpApp(LOGINS);
-    await groupLogins(app, 'Bank', 'Shop');
-    await refreshPassword(app, 'Bank');
+  it('of a combination gives each credential its own pending password back', async () => {
+    const app = await setUpApp([BANK, MOBILE_BANK]);
+    await showNewPassword(app, 'Bank');
+    await copyNewPassword(app, 'Mobile');
+    const stateBefore = getStoredState(app);
 
-    await app.credentialActions.separateCredential(getCredential(app, 'Shop').id);
+    await undoChange(await combineBanks(app));
 
-    expect(app.vaultStore.getState().summary.todoCount).toBe(2);
+    expect(getStoredState(app)).toEqual(stateBefore);
   });
 
-  it('dissolves when an undo brings back a member with another password', async () => {
-    const app = await setUpApp(LOGINS);
-    await groupLogins(app, 'Bank', 'Shop');
+  it('of a separation retains the password that the separated credential has copied', async () => {
+    const app = await setUpApp([BANK, MOBILE_BANK]);
+    await combineBanks(app);
+    const { id, savedLogins } = getCredential(app, 'Bank');
+    const separation = await app.credentialActions.separateSavedLogin(id, getSavedLoginKey(savedLogins[1]));
+    const pendingPassword = await copyNewPassword(app, 'Mobile');
+
+    await undoChange(separation);
+
+    expect(getVault(app).credentials).toMatchObject([{ pendingPassword, savedLogins }]);
+  });
+
+  it('of Replace all brings back the removed credentials', async () => {
+    const app = await setUpApp([BANK, MOBILE_BANK]);
     await refreshPassword(app, 'Bank');
-    await app.credentialActions.deleteCredential(getCredential(app, 'Shop'));
-    await app.credentialActions.restorePassword(getCredential(app, 'Bank').id, 'Summer2024');
+    const stateBefore = getStoredState(app);
 
-    await getUndo(app)();
+    await undoChange(await importLogins(app, [BANK, SHOP], { mode: 'replace', removesIrreplaceable: true }));
 
-    expect(getVault(app).credentials).toMatchObject([{ accountGroupId: null }, { accountGroupId: null }]);
+    expect(getStoredState(app)).toEqual(stateBefore);
+  });
+
+  it('changes nothing once the credential has another password', async () => {
+    const app = await setUpApp([BANK]);
+    const skip = await app.credentialActions.skipCredentials([getItem(app, 'Bank')]);
+    await refreshPassword(app, 'Bank');
+    await waitUntilIdle();
+
+    await undoChange(skip);
+
+    expect(getItem(app, 'Bank').status).toBe('done');
   });
 });

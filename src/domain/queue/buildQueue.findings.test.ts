@@ -1,13 +1,15 @@
-import { buildCredential } from '../../../test/fixtures/buildCredential';
-import type { Credential } from '../credential/credential';
-import { analyzeCredential } from './credentialAnalysis';
-import type { Findings } from './findings';
-import { createFindingsResolver } from './findingsResolver';
+import {
+  buildCredential,
+  REFRESHED_STATUS,
+  type CredentialOverrides,
+} from '../../../test/fixtures/buildCredential';
+import type { Findings } from '../audit/findings';
+import { buildQueue, findQueueItem } from './buildQueue';
 
-function resolveAll(...overrides: Partial<Credential>[]): Findings[] {
-  const entries = overrides.map(buildCredential).map((credential) => analyzeCredential(credential));
-  const resolveFindings = createFindingsResolver(entries);
-  return entries.map((entry) => resolveFindings(entry));
+function listFindings(...overrides: CredentialOverrides[]): Findings[] {
+  const credentials = overrides.map(buildCredential);
+  const queue = buildQueue(credentials);
+  return credentials.map(({ id }) => findQueueItem(queue, id)!.findings);
 }
 
 describe('reusedCount', () => {
@@ -16,16 +18,9 @@ describe('reusedCount', () => {
   it.each([
     ['identical passwords', [{ password }, { password }, { password }], [2, 2, 2]],
     ['passwords that differ in case', [{ password }, { password: 'summer2024' }], [0, 0]],
-    ['a done entry', [{ password }, { password, status: 'done' }], [1, 1]],
-    ['one account group', Array(2).fill({ password, accountGroupId: 'a' }), [0, 0]],
-    [
-      'a group and another entry',
-      [...Array(2).fill({ password, accountGroupId: 'a' }), { password }],
-      [1, 1, 2],
-    ],
-    ['two groups', ['a', 'b'].map((accountGroupId) => ({ password, accountGroupId })), [1, 1]],
+    ['a done credential', [{ password }, { password, status: REFRESHED_STATUS }], [1, 1]],
   ])('counts the other credentials among %s', (_description, overrides, expected) => {
-    expect(resolveAll(...overrides).map(({ reusedCount }) => reusedCount)).toEqual(expected);
+    expect(listFindings(...overrides).map(({ reusedCount }) => reusedCount)).toEqual(expected);
   });
 });
 
@@ -41,7 +36,7 @@ describe('guessableReason', () => {
     [{ password: 'x9!jo.li88#Qz', username: 'jo.li88' }, 'containsUsername'],
     [{ password: 'x9!5550142#Qzw', username: '5550142' }, 'containsUsername'],
   ])('of %j is %s', (overrides, guessableReason) => {
-    expect(resolveAll(overrides)).toMatchObject([{ guessable: true, guessableReason }]);
+    expect(listFindings(overrides)).toMatchObject([{ guessable: true, guessableReason }]);
   });
 
   it.each([
@@ -54,7 +49,7 @@ describe('guessableReason', () => {
     ['a site name in a passphrase', { password: 'abacus-zebra-cactus-able-ability', name: 'Zebra' }],
     ['fields of a megabyte', { password: 'x1'.repeat(500_000), name: 'é'.repeat(500_000) }],
   ])('is null for %s', (_description, overrides) => {
-    expect(resolveAll(overrides)).toMatchObject([{ guessable: false, guessableReason: null }]);
+    expect(listFindings(overrides)).toMatchObject([{ guessable: false, guessableReason: null }]);
   });
 });
 
@@ -66,19 +61,15 @@ describe('a shared base word', () => {
     ['another case and substitutions', { password: 'zx0rbl1q2020!' }],
     ['a weak variant', { password: 'zxorbliq' }],
   ])('is found in a password with %s', (_description, other) => {
-    expect(resolveAll({ password }, other)[0].guessableReason).toBe('sharedBaseWord');
+    expect(listFindings({ password }, other)[0].guessableReason).toBe('sharedBaseWord');
   });
 
   it.each([
     ['the identical password', [{ password }, { password }]],
     ['another word', [{ password }, { password: 'Zxorblax2019!' }]],
-    [
-      'the same account group',
-      [password, 'Zxorbliq2020!'].map((value) => ({ password: value, accountGroupId: 'a' })),
-    ],
     ['a stem of three letters', [{ password: 'Zxq#8302716495' }, { password: 'Zxq!5946172038' }]],
     ['a weak password', [{ password: 'zxorbliq' }, { password }]],
   ])('is not reported for %s', (_description, overrides) => {
-    expect(resolveAll(...overrides)[0].guessableReason).toBeNull();
+    expect(listFindings(...overrides)[0].guessableReason).toBeNull();
   });
 });
