@@ -16,6 +16,12 @@ const clipboardDeadlineSchema = v.object({
   copiedAt: v.fallback(v.number(), 0),
 });
 
+/** For each suggestion of the queue that the user has dismissed, the ISO 8601 time of the last dismissal. */
+const suggestionDismissalsSchema = v.record(
+  v.picklist(['savePasswords', 'deleteExport', 'checkOverdue', 'keepStrong']),
+  v.string(),
+);
+
 /**
  * Everything that the app stores. A change to this schema needs a new format version and a migration.
  * Every number has a fallback: JSON stores a non-finite one as null, which would make the vault unreadable.
@@ -32,6 +38,7 @@ export const vaultSchema = v.object({
   clipboardDeadline: v.nullable(clipboardDeadlineSchema),
   /** Newest first. */
   plaintextFiles: v.optional(v.array(plaintextFileSchema), []),
+  suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
 });
 
 export type Vault = v.InferOutput<typeof vaultSchema>;
@@ -45,6 +52,7 @@ export const EMPTY_VAULT: Vault = {
   isLockEnabled: null,
   clipboardDeadline: null,
   plaintextFiles: [],
+  suggestionDismissals: {},
 };
 
 /** The time and the identifier source of one change, passed in so that domain functions stay pure. */
