@@ -11,6 +11,9 @@ import { GeneratorScreen } from '../screens/generator/GeneratorScreen';
 import { GeneratorSettingsScreen } from '../screens/generator/GeneratorSettingsScreen';
 import { ImportRowsScreen } from '../screens/import/ImportRowsScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { MilestoneScreen } from '../screens/plan/MilestoneScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { PlanSummaryScreen } from '../screens/plan/PlanSummaryScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { RefreshScreen } from '../screens/refresh/RefreshScreen';
@@ -49,6 +52,9 @@ export function Navigator(): ReactElement {
           component={AuditScreen}
           options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         />
+        <Stack.Screen name="PlanSummary" component={PlanSummaryScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="Milestone" component={MilestoneScreen} />
         <Stack.Screen name="Refresh" component={RefreshScreen} />
         {/* From iOS 26 the back swipe starts anywhere by default, and would take the drag of a slider. */}
         <Stack.Screen
