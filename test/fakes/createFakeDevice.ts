@@ -43,7 +43,7 @@ export function createFakeDevice(platform: FakePlatform, cryptoProvider: CryptoP
   const clock = createFakeClock();
   const adapters: FakeAdapters = {
     appLifecycle,
-    authenticator: createFakeAuthenticator(),
+    authenticator: createFakeAuthenticator(appLifecycle.isInBackground),
     breachSource: createFakeBreachSource(),
     clipboard: createFakeClipboard({ platform, clock, appLifecycle }),
     clock,

@@ -5,6 +5,7 @@ export interface FakeAppLifecycle extends AppLifecycle {
   emit(event: LifecycleEvent): void;
   /** Returns false from a `background` event until the next `focus` event. */
   hasFocus(): boolean;
+  isInBackground(): boolean;
   getListenerCount(): number;
   /** Drops every listener and restores focus, as a new process does. */
   reset(): void;
@@ -13,6 +14,7 @@ export interface FakeAppLifecycle extends AppLifecycle {
 export function createFakeAppLifecycle(): FakeAppLifecycle {
   const listeners = new Set<(event: LifecycleEvent) => void>();
   let hasFocus = true;
+  let isInBackground = false;
 
   return {
     subscribe(listener) {
@@ -23,13 +25,16 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
     },
     emit(event) {
       if (event !== 'foreground') hasFocus = event === 'focus';
+      if (event !== 'focus') isInBackground = event === 'background';
       Array.from(listeners).forEach((listener) => listener(event));
     },
     hasFocus: () => hasFocus,
+    isInBackground: () => isInBackground,
     getListenerCount: () => listeners.size,
     reset() {
       listeners.clear();
       hasFocus = true;
+      isInBackground = false;
     },
   };
 }

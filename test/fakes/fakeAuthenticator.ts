@@ -10,7 +10,8 @@ export interface FakeAuthenticator extends Authenticator {
   getPromptMessages(): string[];
 }
 
-export function createFakeAuthenticator(): FakeAuthenticator {
+/** As on Android, a prompt that starts while `isInBackground` is true is not shown and never settles. */
+export function createFakeAuthenticator(isInBackground: () => boolean = () => false): FakeAuthenticator {
   const promptMessages: string[] = [];
   let isScreenLockSet = true;
   let promptResult: PromptResult = 'succeeded';
@@ -19,6 +20,7 @@ export function createFakeAuthenticator(): FakeAuthenticator {
     hasScreenLock: async () => isScreenLockSet,
     async authenticate(promptMessage) {
       if (!isScreenLockSet) return 'unavailable';
+      if (isInBackground()) return new Promise(() => undefined);
       promptMessages.push(promptMessage);
       return promptResult;
     },
