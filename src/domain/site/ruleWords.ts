@@ -25,9 +25,9 @@ export const EVERYDAY_GOVERNMENT_PATTERN =
 export const BANK_WORD_PATTERN =
   /(?:bank|banking|bancorp|banque|creditunion|fcu|[a-z]{4}cu|buildingsociety|sparkasse|ginko|shinkin)$|^(?:banc[ao](?!de|dat)|banque(?!t)|sparkasse|kreissparkasse|stadtsparkasse|volksbank|raiffeisen|cajarural)|^(?:sparda|spk|ksk|voba|raiba)$/;
 
-/** Compounds and place names that end in "bank". It is tested on a name without its hyphens. */
+/** Compounds, place names and other businesses with "bank" in the name. It is tested on a name without its hyphens. */
 export const NON_FINANCIAL_BANK_PATTERN =
-  /(?:food|bur|blood|data|daten|seed|milk|baby|time|tool|job|test|question|word|image|photo|foto|sound|music|beeld|kennis|voedsel|vacature|power|piggy|click|river|south|west|left|clyde|sand|fair|brain|gene?|drug|bio|eye|sperm|book|idea|memory|knowledge|resource|energy|furniture|diaper|hygiene|world|werk|recht|spiel|code|name|talent|spank)bank|banquealimentaire|banc[ao](?:de|aliment)/;
+  /(?:food|bur|blood|data|daten|seed|milk|baby|time|tool|job|test|question|word|image|photo|foto|sound|music|beeld|kennis|voedsel|vacature|power|piggy|click|river|south|west|left|clyde|sand|fair|brain|gene?|drug|bio|eye|sperm|book|idea|memory|knowledge|resource|energy|furniture|diaper|hygiene|world|werk|recht|spiel|code|name|talent|spank|garten|sitz|eck|fenster|hantel|sonnen)bank|banquealimentaire|banquedimages|banc[ao](?:de|aliment)|bank(?:shop|store|forum|blog|jobs|news)/;
 
 /** Words that a look-alike domain adds, with a hyphen, to the name that it imitates. */
 export const LURE_WORDS = createWordSet(

@@ -47,6 +47,8 @@ describe('inferCategory', () => {
 
   it.each([
     'foodbank.org',
+    'gartenbank-shop.de',
+    'tipps-bank-forum.de',
     'city-food-bank.org',
     'burbank.com',
     'visitburbank.com',

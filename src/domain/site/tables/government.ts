@@ -15,6 +15,7 @@ export const GOVERNMENT_SERVICES: readonly ServiceRow[] = [
   ['California Franchise Tax Board', 'ftb.ca.gov'],
   ['NY.gov ID', 'my.ny.gov'],
 
+  ['RITA', 'ritaohio.com'],
   // United Kingdom
   ['Government Gateway', 'access.service.gov.uk gateway.gov.uk'],
   ['HMRC', 'tax.service.gov.uk hmrc.gov.uk app:uk.gov.hmrc.ptcalc'],
@@ -30,6 +31,10 @@ export const GOVERNMENT_SERVICES: readonly ServiceRow[] = [
   ['Revenu Québec', 'revenuquebec.ca'],
   ['NSLSC', 'csnpe-nslsc.canada.ca'],
 
+  ['ICBC', 'icbc.com'],
+  ['WorkSafeBC', 'worksafebc.com'],
+  ['WSIB', 'wsib.ca'],
+  ['StudentAid BC', 'studentaidbc.ca'],
   // Australia
   ['ATO', 'ato.gov.au'],
   ['Services Australia', 'servicesaustralia.gov.au centrelink.gov.au'],
@@ -67,6 +72,9 @@ export const GOVERNMENT_SERVICES: readonly ServiceRow[] = [
   ['Mon Compte Formation', 'moncompteformation.gouv.fr'],
   ['MSA', 'msa.fr'],
 
+  ['Mes services étudiant', 'etudiant.gouv.fr'],
+  ['Ircantec', 'ircantec.retraites.fr'],
+  ['net-entreprises', 'net-entreprises.fr'],
   // Spain
   ['Agencia Tributaria', 'agenciatributaria.gob.es agenciatributaria.es'],
   ['Seguridad Social', 'seg-social.es seg-social.gob.es'],

@@ -53,6 +53,7 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['chatr', 'chatrwireless.com'],
   ['SaskTel', 'sasktel.com'],
 
+  ['Eastlink', 'eastlink.ca'],
   // Australia
   ['Telstra', 'telstra.com.au telstra.com'],
   ['Optus', 'optus.com.au optusnet.com.au'],
@@ -61,6 +62,10 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['Boost Mobile Australia', 'boost.com.au'],
   ['ALDI Mobile', 'aldimobile.com.au'],
 
+  ['Aussie Broadband', 'aussiebroadband.com.au'],
+  ['Dodo', 'dodo.com dodo.com.au'],
+  ['felix', 'felixmobile.com.au'],
+  ['Kogan Mobile', 'koganmobile.com.au'],
   // India
   ['Jio', 'jio.com app:com.jio.myjio', 'jio'],
   ['Airtel', 'airtel.in app:com.myairtelapp', 'airtel'],
@@ -85,6 +90,9 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['La Poste Mobile', 'lapostemobile.fr'],
   ['Prixtel', 'prixtel.com'],
 
+  ['NRJ Mobile', 'nrjmobile.fr'],
+  ['Coriolis', 'coriolis.com'],
+  ['Syma', 'symamobile.com'],
   // Spain
   ['Movistar', 'movistar.es', 'movistar'],
   ['Orange España', 'orange.es', 'orange'],
@@ -119,6 +127,8 @@ export const PHONE_SERVICES: readonly ServiceRow[] = [
   ['Claro', 'claro.com.br net.com.br'],
   ['Oi', 'oi.com.br'],
 
+  ['Algar', 'algartelecom.com.br'],
+  ['Meu TIM', 'meutim.tim.com.br'],
   // Japan
   ['docomo', 'docomo.ne.jp nttdocomo.co.jp ahamo.com'],
   ['au', 'au.com auone.jp'],
