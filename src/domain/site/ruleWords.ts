@@ -27,7 +27,7 @@ export const BANK_WORD_PATTERN =
 
 /** Compounds, place names and other businesses with "bank" in the name. It is tested on a name without its hyphens. */
 export const NON_FINANCIAL_BANK_PATTERN =
-  /(?:food|bur|blood|data|daten|seed|milk|baby|time|tool|job|test|question|word|image|photo|foto|sound|music|beeld|kennis|voedsel|vacature|power|piggy|click|river|south|west|left|clyde|sand|fair|brain|gene?|drug|bio|eye|sperm|book|idea|memory|knowledge|resource|energy|furniture|diaper|hygiene|world|werk|recht|spiel|code|name|talent|spank|garten|sitz|eck|fenster|hantel|sonnen)bank|banquealimentaire|banquedimages|banc[ao](?:de|aliment)|bank(?:shop|store|forum|blog|jobs|news)/;
+  /(?:food|bur|blood|data|daten|seed|milk|baby|time|tool|job|test|question|word|image|photo|foto|sound|music|beeld|kennis|voedsel|vacature|power|piggy|click|river|south|west|left|clyde|sand|fair|brain|gene?|drug|bio|eye|sperm|book|idea|memory|knowledge|resource|energy|furniture|diaper|hygiene|world|werk|recht|spiel|code|name|talent|spank|garten|sitz|eck|fenster|hantel|sonnen)bank|banquealimentaire|banque(?:des?|d)?(?:image|photo|donnee|son)|banc[ao](?:de|aliment)|bank(?:shop|store|forum|blog|jobs|news)/;
 
 /** Words that a look-alike domain adds, with a hyphen, to the name that it imitates. */
 export const LURE_WORDS = createWordSet(
@@ -43,7 +43,7 @@ export const ESTABLISHED_GENERIC_TLDS = createWordSet('com org net edu coop heal
 export const GENERIC_COUNTRY_TLDS = createWordSet('tk ml ga cf gq cc pw ws su to');
 
 export const WEBMAIL_LABELS = createWordSet(
-  'mail webmail email owa outlook exchange roundcube zimbra horde sogo correo posta courriel',
+  'mail webmail email owa outlook exchange roundcube zimbra horde sogo correo posta courriel messagerie',
 );
 
 /** The default ports of cPanel's webmail. */

@@ -48,6 +48,7 @@ describe('inferCategory', () => {
   it.each([
     'foodbank.org',
     'gartenbank-shop.de',
+    'banque-images-bretagne.fr',
     'tipps-bank-forum.de',
     'city-food-bank.org',
     'burbank.com',
@@ -94,6 +95,7 @@ describe('inferCategory', () => {
     'secure-bank-login.com',
     'northbank.top',
     'chase-bank.com',
+    'comnbank.com.au',
     'sparkasse-online.net',
     'chasebank.net',
     'usbank.co',

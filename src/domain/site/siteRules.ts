@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { getSubdomain, parse } from 'tldts';
 import { isSideSite } from './catalogue';
 import {
@@ -34,6 +35,8 @@ const UNIVERSITY_PATTERN = /\.(?:edu|(?:edu|ac)\.[a-z]{2})$/;
 /** Every name that `BANK_WORD_PATTERN` matches contains one of these, which spares most hosts the parser. */
 const BANK_HINT_PATTERN = /ban[ckq]|union|cu[.-]|voba|raiba|society|spar|ginko|shinkin|raiff|caja|spk|ksk/;
 const EMBEDDED_DOMAIN_PATTERN = /\.(?:com|net|org|gov|co\.[a-z]{2})(?:\.|$)/;
+/** Shorter names of unrelated banks often differ by one letter. */
+const MIN_MISSPELLED_BRAND_LENGTH = 8;
 
 let moneyBrands: ReadonlySet<string> | undefined;
 
@@ -98,7 +101,8 @@ function isUntrustedHost(hostName: string): boolean {
     EMBEDDED_DOMAIN_PATTERN.test(subdomain ?? '') ||
     domainWithoutSuffix.startsWith('xn--') ||
     (words.length > 1 && words.some((word) => LURE_WORDS.has(word))) ||
-    [words.join(''), words.join('').replace(/bank$/, ''), ...words].some(isMoneyBrand)
+    [words.join(''), words.join('').replace(/bank$/, ''), ...words].some(isMoneyBrand) ||
+    isMisspelledMoneyBrand(words.join(''))
   );
 }
 
@@ -107,14 +111,29 @@ function hasEstablishedTld(hostName: string): boolean {
   return tld.length === 2 ? !GENERIC_COUNTRY_TLDS.has(tld) : ESTABLISHED_GENERIC_TLDS.has(tld);
 }
 
-/** Returns whether `word` is the first label of a catalogued money service, such as `paypal`. */
-function isMoneyBrand(word: string): boolean {
+/** Returns the first label of each catalogued money service, such as `paypal`. */
+function getMoneyBrands(): ReadonlySet<string> {
   moneyBrands ??= new Set(
     SERVICE_TABLES.filter(([category]) => category === 'money')
       .flatMap(([, rows]) => rows)
-      .map(([, patterns]) => patterns.slice(0, patterns.indexOf('.')).replaceAll('-', '')),
+      .map(([, patterns]) => patterns.slice(0, patterns.indexOf('.')).replaceAll('-', ''))
+      .filter((brand) => !REGIONAL_BANK_WORDS.has(brand)),
   );
-  return moneyBrands.has(word) && !REGIONAL_BANK_WORDS.has(word);
+  return moneyBrands;
+}
+
+function isMoneyBrand(word: string): boolean {
+  return getMoneyBrands().has(word);
+}
+
+/** Returns whether `name` is one edit away from a money brand, as `comnbank` is. */
+function isMisspelledMoneyBrand(name: string): boolean {
+  return Array.from(getMoneyBrands()).some(
+    (brand) =>
+      brand.length >= MIN_MISSPELLED_BRAND_LENGTH &&
+      Math.abs(brand.length - name.length) <= 1 &&
+      distance(brand, name) === 1,
+  );
 }
 
 function isUnderDomains(hostName: string, domains: ReadonlySet<string>): boolean {
