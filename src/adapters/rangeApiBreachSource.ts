@@ -1,8 +1,7 @@
-import { createFetch, type $Fetch, type FetchResponse } from 'ofetch';
-import pLimit from 'p-limit';
+import { createFetch, type $Fetch } from 'ofetch';
 import pRetry, { AbortError } from 'p-retry';
-import { isRangeResponse } from '../domain/audit/rangeResponse';
-import { MAX_CONCURRENT_RANGE_REQUESTS, type BreachSource } from '../ports';
+import { isRangeResponse, MAX_RANGE_BYTE_COUNT } from '../domain/audit/rangeResponse';
+import type { BreachSource } from '../ports';
 import { parseRetryAfter } from './parseRetryAfter';
 
 export interface RangeApiSettings {
@@ -11,15 +10,15 @@ export interface RangeApiSettings {
   attemptTimeoutMs: number;
   /** The delay before the first retry. It doubles for the second. */
   retryDelayMs: number;
-  /** The upper bound of the delay that a `Retry-After` header can impose. */
-  maxRetryAfterMs: number;
+  /** The longest `Retry-After` delay that `fetchRange` waits out. During a longer one it fails at once. */
+  maxWaitMs: number;
 }
 
 export const PWNED_PASSWORDS_SETTINGS: RangeApiSettings = {
   baseUrl: 'https://api.pwnedpasswords.com',
   attemptTimeoutMs: 10_000,
   retryDelayMs: 500,
-  maxRetryAfterMs: 10_000,
+  maxWaitMs: 10_000,
 };
 
 const RETRY_COUNT = 2;
@@ -31,14 +30,11 @@ const REQUEST_HEADERS = {
   'User-Agent': 'Password-Refresh-Coach',
 };
 
-/** A status that a later attempt may not repeat: 429 or 5xx. */
-class TransientStatusError extends Error {
-  readonly retryAfterMs: number;
-
-  constructor({ status, headers }: Response) {
-    super(`The range request returned status ${status}`);
-    this.retryAfterMs = parseRetryAfter(headers.get('Retry-After'), Date.now());
-  }
+interface RangeReply {
+  status: number;
+  retryAfterHeader: string | null;
+  /** Null when it exceeds `MAX_RANGE_BYTE_COUNT`. */
+  body: string | null;
 }
 
 /** `fetchRange` rejects, without a request, when its argument is not a 5-character hash prefix. */
@@ -47,33 +43,42 @@ export function createRangeApiBreachSource(
   settings: RangeApiSettings,
 ): BreachSource {
   const client = createFetch({ fetch, defaults: { baseURL: settings.baseUrl } });
-  const limitConcurrency = pLimit(MAX_CONCURRENT_RANGE_REQUESTS);
+  /** The epoch time before which `Retry-After` forbids a request, for any prefix. */
+  let retryTime = 0;
+  const getRetryAfterMs = (): number => Math.max(0, retryTime - Date.now());
 
-  function fetchWithRetries(prefix: string, signal: AbortSignal): Promise<string> {
-    return pRetry(
-      async () => readRange(await sendRequest(client, prefix, signal, settings.attemptTimeoutMs)),
-      {
-        retries: RETRY_COUNT,
-        minTimeout: settings.retryDelayMs,
-        signal,
-        async onFailedAttempt({ error, retriesLeft, retryDelay }) {
-          if (retriesLeft === 0 || !(error instanceof TransientStatusError)) return;
-          // p-retry waits `retryDelay` after this hook, so only the remainder is added here.
-          const remainderMs = Math.min(error.retryAfterMs, settings.maxRetryAfterMs) - retryDelay;
-          if (remainderMs > 0) await waitForDelay(remainderMs, signal);
-        },
-      },
+  /** Throws an `AbortError`, which ends the retries, for a failure that another attempt would repeat. */
+  async function attemptFetch(prefix: string, signal: AbortSignal): Promise<string> {
+    while (getRetryAfterMs() > 0) {
+      if (getRetryAfterMs() > settings.maxWaitMs) throw new AbortError('Retry-After exceeds maxWaitMs');
+      await waitForDelay(getRetryAfterMs(), signal);
+      if (signal.aborted) throw new AbortError('signal aborted during the Retry-After delay');
+    }
+    const { status, retryAfterHeader, body } = await sendRequest(
+      client,
+      prefix,
+      signal,
+      settings.attemptTimeoutMs,
     );
+    if (status === 429 || status >= 500) {
+      retryTime = Math.max(retryTime, Date.now() + parseRetryAfter(retryAfterHeader, Date.now()));
+      throw new Error(`The range request returned status ${status}`);
+    }
+    if (status !== 200 || body === null || !isRangeResponse(body)) {
+      throw new AbortError(`The response with status ${status} is not a range`);
+    }
+    return body;
   }
 
   return {
     async fetchRange(prefix, signal) {
       if (!PREFIX_PATTERN.test(prefix)) throw new Error('prefix must be 5 uppercase hexadecimal characters');
+      const retryOptions = { retries: RETRY_COUNT, minTimeout: settings.retryDelayMs, signal };
       try {
-        return { kind: 'fetched', body: await limitConcurrency(fetchWithRetries, prefix, signal) };
+        return { kind: 'fetched', body: await pRetry(() => attemptFetch(prefix, signal), retryOptions) };
       } catch {
         // The native fetch does not report an abort as an AbortError, so the signal decides.
-        return { kind: signal.aborted ? 'cancelled' : 'failed' };
+        return signal.aborted ? { kind: 'cancelled' } : { kind: 'failed', retryAfterMs: getRetryAfterMs() };
       }
     },
   };
@@ -85,19 +90,23 @@ async function sendRequest(
   prefix: string,
   signal: AbortSignal,
   timeoutMs: number,
-): Promise<FetchResponse<string>> {
+): Promise<RangeReply> {
   const controller = new AbortController();
   const clearDeadline = startDeadline(() => controller.abort(), timeoutMs, signal);
   try {
-    return await client.raw(`/range/${prefix}`, {
+    const { status, headers, _data } = await client.raw(`/range/${prefix}`, {
       headers: REQUEST_HEADERS,
       credentials: 'omit',
       redirect: 'manual',
-      responseType: 'text',
+      responseType: 'stream',
       ignoreResponseError: true,
       retry: false,
       signal: controller.signal,
     });
+    const body = _data ? await readBoundedText(_data) : '';
+    // Stops the download of an oversized body.
+    if (body === null) controller.abort();
+    return { status, retryAfterHeader: headers.get('Retry-After'), body };
   } catch (cause) {
     // p-retry does not retry an unfamiliar TypeError, which is how a transport failure can surface.
     throw new Error('The range request did not complete', { cause });
@@ -106,14 +115,19 @@ async function sendRequest(
   }
 }
 
-/** Returns the body of a valid response. Throws an `AbortError`, which ends the retries, for a final failure. */
-function readRange(response: FetchResponse<string>): string {
-  const { status, _data: body = '' } = response;
-  if (status === 429 || status >= 500) throw new TransientStatusError(response);
-  if (status !== 200 || !isRangeResponse(body)) {
-    throw new AbortError(`The response with status ${status} is not a range`);
+/** Resolves to null as soon as `stream` has delivered more than `MAX_RANGE_BYTE_COUNT` bytes. */
+async function readBoundedText(stream: ReadableStream<Uint8Array>): Promise<string | null> {
+  const reader = stream.getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  let byteCount = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    byteCount += chunk.value.byteLength;
+    if (byteCount > MAX_RANGE_BYTE_COUNT) return null;
+    // A range is ASCII, so no character spans two chunks.
+    text += decoder.decode(chunk.value);
   }
-  return body;
+  return text;
 }
 
 /** Resolves after `delayMs`, or earlier when `signal` aborts. */

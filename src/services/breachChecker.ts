@@ -7,67 +7,54 @@ import { MAX_CONCURRENT_RANGE_REQUESTS, type Adapters, type RangeResult } from '
 const PREFIX_LENGTH = 5;
 const HASH_BATCH_SIZE = 250;
 const MAX_CONSECUTIVE_FAILURES = 3;
+const MIN_PAUSE_MS = 5_000;
 
+/** `finished` means that every password has a result, which can be an error. */
 export type BreachCheckOutcome = 'finished' | 'offline' | 'serviceError' | 'cancelled';
 
 interface BreachCheckOptions {
   signal: AbortSignal;
+  /** A password that failed is reported again when a later attempt succeeds. Never called after an abort. */
   onResult(result: BreachResult): void;
+  onPause(): void;
 }
 
 export interface BreachChecker {
-  /**
-   * Looks up the distinct `passwords` in the given order, with one request for each hash prefix. When the run
-   * ends early, the remaining passwords get no result. `onResult` is never called after the promise settles.
-   */
+  /** Looks up the distinct `passwords` in the given order, with one request for each hash prefix. */
   checkPasswords(passwords: readonly string[], options: BreachCheckOptions): Promise<BreachCheckOutcome>;
+  /** Resolves to null when the device is offline, the request fails or `signal` aborts. */
+  lookUpCount(password: string, signal: AbortSignal): Promise<number | null>;
   clearCache(): void;
 }
-
-type BreachCheckerAdapters = Pick<Adapters, 'breachSource' | 'clock' | 'cryptoProvider' | 'networkMonitor'>;
 
 interface HashedPassword {
   password: string;
   hash: string;
 }
 
-/** The state of one `checkPasswords` call. */
-interface CheckRun {
-  /** Aborted when the run ends for any reason, which also aborts its requests in flight. */
-  controller: AbortController;
-  countByHash: Map<string, number>;
-  onResult(result: BreachResult): void;
-  consecutiveFailureCount: number;
-  outcome: BreachCheckOutcome;
+type PrefixGroup = [prefix: string, hashedPasswords: HashedPassword[]];
+
+/** One pass over the prefixes, which ends early when the device goes offline or the service keeps failing. */
+interface Pass {
+  isOffline: boolean;
+  hasSuccess: boolean;
+  failedGroups: PrefixGroup[];
+  unreachedGroups: PrefixGroup[];
+  retryAfterMs: number;
 }
 
-function endRun(run: CheckRun, outcome: BreachCheckOutcome): void {
-  run.outcome = outcome;
-  run.controller.abort();
-}
+type ResultOptions = Pick<BreachCheckOptions, 'signal' | 'onResult'>;
 
-function reportRange(run: CheckRun, hashedPasswords: readonly HashedPassword[], body: string): void {
-  run.consecutiveFailureCount = 0;
-  for (const { password, hash } of hashedPasswords) {
-    const count = findBreachCount(body, hash.slice(PREFIX_LENGTH));
-    run.countByHash.set(hash, count);
-    run.onResult({ password, kind: 'checked', count });
-  }
-}
-
-function reportFailure(run: CheckRun, hashedPasswords: readonly HashedPassword[]): void {
-  run.outcome = 'serviceError';
-  run.consecutiveFailureCount += 1;
-  for (const { password } of hashedPasswords) run.onResult({ password, kind: 'error' });
-  if (run.consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) run.controller.abort();
-}
-
-export function createBreachChecker(adapters: BreachCheckerAdapters): BreachChecker {
-  const { breachSource, clock, cryptoProvider, networkMonitor } = adapters;
-  // Shared by all runs, since the check of one refreshed password can overlap an audit.
+export function createBreachChecker({
+  breachSource,
+  clock,
+  cryptoProvider,
+  networkMonitor,
+}: Pick<Adapters, 'breachSource' | 'clock' | 'cryptoProvider' | 'networkMonitor'>): BreachChecker {
+  // A pass submits a request only when one of its own has ended, so `lookUpCount` waits for one at most.
   const limitConcurrency = pLimit(MAX_CONCURRENT_RANGE_REQUESTS);
   // Holds only the hashes that were asked for: whole responses take about 200 KB each.
-  let countByHash = new Map<string, number>();
+  const countByHash = new Map<string, number>();
 
   function hashPassword(password: string): Promise<HashedPassword> {
     return cryptoProvider.computeSha1(password).then((hash) => ({ password, hash }));
@@ -75,21 +62,21 @@ export function createBreachChecker(adapters: BreachCheckerAdapters): BreachChec
 
   /** Reports the cached passwords and returns the others by prefix, in order of first occurrence. */
   async function groupUncachedByPrefix(
-    run: CheckRun,
     passwords: readonly string[],
-  ): Promise<Map<string, HashedPassword[]>> {
+    { signal, onResult }: ResultOptions,
+  ): Promise<PrefixGroup[]> {
     const uncachedPasswords: HashedPassword[] = [];
     for (let startIndex = 0; startIndex < passwords.length; startIndex += HASH_BATCH_SIZE) {
       if (startIndex > 0) await clock.yieldToEventLoop();
       const batch = passwords.slice(startIndex, startIndex + HASH_BATCH_SIZE);
       for (const { password, hash } of await Promise.all(batch.map(hashPassword))) {
-        if (run.controller.signal.aborted) return new Map();
-        const count = run.countByHash.get(hash);
-        if (count !== undefined) run.onResult({ password, kind: 'checked', count });
+        if (signal.aborted) return [];
+        const count = countByHash.get(hash);
+        if (count !== undefined) onResult({ password, kind: 'checked', count });
         else uncachedPasswords.push({ password, hash });
       }
     }
-    return groupByKey(uncachedPasswords, ({ hash }) => hash.slice(0, PREFIX_LENGTH));
+    return [...groupByKey(uncachedPasswords, ({ hash }) => hash.slice(0, PREFIX_LENGTH))];
   }
 
   async function fetchRangeIfOnline(
@@ -97,58 +84,97 @@ export function createBreachChecker(adapters: BreachCheckerAdapters): BreachChec
     signal: AbortSignal,
   ): Promise<RangeResult | { kind: 'offline' }> {
     if (!(await networkMonitor.isOnline())) return { kind: 'offline' };
-    if (signal.aborted) return { kind: 'cancelled' };
     const result = await breachSource.fetchRange(prefix, signal);
     // A request that failed because the connection dropped is not a failure of the service.
     return result.kind === 'failed' && !(await networkMonitor.isOnline()) ? { kind: 'offline' } : result;
   }
 
-  /** Takes groups from the iterator that all workers of `run` share, until it or the run ends. */
-  async function runWorker(run: CheckRun, groups: Iterator<[string, HashedPassword[]]>): Promise<void> {
-    const { signal } = run.controller;
-    for (let group = groups.next(); !group.done && !signal.aborted; group = groups.next()) {
-      const [prefix, hashedPasswords] = group.value;
+  async function runPass(groups: readonly PrefixGroup[], { signal, onResult }: ResultOptions): Promise<Pass> {
+    const pass = { isOffline: false, hasSuccess: false, retryAfterMs: 0 };
+    const failedGroups: PrefixGroup[] = [];
+    const iterator = groups.values();
+    let consecutiveFailureCount = 0;
+    let isStopped = false;
+
+    async function checkGroup(group: PrefixGroup): Promise<void> {
+      const [prefix, hashedPasswords] = group;
       const result = await limitConcurrency(fetchRangeIfOnline, prefix, signal);
       if (signal.aborted) return;
-      if (result.kind === 'fetched') reportRange(run, hashedPasswords, result.body);
-      else if (result.kind === 'failed') reportFailure(run, hashedPasswords);
-      else endRun(run, result.kind);
+      if (result.kind === 'offline') {
+        pass.isOffline = true;
+      } else if (result.kind === 'failed') {
+        consecutiveFailureCount += 1;
+        pass.retryAfterMs = Math.max(pass.retryAfterMs, result.retryAfterMs);
+        failedGroups.push(group);
+        for (const { password } of hashedPasswords) onResult({ password, kind: 'error' });
+      } else if (result.kind === 'fetched') {
+        consecutiveFailureCount = 0;
+        pass.hasSuccess = true;
+        for (const { password, hash } of hashedPasswords) {
+          const count = findBreachCount(result.body, hash.slice(PREFIX_LENGTH));
+          countByHash.set(hash, count);
+          onResult({ password, kind: 'checked', count });
+        }
+      }
+      isStopped ||= pass.isOffline || consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES;
     }
+
+    async function runWorker(): Promise<void> {
+      while (!isStopped && !signal.aborted) {
+        const next = iterator.next();
+        if (next.done) return;
+        await checkGroup(next.value);
+      }
+    }
+
+    await Promise.all(Array.from({ length: MAX_CONCURRENT_RANGE_REQUESTS }, runWorker));
+    return { ...pass, failedGroups, unreachedGroups: [...iterator] };
+  }
+
+  /** Resolves after `delayMs`, or earlier when `signal` aborts. */
+  function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+    return new Promise((resolve) => {
+      const cancelTimer = clock.startTimer(endDelay, delayMs);
+      signal.addEventListener('abort', endDelay);
+
+      function endDelay(): void {
+        cancelTimer();
+        signal.removeEventListener('abort', endDelay);
+        resolve();
+      }
+    });
   }
 
   return {
-    async checkPasswords(passwords, { signal, onResult }) {
-      if (passwords.length === 0) return 'finished';
-      const isOnline = await networkMonitor.isOnline();
-      if (signal.aborted) return 'cancelled';
-      if (!isOnline) return 'offline';
+    async checkPasswords(passwords, options) {
+      let groups = await groupUncachedByPrefix(passwords, options);
+      // A pass is repeated only after a success or for the first pause, so the loop ends.
+      for (let isFirstPass = true; ; isFirstPass = false) {
+        const pass = await runPass(groups, options);
+        if (options.signal.aborted) return 'cancelled';
+        if (pass.isOffline) return 'offline';
 
-      const controller = new AbortController();
-      const run: CheckRun = {
-        controller,
-        countByHash,
-        onResult,
-        consecutiveFailureCount: 0,
-        outcome: 'finished',
-      };
-      const cancelRun = (): void => endRun(run, 'cancelled');
-      signal.addEventListener('abort', cancelRun);
-      try {
-        const groups = (await groupUncachedByPrefix(run, passwords)).entries();
-        await Promise.all(
-          Array.from({ length: MAX_CONCURRENT_RANGE_REQUESTS }, () => runWorker(run, groups)),
-        );
-        return run.outcome;
-      } finally {
-        signal.removeEventListener('abort', cancelRun);
-        // Stops the other workers when one of them has thrown.
-        controller.abort();
+        const hasUnreached = pass.unreachedGroups.length > 0;
+        const needsPause = hasUnreached || pass.retryAfterMs > 0;
+        const shouldRepeat = pass.hasSuccess || (isFirstPass && needsPause);
+        if (!shouldRepeat) return hasUnreached ? 'serviceError' : 'finished';
+        if (needsPause) {
+          options.onPause();
+          await waitForDelay(Math.max(MIN_PAUSE_MS, pass.retryAfterMs), options.signal);
+        }
+        groups = pass.unreachedGroups.concat(pass.failedGroups);
       }
     },
 
-    clearCache() {
-      // A run in progress keeps writing to the replaced map, which no later run reads.
-      countByHash = new Map();
+    async lookUpCount(password, signal) {
+      let count: number | null = null;
+      function onResult(result: BreachResult): void {
+        if (result.kind === 'checked') count = result.count;
+      }
+      await runPass(await groupUncachedByPrefix([password], { signal, onResult }), { signal, onResult });
+      return count;
     },
+
+    clearCache: () => countByHash.clear(),
   };
 }

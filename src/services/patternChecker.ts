@@ -16,6 +16,8 @@ interface PatternCheckOptions {
 export interface PatternChecker {
   /** Reports one result for each distinct password until `signal` aborts. Rejects when loading fails. */
   checkPasswords(passwords: readonly string[], options: PatternCheckOptions): Promise<void>;
+  /** Rejects when loading fails. */
+  matchPattern(password: string): Promise<PatternResult>;
 }
 
 /** zxcvbn indexes its dictionaries in one blocking call, so the rare short passwords are left out. */
@@ -27,18 +29,18 @@ function selectIndexedPasswords(rankedPasswords: readonly string[]): string[] {
 
 /**
  * Evaluates zxcvbn and its dictionaries, which is slow on Hermes, so the caller keeps the result.
- * Awaits `yieldWhenDue` between the blocking steps.
+ * Awaits `yieldToEventLoop` between the blocking steps.
  */
-export async function loadPatternMatcher(yieldWhenDue?: () => Promise<void>): Promise<PatternMatcher> {
+export async function loadPatternMatcher(yieldToEventLoop?: () => Promise<void>): Promise<PatternMatcher> {
   const { ZxcvbnFactory } = requireZxcvbnCore();
   const { adjacencyGraphs, dictionary } = requireZxcvbnLanguage();
   const rankedPasswords = dictionary['passwords-common'];
-  await yieldWhenDue?.();
+  await yieldToEventLoop?.();
   const zxcvbn = new ZxcvbnFactory({
     dictionary: { ...dictionary, 'passwords-common': selectIndexedPasswords(rankedPasswords) },
     graphs: adjacencyGraphs,
   });
-  await yieldWhenDue?.();
+  await yieldToEventLoop?.();
   const { qwerty, qwertz, azerty } = adjacencyGraphs;
   return createPatternMatcher((password) => zxcvbn.check(password).score, rankedPasswords, [
     qwerty,
@@ -51,33 +53,35 @@ export function createPatternChecker({ clock }: Pick<Adapters, 'clock'>): Patter
   // A promise, so that a check which starts during the loading does not load again.
   let matcherPromise: Promise<PatternMatcher> | undefined;
 
-  return {
-    async checkPasswords(passwords, { signal, onResult }) {
-      if (passwords.length === 0) return;
-      // Loading blocks the thread, so the queue is rendered first.
-      await clock.yieldToEventLoop();
-      if (signal.aborted) return;
-
-      let sliceStartTime = clock.getMonotonicTime();
-      const isSliceOver = (): boolean => clock.getMonotonicTime() - sliceStartTime >= TIME_SLICE_MS;
-      async function startNextSlice(): Promise<void> {
-        await clock.yieldToEventLoop();
-        sliceStartTime = clock.getMonotonicTime();
-      }
-
-      matcherPromise ??= loadPatternMatcher(async () => {
-        if (isSliceOver()) await startNextSlice();
-      }).catch((error: unknown) => {
+  function getMatcher(): Promise<PatternMatcher> {
+    // Loading blocks the thread, so the screen is rendered first.
+    matcherPromise ??= clock
+      .yieldToEventLoop()
+      .then(() => loadPatternMatcher(clock.yieldToEventLoop))
+      .catch((error: unknown) => {
         // The next check loads again.
         matcherPromise = undefined;
         throw error;
       });
-      const matchPattern = await matcherPromise;
+    return matcherPromise;
+  }
+
+  return {
+    async checkPasswords(passwords, { signal, onResult }) {
+      if (passwords.length === 0) return;
+      const matchPattern = await getMatcher();
+      // The first slice is a task of its own, apart from the save or the loading that precedes it.
+      let sliceEndTime = -Infinity;
       for (const password of new Set(passwords)) {
-        if (isSliceOver()) await startNextSlice();
+        if (clock.getMonotonicTime() >= sliceEndTime) {
+          await clock.yieldToEventLoop();
+          sliceEndTime = clock.getMonotonicTime() + TIME_SLICE_MS;
+        }
         if (signal.aborted) return;
         onResult({ password, result: matchPattern(password) });
       }
     },
+
+    matchPattern: async (password) => ({ password, result: (await getMatcher())(password) }),
   };
 }

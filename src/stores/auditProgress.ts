@@ -1,63 +1,46 @@
 import type { Credential } from '../domain/credential/credential';
-import { groupByKey } from '../domain/groupByKey';
+import { countByKey } from '../domain/groupByKey';
 import type { Clock } from '../ports';
 
-/** The counts are logins, not distinct passwords. */
+/** The counts are credentials, not distinct passwords. */
 export interface AuditProgress {
+  /** Includes the results that are not saved yet. */
   checkedCount: number;
   totalCount: number;
-  /** Includes the results that are not saved yet. */
-  breachedCount: number;
   /** Extrapolated from the rate so far; null before the first result. */
   remainingMs: number | null;
 }
 
-export const NO_PROGRESS: AuditProgress = {
-  checkedCount: 0,
-  totalCount: 0,
-  breachedCount: 0,
-  remainingMs: null,
-};
+export const NO_PROGRESS: AuditProgress = { checkedCount: 0, totalCount: 0, remainingMs: null };
 
 interface ProgressTracker {
-  /** The distinct passwords in scope, in the order of the credentials. */
-  passwords: string[];
   getProgress(): AuditProgress;
-  recordResult(password: string, breachCount: number): void;
+  recordResult(password: string): void;
 }
 
-/** Tracks one audit of `credentials`. Those outside its scope count as checked from the start. */
+/** Tracks one run over `credentials`. Those for which `needsLookup` is false count as checked from the start. */
 export function createProgressTracker(
   credentials: readonly Credential[],
-  isInScope: (credential: Credential) => boolean,
+  needsLookup: (credential: Credential) => boolean,
   clock: Clock,
 ): ProgressTracker {
-  const credentialsByPassword = groupByKey(credentials.filter(isInScope), ({ password }) => password);
-  const settledCredentials = credentials.filter((credential) => !isInScope(credential));
+  const remainingCredentials = credentials.filter(needsLookup);
+  const remainingCountByPassword = countByKey(remainingCredentials, ({ password }) => password);
   const startTime = clock.getMonotonicTime();
-  let checkedCount = settledCredentials.length;
-  let breachedCount = settledCredentials.filter(({ checks }) => checks.breachCount > 0).length;
+  let checkedCount = credentials.length - remainingCredentials.length;
   let resultCount = 0;
 
   function estimateRemainingMs(): number | null {
     if (resultCount === 0) return null;
-    const averageMs = (clock.getMonotonicTime() - startTime) / resultCount;
-    return averageMs * (credentialsByPassword.size - resultCount);
+    return ((clock.getMonotonicTime() - startTime) / resultCount) * remainingCountByPassword.size;
   }
 
   return {
-    passwords: [...credentialsByPassword.keys()],
-    getProgress: () => ({
-      checkedCount,
-      totalCount: credentials.length,
-      breachedCount,
-      remainingMs: estimateRemainingMs(),
-    }),
-    recordResult(password, breachCount) {
-      const loginCount = credentialsByPassword.get(password)?.length ?? 0;
+    getProgress: () => ({ checkedCount, totalCount: credentials.length, remainingMs: estimateRemainingMs() }),
+    recordResult(password) {
       resultCount += 1;
-      checkedCount += loginCount;
-      if (breachCount > 0) breachedCount += loginCount;
+      checkedCount += remainingCountByPassword.get(password) ?? 0;
+      remainingCountByPassword.delete(password);
     },
   };
 }

@@ -1,173 +1,209 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { BreachResult } from '../domain/audit/checkResults';
-import { isChecked, type Credential } from '../domain/credential/credential';
+import { dismissAuditResult, startAudit, startRerun } from '../domain/audit/audit';
+import { hasNewUncheckedPassword, isJustRefreshed, listCheckBatches } from '../domain/audit/checkOrder';
+import type { BreachResult, PatternResult } from '../domain/audit/checkResults';
+import type { Credential } from '../domain/credential/credential';
 import type { Adapters } from '../ports';
 import { createBreachChecker, type BreachCheckOutcome } from '../services/breachChecker';
 import { createPatternChecker } from '../services/patternChecker';
 import { createProgressTracker, NO_PROGRESS, type AuditProgress } from './auditProgress';
 import { createCheckResultBuffer } from './checkResultBuffer';
-import type { NoticeStore } from './noticeStore';
-import type { VaultStore } from './vaultStore';
+import type { VaultState, VaultStore } from './vaultStore';
 
-/** `idle` also follows an audit in which a check threw or the last save failed. Both show a notice. */
-export type AuditPhase = 'idle' | 'running' | BreachCheckOutcome;
+/** Reads the device's own network state, which makes no request. */
+const CONNECTION_POLL_INTERVAL_MS = 3_000;
 
-/** No action rejects when a check throws: the entries stay unchecked, and a notice says so. */
+/** Why something still lacks a result. `failed` is a failed save or an exception. */
+export type StoppedPhase = 'offline' | 'serviceError' | 'cancelled' | 'failed';
+
+/** `running` and `paused` are phases of an audit. The check of a single changed password leaves it `idle`. */
+export type AuditPhase = 'idle' | 'running' | 'paused' | StoppedPhase;
+
 interface AuditState {
   phase: AuditPhase;
   progress: AuditProgress;
-  /** The number of `checkPassword` calls in flight. */
-  singleCheckCount: number;
-  /**
-   * `all` checks every entry without the cache. `unchecked` checks the unchecked entries and those that the
-   * last `all` did not reach. Replaces a running audit.
-   */
-  runAudit(scope: 'unchecked' | 'all'): Promise<void>;
-  /** Stops the breach check and retains its results so far. The local pattern check continues. */
-  cancelAudit(): void;
-  /** Checks one changed password beside any running audit, and saves both results together. */
-  checkPassword(password: string): Promise<void>;
-  /** As `checkPassword`, unless the entry is checked or deleted. An undo can restore an unchecked entry. */
-  checkCredential(credentialId: string): Promise<void>;
-  /** Runs the pattern check on the entries that lack it. Makes no request. Resolves to false when it threw. */
-  checkPendingPatterns(): Promise<boolean>;
+  /** Checks every password again, without the cache. */
+  rerunAudit(): Promise<void>;
+  /** Checks whatever lacks a result, also after a cancellation. */
+  retryAudit(): Promise<void>;
+  /** Stops the audit's requests until `retryAudit`. Pattern checks and those of refreshed passwords continue. */
+  cancelAudit(): Promise<void>;
+  /** Continues a check that stopped for any reason but a cancellation. */
+  resumeAudit(): void;
+  dismissResult(): Promise<void>;
+  /** Resolves to null when the device is offline or the request fails. Stores nothing. */
+  lookUpBreachCount(password: string): Promise<number | null>;
+  /** Stores nothing. Rejects when the dictionaries fail to load. */
+  matchPattern(password: string): Promise<PatternResult>;
   /** Resolves to false when the save fails. */
   flushResults(): Promise<boolean>;
-  /** Stops every check and discards unsaved results and the cache. */
+  /** Stops every check, and discards the unsaved results and the cache. */
   resetAudit(): void;
 }
 
 export type AuditStore = StoreApi<AuditState>;
 
-/** `isComplete` is true when every entry has both results stored. */
-function getFinalPhase(outcome: BreachCheckOutcome | 'exception', isComplete: boolean): AuditPhase {
-  if (outcome === 'exception') return 'idle';
-  return outcome === 'finished' && !isComplete ? 'idle' : outcome;
-}
+export const isActivePhase = (phase: AuditPhase): phase is 'running' | 'paused' =>
+  phase === 'running' || phase === 'paused';
 
+const listPasswords = (credentials: readonly Credential[]): string[] => [
+  ...new Set(credentials.map(({ password }) => password)),
+];
+
+/**
+ * Observes `vaultStore` and checks whatever lacks a result. Each new piece of work replaces the current run.
+ * Saving a result, an error included, is never new work, so neither a failed request nor a failed save loops.
+ */
 export function createAuditStore(
   adapters: Pick<Adapters, 'breachSource' | 'clock' | 'cryptoProvider' | 'networkMonitor'>,
   vaultStore: VaultStore,
-  noticeStore: NoticeStore,
 ): AuditStore {
-  const { clock } = adapters;
+  let controller = new AbortController();
+  /** Precedes the stored status, so that Cancel also works while saves fail. */
+  let isCancelled = false;
   const breachChecker = createBreachChecker(adapters);
   const patternChecker = createPatternChecker(adapters);
-  const resultBuffer = createCheckResultBuffer(adapters, vaultStore);
-  let auditController = new AbortController();
-  let patternController = new AbortController();
-  let singleCheckController = new AbortController();
-  /** The passwords that the last re-run has no result for. Their entries still hold the earlier result. */
-  let stalePasswords = new Set<string>();
+  const resultBuffer = createCheckResultBuffer(adapters, vaultStore, () => isCancelled);
 
-  const listCredentialsByRisk = (): Credential[] =>
-    vaultStore.getState().queue.map(({ credential }) => credential);
+  const isAuditUnfinished = (): boolean =>
+    (vaultStore.getState().vault.audit?.status ?? 'finished') !== 'finished';
 
-  const needsBreachCheck = ({ checks, password }: Credential): boolean =>
-    checks.breachState !== 'checked' || stalePasswords.has(password);
+  const lacksBreachResult = ({ checks, password }: Credential): boolean =>
+    checks.breachState !== 'checked' && !resultBuffer.hasBreachCount(password);
 
-  function reportException(): 'exception' {
-    noticeStore.getState().showWarning('checkFailed');
-    return 'exception';
+  const needsLookup = (credential: Credential): boolean =>
+    lacksBreachResult(credential) && (!isCancelled || isJustRefreshed(credential));
+
+  const needsPatternCheck = ({ checks, password }: Credential): boolean =>
+    checks.patternResult === 'pending' && !resultBuffer.hasPatternResult(password);
+
+  function showAuditPhase(phase: AuditPhase): void {
+    if (isAuditUnfinished() && !isCancelled) store.setState({ phase });
   }
 
-  function runBreachCheck(
-    ...checkArguments: Parameters<typeof breachChecker.checkPasswords>
-  ): Promise<BreachCheckOutcome | 'exception'> {
-    return breachChecker.checkPasswords(...checkArguments).catch(reportException);
+  async function checkBatches(signal: AbortSignal): Promise<BreachCheckOutcome | 'failed'> {
+    const { plan, queue, vault } = vaultStore.getState();
+    const tracker = createProgressTracker(vault.credentials, lacksBreachResult, adapters.clock);
+    store.setState({ progress: tracker.getProgress() });
+    let outcome: BreachCheckOutcome = 'finished';
+    let hasException = false;
+
+    function onResult(result: BreachResult): void {
+      resultBuffer.addBreachResult(result);
+      if (result.kind === 'error') return;
+      tracker.recordResult(result.password);
+      store.setState({ progress: tracker.getProgress() });
+      showAuditPhase('running');
+    }
+
+    async function lookUpBatch(batch: Credential[]): Promise<void> {
+      if (outcome !== 'finished') return;
+      const options = { signal, onResult, onPause: () => showAuditPhase('paused') };
+      outcome = await breachChecker.checkPasswords(listPasswords(batch.filter(needsLookup)), options);
+      // The pattern check of a large import can take much longer.
+      if (outcome === 'offline' || outcome === 'serviceError') showAuditPhase(outcome);
+    }
+
+    for (const batch of listCheckBatches(queue, plan)) {
+      const patternPasswords = listPasswords(batch.filter(needsPatternCheck));
+      const checks = await Promise.allSettled([
+        lookUpBatch(batch),
+        patternChecker.checkPasswords(patternPasswords, { signal, onResult: resultBuffer.addPatternResult }),
+      ]);
+      if (signal.aborted) return 'cancelled';
+      hasException ||= checks.some(({ status }) => status === 'rejected');
+      if (batch.length > 0) void resultBuffer.flushResults();
+    }
+    return hasException ? 'failed' : outcome;
   }
 
-  /** Replaces a running pattern check, and leaves the last results in the buffer. */
-  async function runPatternCheck(): Promise<void | 'exception'> {
-    patternController.abort();
-    patternController = new AbortController();
-    const { signal } = patternController;
-    // Buffered results are saved first, so that no password is checked twice.
-    await resultBuffer.flushResults();
-    // The queue renders before the dictionaries load.
-    await clock.yieldToEventLoop();
+  function getFinalPhase(outcome: BreachCheckOutcome | 'failed'): AuditPhase {
+    if (isCancelled && isAuditUnfinished()) return 'cancelled';
+    if (outcome !== 'finished') return outcome;
+    return vaultStore.getState().summary.breachErrorCount > 0 ? 'serviceError' : 'idle';
+  }
+
+  async function restartChecks(): Promise<void> {
+    controller.abort();
+    controller = new AbortController();
+    const { signal } = controller;
+    const outcome = await checkBatches(signal);
     if (signal.aborted) return;
-    const passwords = listCredentialsByRisk()
-      .filter(({ checks }) => checks.patternResult === 'pending')
-      .map(({ password }) => password);
-    return patternChecker
-      .checkPasswords(passwords, { signal, onResult: resultBuffer.addPatternResult })
-      .catch(reportException);
+    const isSaved = await resultBuffer.flushResults();
+    if (signal.aborted) return;
+    store.setState({ phase: getFinalPhase(isSaved ? outcome : 'failed') });
+    if (outcome === 'offline') restartWhenOnline(signal);
   }
 
-  return createStore<AuditState>((set, get) => ({
+  function restartWhenOnline(signal: AbortSignal): void {
+    adapters.clock.startTimer(async () => {
+      const isOnline = await adapters.networkMonitor.isOnline();
+      if (signal.aborted) return;
+      if (isOnline) void restartChecks();
+      else restartWhenOnline(signal);
+    }, CONNECTION_POLL_INTERVAL_MS);
+  }
+
+  function handleVaultChange({ loadState, vault }: VaultState, previous: VaultState): void {
+    const { audit, credentials } = vault;
+    const isNewAudit = audit !== null && audit.id !== previous.vault.audit?.id;
+    if (isNewAudit) {
+      isCancelled = audit.status === 'cancelled';
+      if (isAuditUnfinished()) store.setState({ phase: isCancelled ? 'cancelled' : 'running' });
+    }
+    const hasOtherWork =
+      credentials !== previous.vault.credentials &&
+      (credentials.length < previous.vault.credentials.length ||
+        hasNewUncheckedPassword(credentials, previous.vault.credentials));
+    if (loadState === 'loaded' && (isNewAudit || hasOtherWork)) void restartChecks();
+  }
+
+  const store = createStore<AuditState>((set, get) => ({
     phase: 'idle',
     progress: NO_PROGRESS,
-    singleCheckCount: 0,
 
-    async runAudit(scope) {
-      auditController.abort();
-      auditController = new AbortController();
-      const { signal } = auditController;
-      const credentials = listCredentialsByRisk();
-      if (scope === 'all') {
+    async rerunAudit() {
+      await vaultStore.getState().updateVault((vault, context) => {
+        resultBuffer.discardResults();
         breachChecker.clearCache();
-        stalePasswords = new Set(credentials.map(({ password }) => password));
-      }
-      const tracker = createProgressTracker(credentials, needsBreachCheck, clock);
-      set({ phase: 'running', progress: tracker.getProgress() });
-
-      function recordResult(result: BreachResult): void {
-        resultBuffer.addBreachResult(result);
-        if (result.kind !== 'checked') return;
-        stalePasswords.delete(result.password);
-        tracker.recordResult(result.password, result.count);
-        set({ progress: tracker.getProgress() });
-      }
-
-      const patternCheck = get().checkPendingPatterns();
-      const outcome = await runBreachCheck(tracker.passwords, { signal, onResult: recordResult });
-      const areChecksComplete = outcome === 'finished' && (await patternCheck);
-      const isSaved = await resultBuffer.flushResults();
-      if (!signal.aborted) set({ phase: getFinalPhase(outcome, areChecksComplete && isSaved) });
-      await patternCheck;
+        return startRerun(vault, context);
+      });
     },
 
-    cancelAudit() {
-      auditController.abort();
+    async retryAudit() {
+      await vaultStore.getState().updateVault(startAudit);
+    },
+
+    async cancelAudit() {
+      if (!isAuditUnfinished()) return;
+      isCancelled = true;
       set({ phase: 'cancelled' });
-    },
-
-    async checkPassword(password) {
-      set(({ singleCheckCount }) => ({ singleCheckCount: singleCheckCount + 1 }));
-      await Promise.all([
-        runPatternCheck(),
-        runBreachCheck([password], {
-          signal: singleCheckController.signal,
-          onResult: resultBuffer.addBreachResult,
-        }),
-      ]);
+      void restartChecks();
       await resultBuffer.flushResults();
-      set(({ singleCheckCount }) => ({ singleCheckCount: singleCheckCount - 1 }));
     },
 
-    async checkCredential(credentialId) {
-      const item = vaultStore.getState().queue.find(({ credential }) => credential.id === credentialId);
-      if (item && !isChecked(item.credential)) await get().checkPassword(item.credential.password);
+    resumeAudit() {
+      if (get().phase !== 'idle' && !isActivePhase(get().phase)) void restartChecks();
     },
 
-    async checkPendingPatterns() {
-      const outcome = await runPatternCheck();
-      await resultBuffer.flushResults();
-      return outcome !== 'exception';
+    async dismissResult() {
+      await vaultStore.getState().updateVault(dismissAuditResult);
     },
 
+    lookUpBreachCount: (password) => breachChecker.lookUpCount(password, controller.signal).catch(() => null),
+    matchPattern: patternChecker.matchPattern,
     flushResults: resultBuffer.flushResults,
 
     resetAudit() {
-      auditController.abort();
-      patternController.abort();
-      singleCheckController.abort();
-      singleCheckController = new AbortController();
-      stalePasswords.clear();
+      controller.abort();
+      controller = new AbortController();
+      isCancelled = false;
       resultBuffer.discardResults();
       breachChecker.clearCache();
       set({ phase: 'idle', progress: NO_PROGRESS });
     },
   }));
+
+  vaultStore.subscribe(handleVaultChange);
+  return store;
 }

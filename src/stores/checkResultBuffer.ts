@@ -1,39 +1,45 @@
 import pLimit from 'p-limit';
-import {
-  applyBreachResults,
-  applyPatternResults,
-  type BreachResult,
-  type PatternResult,
-} from '../domain/audit/checkResults';
+import { recordCheckResults } from '../domain/audit/audit';
+import type { BreachResult, PatternResult } from '../domain/audit/checkResults';
 import type { Adapters } from '../ports';
 import type { VaultStore } from './vaultStore';
 
-const MIN_FLUSH_INTERVAL_MS = 1_000;
+const MIN_FLUSH_INTERVAL_MS = 2_000;
 
 /** A flush re-sorts and re-encrypts most of the vault, so the interval grows with the vault. */
 const FLUSH_INTERVAL_PER_CREDENTIAL_MS = 2;
 
-interface BufferedResults {
-  breachResults: BreachResult[];
-  patternResults: PatternResult[];
-}
-
 interface CheckResultBuffer {
   addBreachResult(result: BreachResult): void;
   addPatternResult(result: PatternResult): void;
+  /** False for an error. */
+  hasBreachCount(password: string): boolean;
+  hasPatternResult(password: string): boolean;
   /** Resolves to false when the save fails. The results then stay buffered for the next flush. */
   flushResults(): Promise<boolean>;
   discardResults(): void;
 }
 
-/** Collects check results and saves them in batches, not once for each response. */
+function deleteSavedResults<Result extends { password: string }>(
+  resultByPassword: Map<string, Result>,
+  savedResults: readonly Result[],
+): void {
+  for (const result of savedResults) {
+    // A result that replaced the saved one during the save remains.
+    if (resultByPassword.get(result.password) === result) resultByPassword.delete(result.password);
+  }
+}
+
+/** Collects check results and saves them in batches, each together with the value of `isCancelled`. */
 export function createCheckResultBuffer(
   { clock }: Pick<Adapters, 'clock'>,
   vaultStore: VaultStore,
+  isCancelled: () => boolean,
 ): CheckResultBuffer {
-  // A flush starts after the previous one has ended, so that it includes the results that one failed to save.
+  // A flush starts after the previous one has ended, so that no result is saved twice.
   const runSerially = pLimit(1);
-  let buffer: BufferedResults = { breachResults: [], patternResults: [] };
+  const breachResultByPassword = new Map<string, BreachResult>();
+  const patternResultByPassword = new Map<string, PatternResult>();
   let cancelTimer: (() => void) | undefined;
 
   function cancelScheduledFlush(): void {
@@ -41,25 +47,25 @@ export function createCheckResultBuffer(
     cancelTimer = undefined;
   }
 
-  async function saveBufferedResults(): Promise<boolean> {
+  async function saveResults(): Promise<boolean> {
     cancelScheduledFlush();
-    const { breachResults, patternResults } = buffer;
-    const breachBatch = breachResults.slice();
-    const patternBatch = patternResults.slice();
-    if (breachBatch.length + patternBatch.length === 0) return true;
-
-    const isSaved = await vaultStore.getState().updateVault((vault, { now }) => {
-      const credentials = applyBreachResults(vault.credentials, breachBatch, now);
-      return { ...vault, credentials: applyPatternResults(credentials, patternBatch) };
-    });
+    let breachResults: BreachResult[] = [];
+    let patternResults: PatternResult[] = [];
+    const isSaved = await vaultStore.getState().updateVault(
+      (vault, { now }) => {
+        breachResults = [...breachResultByPassword.values()];
+        patternResults = [...patternResultByPassword.values()];
+        return recordCheckResults(vault, { breachResults, patternResults }, isCancelled(), now);
+      },
+      { isSilent: true },
+    );
     if (!isSaved) return false;
-    // Results that arrived during the save remain. After `discardResults`, these arrays are no longer in use.
-    breachResults.splice(0, breachBatch.length);
-    patternResults.splice(0, patternBatch.length);
+    deleteSavedResults(breachResultByPassword, breachResults);
+    deleteSavedResults(patternResultByPassword, patternResults);
     return true;
   }
 
-  const flushResults = (): Promise<boolean> => runSerially(saveBufferedResults);
+  const flushResults = (): Promise<boolean> => runSerially(saveResults);
 
   function scheduleFlush(): void {
     cancelTimer ??= clock.startTimer(
@@ -70,17 +76,20 @@ export function createCheckResultBuffer(
 
   return {
     addBreachResult(result) {
-      buffer.breachResults.push(result);
+      breachResultByPassword.set(result.password, result);
       scheduleFlush();
     },
     addPatternResult(result) {
-      buffer.patternResults.push(result);
+      patternResultByPassword.set(result.password, result);
       scheduleFlush();
     },
+    hasBreachCount: (password) => breachResultByPassword.get(password)?.kind === 'checked',
+    hasPatternResult: (password) => patternResultByPassword.has(password),
     flushResults,
     discardResults() {
       cancelScheduledFlush();
-      buffer = { breachResults: [], patternResults: [] };
+      breachResultByPassword.clear();
+      patternResultByPassword.clear();
     },
   };
 }

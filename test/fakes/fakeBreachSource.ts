@@ -34,7 +34,7 @@ export function createFakeBreachSource(): FakeBreachSource {
   let isFailing = false;
 
   function buildResult(prefix: string): RangeResult {
-    if (isFailing) return { kind: 'failed' };
+    if (isFailing) return { kind: 'failed', retryAfterMs: 0 };
     const lines = Array.from(countsByPrefix.get(prefix) ?? [], ([suffix, count]) => `${suffix}:${count}`);
     return { kind: 'fetched', body: [UNRELATED_LINE, ...lines, PADDING_LINE].join('\r\n') };
   }

@@ -1,14 +1,20 @@
+export const MAX_RANGE_BYTE_COUNT = 1_000_000;
+
+/** Below the 466 lines of the shortest recorded response, which was not padded. */
+const MIN_LINE_COUNT = 400;
+
 const RANGE_LINE_PATTERN = /^[0-9A-F]{35}:\d+$/;
 
 /**
- * Returns true when the first and the last line of `body` have the form `SUFFIX:COUNT`. That rejects an empty
- * body, a captive portal's page and a body that ends before a count, without a scan of the lines between.
+ * Returns true when `body` has enough lines to be whole, and its first and last have the form `SUFFIX:COUNT`.
+ * That rejects an empty body, a captive portal's page and a body that ends early, without parsing every line.
  */
 export function isRangeResponse(body: string): boolean {
   const lastLineStart = body.lastIndexOf('\n', body.length - 2) + 1;
   return (
     RANGE_LINE_PATTERN.test(readToLineEnd(body, 0)) &&
-    RANGE_LINE_PATTERN.test(readToLineEnd(body, lastLineStart))
+    RANGE_LINE_PATTERN.test(readToLineEnd(body, lastLineStart)) &&
+    body.trimEnd().split('\n', MIN_LINE_COUNT).length === MIN_LINE_COUNT
   );
 }
 

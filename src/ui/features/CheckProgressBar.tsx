@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { isActivePhase } from '../../stores/auditStore';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { formatNumber } from '../formatCount';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
-import { useStores } from '../hooks/useStores';
+import { useStores, useVaultState } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { RADIUS } from '../theme/tokens';
 
@@ -19,7 +20,11 @@ function formatRemainingTime(remainingMs: number): string {
 export function CheckProgressBar(): ReactElement {
   const colors = useColors();
   const { phase, progress } = useStore(useStores().auditStore);
-  const { checkedCount, totalCount, remainingMs } = progress;
+  const { totalCount, breachPendingCount, breachErrorCount } = useVaultState((state) => state.summary);
+  // A stopped check shows only what is saved.
+  const checkedCount = isActivePhase(phase) ? progress.checkedCount : totalCount - breachPendingCount - breachErrorCount;
+  const remainingTime = progress.remainingMs === null ? null : formatRemainingTime(progress.remainingMs);
+  const status = phase === 'paused' ? 'Waiting' : remainingTime;
   const percent = useAnimatedNumber((100 * checkedCount) / Math.max(1, totalCount));
   const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   return (
@@ -39,9 +44,9 @@ export function CheckProgressBar(): ReactElement {
         <Text variant="bodyStrong" isCounter>
           {formatNumber(checkedCount)} of {formatNumber(totalCount)} checked
         </Text>
-        {phase === 'running' && remainingMs !== null && (
+        {isActivePhase(phase) && status !== null && (
           <Text color="textMuted" isCounter>
-            {formatRemainingTime(remainingMs)}
+            {status}
           </Text>
         )}
       </Row>

@@ -1,86 +1,50 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { FindingKind } from '../../../domain/audit/findings';
+import { isActivePhase } from '../../../stores/auditStore';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Column } from '../../components/Stack';
-import { StatusMessage } from '../../components/StatusMessage';
-import { Text } from '../../components/Text';
-import { CheckProgressBar } from '../../features/CheckProgressBar';
-import { FINDING_APPEARANCE } from '../../features/findingAppearance';
 import { Screen, ScrollContent } from '../../features/Screen';
-import { formatNumber } from '../../formatCount';
-import { useStores, useVaultState } from '../../hooks/useStores';
+import { useAuditResult } from '../../hooks/useAuditResult';
+import { useStores } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
-import { AUDIT_MESSAGES } from './auditMessages';
-
-/** Long enough to read the totals before the queue replaces them. */
-const RESULT_DISPLAY_MS = 1_500;
-
-function FindingCountRow({
-  kind,
-  count,
-  title,
-}: {
-  kind: FindingKind;
-  /** Null when it is not known. */
-  count: number | null;
-  title?: string;
-}): ReactElement {
-  const { label, icon, tone } = FINDING_APPEARANCE[kind];
-  const trailing = (
-    <Text variant="title" isCounter>
-      {count === null ? '–' : formatNumber(count)}
-    </Text>
-  );
-  return <ListRow icon={icon} tone={tone} title={title ?? label} trailing={trailing} />;
-}
+import { AuditFindings } from './AuditFindings';
+import { AuditStatus } from './AuditStatus';
 
 export function AuditScreen({ navigation }: StackScreenProps<'Audit'>): ReactElement {
-  const { auditStore, clock } = useStores();
-  const { cancelAudit, runAudit } = auditStore.getState();
+  const { auditStore } = useStores();
+  const { cancelAudit, dismissResult, retryAudit } = auditStore.getState();
   const phase = useStore(auditStore, (state) => state.phase);
-  const breachedCount = useStore(auditStore, ({ progress }) =>
-    progress.checkedCount > 0 ? progress.breachedCount : null,
-  );
-  const findingCounts = useVaultState(({ summary }) => summary.openFindingCounts);
+  const result = useAuditResult();
+  const isFocused = useIsFocused();
 
-  const showQueue = useCallback(() => navigation.popTo('Tabs', { screen: 'Queue' }), [navigation]);
+  const isPlanReady = result?.audit.kind === 'first';
   useEffect(() => {
-    if (phase === 'finished') return clock.startTimer(showQueue, RESULT_DISPLAY_MS);
-  }, [clock, phase, showQueue]);
+    if (isPlanReady && isFocused) navigation.replace('PlanSummary');
+  }, [isFocused, isPlanReady, navigation]);
+  // Leaving this screen by any means acknowledges a result. It has no effect on an unfinished audit.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void dismissResult()),
+    [dismissResult, navigation],
+  );
 
+  const isActive = result === null && isActivePhase(phase);
+  const isStopped = result === null && !isActive && phase !== 'idle';
   const footer = (
     <>
       <Button
         label="Start fixing now"
-        variant={phase === 'running' ? 'tonal' : 'filled'}
+        variant={isActive ? 'tonal' : 'filled'}
         isLarge
-        onPress={showQueue}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Queue' })}
       />
-      {phase === 'running' && <Button label="Cancel" variant="text" onPress={cancelAudit} />}
-      {phase !== 'running' && phase !== 'finished' && (
-        <Button label="Retry breach check" variant="text" onPress={() => void runAudit('unchecked')} />
-      )}
+      {isActive && <Button label="Cancel" variant="text" onPress={() => void cancelAudit()} />}
+      {isStopped && <Button label="Retry breach check" variant="text" onPress={() => void retryAudit()} />}
     </>
   );
   return (
     <Screen footer={footer}>
       <ScrollContent isCentered>
-        <Column gap="xl">
-          <StatusMessage {...AUDIT_MESSAGES[phase]} isLarge />
-          <CheckProgressBar />
-          <ListCard>
-            <FindingCountRow
-              kind="breached"
-              title={phase === 'finished' ? undefined : 'Breached so far'}
-              count={breachedCount}
-            />
-            <FindingCountRow kind="reused" count={findingCounts.reused} />
-            <FindingCountRow kind="weak" count={findingCounts.weak} />
-          </ListCard>
-        </Column>
+        {result ? <AuditFindings result={result} /> : phase !== 'idle' && <AuditStatus phase={phase} />}
       </ScrollContent>
     </Screen>
   );

@@ -2,21 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
+import { isCheckOverdue } from '../../../domain/audit/audit';
+import { isActivePhase } from '../../../stores/auditStore';
 import { ListRow } from '../../components/ListRow';
-import { formatNumber } from '../../formatCount';
+import { describeResult, PHASE_MESSAGES } from '../../features/auditMessages';
+import { formatCount, formatNumber } from '../../formatCount';
+import { useAuditResult } from '../../hooks/useAuditResult';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useColors } from '../../theme/colors';
-import { AUDIT_MESSAGES } from '../audit/auditMessages';
 
 export function BreachCheckRow(): ReactElement {
   const navigation = useNavigation();
   const { accent } = useColors();
   const formatTime = useTimeFormatter();
-  const { phase, progress, runAudit } = useStore(useStores().auditStore);
-  const { totalCount, oldestCheckedAt } = useVaultState((state) => state.summary);
+  const { auditStore, clock } = useStores();
+  const { phase, progress, rerunAudit, retryAudit } = useStore(auditStore);
+  const summary = useVaultState((state) => state.summary);
+  const result = useAuditResult();
 
-  if (phase === 'running') {
+  if (isActivePhase(phase)) {
     return (
       <ListRow
         icon="scan"
@@ -28,21 +33,39 @@ export function BreachCheckRow(): ReactElement {
     );
   }
 
-  const hasFailed = phase === 'offline' || phase === 'serviceError';
+  if (phase !== 'idle') {
+    const uncheckedCount = summary.breachPendingCount + summary.breachErrorCount;
+    const remainder = uncheckedCount > 0 ? ` ${formatCount(uncheckedCount, 'login')} still to check.` : '';
+    return (
+      <ListRow
+        icon="refresh"
+        tone="warning"
+        title="Finish breach check"
+        subtitle={`${PHASE_MESSAGES[phase].title}.${remainder}`}
+        onPress={() => void retryAudit()}
+      />
+    );
+  }
+
+  const isOverdue = isCheckOverdue(summary, clock.getTime());
   function describeLastRun(): string {
-    if (totalCount === 0) return 'Import your passwords first';
-    if (hasFailed) return `${AUDIT_MESSAGES[phase].title}. Tap to try again.`;
-    return oldestCheckedAt ? `Last run ${formatTime(oldestCheckedAt)}` : 'Not run yet';
+    if (summary.totalCount === 0) return 'Import your passwords first';
+    if (summary.oldestCheckedAt === null) return 'Not run yet';
+    const lastRun = `Last run ${formatTime(summary.oldestCheckedAt)}`;
+    if (isOverdue) return `${lastRun}. It’s time to check again.`;
+    return result?.audit.kind === 'rerun'
+      ? `${lastRun}. ${describeResult(result.audit, result.newBreaches).title}.`
+      : lastRun;
   }
 
   return (
     <ListRow
       icon="refresh"
-      tone={hasFailed ? 'warning' : 'accent'}
+      tone={isOverdue || result?.newBreaches.length ? 'warning' : 'accent'}
       title="Re-run breach check"
       subtitle={describeLastRun()}
-      isDisabled={totalCount === 0}
-      onPress={() => void runAudit('all')}
+      isDisabled={summary.totalCount === 0}
+      onPress={() => void rerunAudit()}
     />
   );
 }

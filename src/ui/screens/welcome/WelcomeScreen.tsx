@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Stack';
+import { Callout } from '../../components/Callout';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Screen, ScrollContent } from '../../features/Screen';
 import { SPACING } from '../../theme/tokens';
@@ -27,13 +27,13 @@ export function WelcomeScreen(): ReactElement {
           <Text color="textMuted">
             Export the passwords your browser saved, and we’ll guide you through them one by one.
           </Text>
-          <Row>
-            <Icon name="lock" color="accent" size={16} />
-            <Text variant="footnote" color="accent">
-              Works offline. Your passwords stay on this phone.
-            </Text>
-          </Row>
         </Column>
+        <Callout
+          tone="accent"
+          icon="lock"
+          title="Your passwords stay on this phone"
+          message="To look for breaches, the app sends Have I Been Pwned the first 5 characters of a code made from each password. They can’t be turned back into it. Everything else works offline."
+        />
         <ExportSteps />
       </ScrollContent>
     </Screen>

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Column } from '../../components/Stack';
+import { StatusMessage } from '../../components/StatusMessage';
+import { describeResult } from '../../features/auditMessages';
+import { SiteIcon } from '../../features/SiteIcon';
+import type { AuditResult } from '../../hooks/useAuditResult';
+import { FindingCounts } from './FindingCounts';
+
+/** The list is not virtualized, and an import can add thousands. */
+const MAX_ROW_COUNT = 20;
+
+/** What a finished audit found. */
+export function AuditFindings({ result: { audit, newBreaches } }: { result: AuditResult }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Column gap="lg">
+      <StatusMessage {...describeResult(audit, newBreaches)} isLarge />
+      {newBreaches.length === 0 ? (
+        <FindingCounts />
+      ) : (
+        <ListCard>
+          {newBreaches.slice(0, MAX_ROW_COUNT).map((item) => (
+            <ListRow
+              key={item.credential.id}
+              leading={<SiteIcon item={item} />}
+              title={item.displayName}
+              subtitle={item.login.username}
+              hasChevron
+              onPress={() =>
+                navigation.navigate(item.status === 'done' ? 'Detail' : 'Refresh', { credentialId: item.credential.id })
+              }
+            />
+          ))}
+          {newBreaches.length > MAX_ROW_COUNT && (
+            <ListRow
+              title="See all breached logins"
+              titleColor="accent"
+              hasChevron
+              onPress={() => navigation.navigate('CredentialList', { kind: 'finding', finding: 'breached' })}
+            />
+          )}
+        </ListCard>
+      )}
+    </Column>
+  );
+}
