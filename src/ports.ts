@@ -40,8 +40,12 @@ export interface Authenticator {
 
 export const MAX_CONCURRENT_RANGE_REQUESTS = 4;
 
-/** `failed` is final: the source has exhausted its retries, or the response was not a range. */
-export type RangeResult = { kind: 'fetched'; body: string } | { kind: 'failed' } | { kind: 'cancelled' };
+/**
+ * `failed` is final: the source has exhausted its retries, or the response was not a range. For `retryAfterMs`
+ * the source sends no request for any prefix.
+ */
+export type RangeResult =
+  { kind: 'fetched'; body: string } | { kind: 'failed'; retryAfterMs: number } | { kind: 'cancelled' };
 
 export interface BreachSource {
   /** Fetches the `SUFFIX:COUNT` lines for a `prefix` of 5 uppercase hexadecimal characters. */

@@ -46,7 +46,7 @@ function getRemainingData(app: TestApp) {
 
 /** Each function prepares an operation and returns the function that starts it. */
 const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown>>> = {
-  'an audit': async (app) => () => app.auditStore.getState().runAudit('all'),
+  'an audit': async (app) => () => app.auditStore.getState().rerunAudit(),
   'a file read': async (app) => () => chooseCsv(app, formatLogins(LOGINS)),
   'a generator copy': async (app) => () => app.generatorStore.getState().copyPassword(),
   'a settings change': async (app) => () => app.generatorStore.getState().updateSettings({ length: 24 }),

@@ -38,6 +38,7 @@ export function createAppActions(
         await auditStore.getState().flushResults();
         return;
       case 'foreground':
+        auditStore.getState().resumeAudit();
         return lockStore.getState().handleForeground();
       case 'focus':
         return clipboardStore.getState().enforceDeadline();
@@ -73,11 +74,7 @@ export function createAppActions(
       if (vaultStore.getState().loadState !== 'loaded') return;
       generatorStore.getState().regeneratePassword();
       await lockStore.getState().lockAtLaunch();
-      await Promise.all([
-        clipboardStore.getState().restoreDeadline(),
-        lockStore.getState().unlockApp(),
-        auditStore.getState().checkPendingPatterns(),
-      ]);
+      await Promise.all([clipboardStore.getState().restoreDeadline(), lockStore.getState().unlockApp()]);
     },
 
     subscribeToLifecycle: () => appLifecycle.subscribe((event) => void handleLifecycleEvent(event)),

@@ -34,11 +34,11 @@ export interface Stores extends StateStores {
 export function createStores(adapters: Adapters): Stores {
   const noticeStore = createNoticeStore(adapters);
   const vaultStore = createVaultStore(adapters, noticeStore);
-  const auditStore = createAuditStore(adapters, vaultStore, noticeStore);
+  const auditStore = createAuditStore(adapters, vaultStore);
   const clipboardStore = createClipboardStore(adapters, vaultStore, noticeStore);
   const lockStore = createLockStore(adapters, vaultStore, noticeStore);
   const generatorStore = createGeneratorStore(adapters, vaultStore, clipboardStore);
-  const importStore = createImportStore(adapters, { auditStore, lockStore, noticeStore, vaultStore });
+  const importStore = createImportStore(adapters, { lockStore, noticeStore, vaultStore });
   const stores = {
     auditStore,
     clipboardStore,

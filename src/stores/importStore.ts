@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createAuditRecord } from '../domain/audit/audit';
 import { addPlaintextFile } from '../domain/export/plaintextFiles';
 import type { Credential } from '../domain/credential/credential';
 import type { ImportError } from '../domain/import/importError';
@@ -13,7 +14,6 @@ import { importLoginsFromNotes } from '../domain/import/noteLogins';
 import type { ParsedExport } from '../domain/import/parsedExport';
 import { readExportFile } from '../domain/import/readExportFile';
 import type { Adapters, PickedFile } from '../ports';
-import type { AuditStore } from './auditStore';
 import type { LockStore } from './lockStore';
 import type { NoticeStore } from './noticeStore';
 import { createChangeContext, type ChangeResult, type VaultStore } from './vaultStore';
@@ -51,7 +51,7 @@ interface ImportState {
   chooseFile(): Promise<void>;
   /** Changes the choices of the preview. */
   changeChoices(changes: Partial<PreviewChoices>): void;
-  /** Saves the previewed rows and starts the audit. After a failure the preview is intact. */
+  /** Saves the previewed rows with the record of their audit. After a failure the preview is intact. */
   confirmImport(): Promise<ChangeResult>;
   /** Drops the parsed passwords from memory, and the result of a read that is still running. */
   discardImport(): void;
@@ -74,11 +74,10 @@ const UNREADABLE_FILE_STEP: ImportStep = { kind: 'refused', error: { kind: 'unre
 export function createImportStore(
   { clock, cryptoProvider, filePicker }: Pick<Adapters, 'clock' | 'cryptoProvider' | 'filePicker'>,
   {
-    auditStore,
     lockStore,
     noticeStore,
     vaultStore,
-  }: { auditStore: AuditStore; lockStore: LockStore; noticeStore: NoticeStore; vaultStore: VaultStore },
+  }: { lockStore: LockStore; noticeStore: NoticeStore; vaultStore: VaultStore },
 ): ImportStore {
   function simulateImport(
     parsedExport: ParsedExport,
@@ -166,6 +165,7 @@ export function createImportStore(
         const result = await vaultStore.getState().updateVaultWithUndo(
           (vault, context) => ({
             ...importExport(vault, step.simulation.importedExport, step.choices, context).vault,
+            audit: createAuditRecord(vault, context),
             isLockEnabled: vault.isLockEnabled ?? (hasScreenLock ? true : null),
             plaintextFiles: addPlaintextFile(vault.plaintextFiles, {
               kind: 'imported',
@@ -181,7 +181,6 @@ export function createImportStore(
         }
         // An earlier Undo refers to credentials that the import may have replaced.
         noticeStore.getState().clearNotices();
-        void auditStore.getState().runAudit('unchecked');
         return result;
       },
 

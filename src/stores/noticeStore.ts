@@ -7,7 +7,6 @@ const EXTENDED_DURATION_MS = 10_000;
 /** A failure that a store reports. The UI has the sentence for each. */
 export type WarningCode =
   | 'authenticationFailed'
-  | 'checkFailed'
   | 'clipboardClearFailed'
   | 'copyFailed'
   | 'noScreenLock'

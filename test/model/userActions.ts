@@ -44,7 +44,7 @@ export const APP_ACTIONS = {
   keepHealthy: ({ app }) => app.credentialActions.keepHealthyCredentials(),
   changeSettings: ({ app, variant }) =>
     app.generatorStore.getState().updateSettings({ length: 16 + (variant % 8) }),
-  runAudit: ({ app }) => app.auditStore.getState().runAudit('all'),
+  runAudit: ({ app }) => app.auditStore.getState().rerunAudit(),
   async lock({ app }) {
     await leaveApp(app, 60_000);
     await returnToApp(app);

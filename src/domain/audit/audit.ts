@@ -3,7 +3,12 @@ import type { QueueItem } from '../queue/buildQueue';
 import type { QueueSummary } from '../queue/summarizeQueue';
 import type { ChangeContext, Vault } from '../vault/vault';
 import type { AuditRecord } from './auditRecord';
-import { applyBreachResults, applyPatternResults, type BreachResult, type PatternResult } from './checkResults';
+import {
+  applyBreachResults,
+  applyPatternResults,
+  type BreachResult,
+  type PatternResult,
+} from './checkResults';
 
 const OVERDUE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -46,7 +51,9 @@ function advanceAudit(vault: Vault, credentials: Credential[], isCancelled: bool
   const stoppedStatus = isCancelled ? 'cancelled' : 'unfinished';
   const status = credentials.every(isChecked) ? 'finished' : stoppedStatus;
   const breachedIds = credentials
-    .filter(({ checks }, index) => checks.breachCount > 0 && vault.credentials[index]?.checks.breachCount === 0)
+    .filter(
+      ({ checks }, index) => checks.breachCount > 0 && vault.credentials[index]?.checks.breachCount === 0,
+    )
     .map(({ id }) => id);
   if (audit.kind === 'first' || breachedIds.length === 0) {
     return status === audit.status ? audit : { ...audit, status };

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { auditRecordSchema } from '../audit/auditRecord';
 import { credentialSchema, type Credential } from '../credential/credential';
 import { plaintextFileSchema } from '../export/plaintextFiles';
 import { DEFAULT_GENERATOR_SETTINGS, generatorSettingsSchema } from '../generator/generatorSettings';
@@ -36,6 +37,7 @@ export const vaultSchema = v.object({
   /** Null until the first import or the user's own choice sets it. */
   isLockEnabled: v.nullable(v.boolean()),
   clipboardDeadline: v.nullable(clipboardDeadlineSchema),
+  audit: v.optional(v.nullable(auditRecordSchema), null),
   /** Newest first. */
   plaintextFiles: v.optional(v.array(plaintextFileSchema), []),
   suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
@@ -51,6 +53,7 @@ export const EMPTY_VAULT: Vault = {
   generatorHistory: [],
   isLockEnabled: null,
   clipboardDeadline: null,
+  audit: null,
   plaintextFiles: [],
   suggestionDismissals: {},
 };

@@ -59,7 +59,9 @@ function Banner({ icon, tone, title, message, onPress, children }: BannerProps):
 function StoppedBanner({ phase }: { phase: StoppedPhase }): ReactElement {
   const navigation = useNavigation();
   const { retryAudit } = useStores().auditStore.getState();
-  const uncheckedCount = useVaultState(({ summary }) => summary.breachPendingCount + summary.breachErrorCount);
+  const uncheckedCount = useVaultState(
+    ({ summary }) => summary.breachPendingCount + summary.breachErrorCount,
+  );
   const { icon, title } = PHASE_MESSAGES[phase];
   return (
     <Banner
@@ -69,7 +71,12 @@ function StoppedBanner({ phase }: { phase: StoppedPhase }): ReactElement {
       message={CAUSES[phase]}
       onPress={() => navigation.navigate('Audit')}
     >
-      <Button label="Retry" accessibilityLabel="Retry breach check" variant="raised" onPress={() => void retryAudit()} />
+      <Button
+        label="Retry"
+        accessibilityLabel="Retry breach check"
+        variant="raised"
+        onPress={() => void retryAudit()}
+      />
     </Banner>
   );
 }
@@ -81,7 +88,12 @@ function ResultBanner({ result: { audit, newBreaches } }: { result: AuditResult 
   // The audit screen continues to the plan after the first audit.
   return (
     <Banner {...status} onPress={() => navigation.navigate('Audit')}>
-      <IconButton icon="close" label="Dismiss check result" color={TONE_COLORS[status.tone].foreground} onPress={() => void dismissResult()} />
+      <IconButton
+        icon="close"
+        label="Dismiss check result"
+        color={TONE_COLORS[status.tone].foreground}
+        onPress={() => void dismissResult()}
+      />
     </Banner>
   );
 }
@@ -104,6 +116,13 @@ export function BreachCheckBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   content: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

@@ -22,7 +22,9 @@ export function CheckProgressBar(): ReactElement {
   const { phase, progress } = useStore(useStores().auditStore);
   const { totalCount, breachPendingCount, breachErrorCount } = useVaultState((state) => state.summary);
   // A stopped check shows only what is saved.
-  const checkedCount = isActivePhase(phase) ? progress.checkedCount : totalCount - breachPendingCount - breachErrorCount;
+  const checkedCount = isActivePhase(phase)
+    ? progress.checkedCount
+    : totalCount - breachPendingCount - breachErrorCount;
   const remainingTime = progress.remainingMs === null ? null : formatRemainingTime(progress.remainingMs);
   const status = phase === 'paused' ? 'Waiting' : remainingTime;
   const percent = useAnimatedNumber((100 * checkedCount) / Math.max(1, totalCount));

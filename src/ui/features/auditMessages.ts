@@ -61,9 +61,17 @@ function listNames(items: readonly QueueItem[]): string {
 }
 
 /** Returns the message of a finished audit. `newBreaches` is the result of `listNewBreaches`. */
-export function describeResult({ kind, newlyBreachedIds }: AuditRecord, newBreaches: QueueItem[]): AuditMessage {
+export function describeResult(
+  { kind, newlyBreachedIds }: AuditRecord,
+  newBreaches: QueueItem[],
+): AuditMessage {
   if (kind === 'first') {
-    return { icon: 'check', tone: 'accent', title: 'Your plan is ready', message: 'Every password is checked.' };
+    return {
+      icon: 'check',
+      tone: 'accent',
+      title: 'Your plan is ready',
+      message: 'Every password is checked.',
+    };
   }
   if (newBreaches.length > 0) {
     const isSingle = newBreaches.length === 1;
@@ -87,8 +95,6 @@ export function describeResult({ kind, newlyBreachedIds }: AuditRecord, newBreac
     tone: 'accent',
     title: 'No new breaches',
     message:
-      kind === 'rerun'
-        ? 'Every password was checked again.'
-        : 'Any new or changed passwords were checked.',
+      kind === 'rerun' ? 'Every password was checked again.' : 'Any new or changed passwords were checked.',
   };
 }

@@ -2,7 +2,6 @@ import type { Notice, WarningCode } from '../../stores/noticeStore';
 
 const WARNING_MESSAGES: Record<WarningCode, string> = {
   authenticationFailed: 'Couldn’t confirm that it’s you. Try again.',
-  checkFailed: 'Couldn’t finish checking your passwords. Try again from Settings.',
   clipboardClearFailed: 'Couldn’t clear the clipboard. Copy any other text to replace it.',
   copyFailed: 'Couldn’t copy. Try again.',
   noScreenLock: 'App lock is off because this phone has no screen lock.',

@@ -13,5 +13,8 @@ export interface AuditResult {
 export function useAuditResult(): AuditResult | null {
   const audit = useVaultState(({ vault }) => (vault.audit?.status === 'finished' ? vault.audit : null));
   const queue = useVaultState((state) => (audit ? state.queue : null));
-  return useMemo(() => audit && queue && { audit, newBreaches: listNewBreaches(queue, audit) }, [audit, queue]);
+  return useMemo(
+    () => audit && queue && { audit, newBreaches: listNewBreaches(queue, audit) },
+    [audit, queue],
+  );
 }

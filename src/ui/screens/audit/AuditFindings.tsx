@@ -30,7 +30,9 @@ export function AuditFindings({ result: { audit, newBreaches } }: { result: Audi
               subtitle={item.login.username}
               hasChevron
               onPress={() =>
-                navigation.navigate(item.status === 'done' ? 'Detail' : 'Refresh', { credentialId: item.credential.id })
+                navigation.navigate(item.status === 'done' ? 'Detail' : 'Refresh', {
+                  credentialId: item.credential.id,
+                })
               }
             />
           ))}

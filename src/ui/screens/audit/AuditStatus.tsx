@@ -18,9 +18,17 @@ export function AuditStatus({ phase }: { phase: Exclude<AuditPhase, 'idle'> }): 
   const savedResults = describeSavedResults(totalCount - breachPendingCount - breachErrorCount, totalCount);
   return (
     <Column gap="lg">
-      <StatusMessage {...status} message={phase === 'cancelled' ? `${savedResults} ${message}` : message} isLarge={isActivePhase(phase)}>
+      <StatusMessage
+        {...status}
+        message={phase === 'cancelled' ? `${savedResults} ${message}` : message}
+        isLarge={isActivePhase(phase)}
+      >
         {isFirstAudit && !isActivePhase(phase) && (
-          <Button label="See your plan so far" variant="tonal" onPress={() => navigation.navigate('PlanSummary')} />
+          <Button
+            label="See your plan so far"
+            variant="tonal"
+            onPress={() => navigation.navigate('PlanSummary')}
+          />
         )}
       </StatusMessage>
       <CheckProgressBar />
