@@ -2,6 +2,7 @@ import '../../test/stores/mockDictionary';
 import {
   advanceTime,
   buildLogin,
+  copyNewPassword,
   restartApp,
   returnToApp,
   setUpApp,
@@ -68,6 +69,19 @@ describe('a copy on android', () => {
     await advanceTime(app, 60_000);
 
     expect(app.adapters.clipboard.getText()).toBe('');
+  });
+});
+
+describe('a full disk', () => {
+  it('does not prevent another copy of a stored pending password', async () => {
+    const app = await setUpAndroidApp();
+    const { value } = await copyNewPassword(app, 'Bank');
+    app.adapters.clipboard.copyFromOtherApp('shopping list');
+    app.adapters.storage.failWrites();
+
+    await copyNewPassword(app, 'Bank');
+
+    expect(app.adapters.clipboard.getText()).toBe(value);
   });
 });
 

@@ -2,6 +2,7 @@ import {
   answerPrompt,
   EXPORT_FILE_NAME,
   EXPORT_TEXT,
+  importExportText,
   launchNativeApp,
   leaveApp,
   returnToApp,
@@ -24,6 +25,15 @@ describe('the temporary copy of a picked file', () => {
     await waitUntilSettled();
 
     expect(importStore.getState().step.kind).toBe(expectedStep);
+    expect(nativeDocumentPicker.findFiles(EXPORT_FILE_NAME)).toEqual([USER_FILE_PATH]);
+  });
+
+  it('is gone after a completed import', async () => {
+    const app = await launchNativeApp();
+
+    await importExportText(app);
+
+    expect(app.vaultStore.getState().vault.credentials).toHaveLength(1);
     expect(nativeDocumentPicker.findFiles(EXPORT_FILE_NAME)).toEqual([USER_FILE_PATH]);
   });
 

@@ -8,6 +8,7 @@ import {
   queryButton,
 } from '../../../../test/app/screenQueries';
 import {
+  doubleTapButton,
   moveSlider,
   pressButton,
   pressLastButton,
@@ -176,6 +177,15 @@ describe('history', () => {
     await pressButton('Back');
 
     expect(screen.queryByText('Saved in your history')).toBeNull();
+  });
+
+  it('is not cleared by a double tap that lands on the confirmation', async () => {
+    await pressButton('Copy');
+    await pressButton('Copied passwords');
+
+    await doubleTapButton('Clear history', 'Clear');
+
+    expect(getHeading('Clear 1 password?')).toBeOnTheScreen();
   });
 
   it('is cleared after a confirmation', async () => {
