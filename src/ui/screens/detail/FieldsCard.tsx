@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Credential } from '../../../domain/credential/credential';
+import { joinAllNotes } from '../../../domain/credential/savedLogins';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { parseSite } from '../../../domain/site/site';
 import { ListCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -7,6 +8,7 @@ import { Text } from '../../components/Text';
 import { getUsernameLabel } from '../../features/credentialLabels';
 import { CopyButton, FieldRow, PasswordRow } from '../../features/FieldRow';
 import { useStores } from '../../hooks/useStores';
+import { NoteRow } from './NoteRow';
 
 function AddressRow({ url }: { url: string }): ReactElement {
   const { refreshActions } = useStores();
@@ -30,8 +32,9 @@ function AddressRow({ url }: { url: string }): ReactElement {
   );
 }
 
-export function FieldsCard({ credential }: { credential: Credential }): ReactElement {
-  const { url, username, password, note } = credential;
+export function FieldsCard({ item: { credential, login } }: { item: QueueItem }): ReactElement {
+  const { url, username } = login;
+  const note = joinAllNotes(credential).trimEnd();
   return (
     <ListCard>
       <AddressRow url={url} />
@@ -40,15 +43,11 @@ export function FieldsCard({ credential }: { credential: Credential }): ReactEle
         actions={username !== '' && <CopyButton text={username} subject="Username" />}
       >
         <Text variant="value" color={username ? 'text' : 'textMuted'} numberOfLines={3}>
-          {getUsernameLabel(credential)}
+          {getUsernameLabel(login)}
         </Text>
       </FieldRow>
-      <PasswordRow label="Password" password={password} />
-      {note !== '' && (
-        <FieldRow label="Note" actions={<CopyButton text={note} subject="Note" />}>
-          <Text numberOfLines={8}>{note}</Text>
-        </FieldRow>
-      )}
+      <PasswordRow label="Password" password={credential.password} />
+      {note !== '' && <NoteRow note={note} />}
     </ListCard>
   );
 }

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { listFindingKinds } from '../../../domain/audit/findings';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { isHealthy } from '../../../domain/queue/buildQueue';
 import { isChecked } from '../../../domain/credential/credential';
+import { isHealthy, type QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCard, SectionLabel } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { FINDING_APPEARANCE, getFindingLabel } from '../../features/findingAppearance';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
-import { describeFinding } from './findingDescriptions';
+import { describeEntropy, describeFinding } from './findingDescriptions';
 
 export function FindingsCard({ item }: { item: QueueItem }): ReactElement {
   const formatTime = useTimeFormatter();
-  const { breachCheckedAt } = item.credential;
+  const { breachCheckedAt, breachState } = item.credential.checks;
   return (
     <>
       <SectionLabel>
@@ -40,12 +39,13 @@ export function FindingsCard({ item }: { item: QueueItem }): ReactElement {
             tone="neutral"
             title="Not checked yet"
             subtitle={
-              item.credential.breachState === 'checked'
+              breachState === 'checked'
                 ? 'Still looking for guessable patterns.'
                 : 'The breach check hasn’t finished for this password.'
             }
           />
         )}
+        <ListRow icon="password" tone="neutral" {...describeEntropy(item.findings)} />
       </ListCard>
     </>
   );

@@ -21,7 +21,7 @@ export function describeFinding(
       return `${formatCount(reusedCount, 'other login has', 'other logins have')} the same password. One leak would open them all.`;
     case 'weak':
       return entropyBits < MIN_ENTROPY_BITS
-        ? `About ${entropyBits} bits of strength. Aim for 70 or more.`
+        ? 'It’s too short or too simple to hold out against guessing.'
         : 'It’s all digits, or one of the most common passwords.';
     case 'guessable':
       return GUESSABLE_DESCRIPTIONS[guessableReason ?? 'commonPattern'];
@@ -30,4 +30,18 @@ export function describeFinding(
     case 'noSpecial':
       return 'Only letters and digits, with no symbol.';
   }
+}
+
+/** The formula is blind to leaks and patterns, so a high count must not reassure beside those findings. */
+export function describeEntropy({ breachCount, entropyBits, guessable, weak }: Findings): {
+  title: string;
+  subtitle: string;
+} {
+  const isOverstated = breachCount > 0 || guessable || (weak && entropyBits >= MIN_ENTROPY_BITS);
+  return {
+    title: `${isOverstated ? 'At most' : 'About'} ${formatCount(entropyBits, 'bit')} of strength`,
+    subtitle: isOverstated
+      ? 'Bits measure only length and variety. This password is much easier to guess than that.'
+      : 'Each extra bit doubles the guesses needed. Aim for 70 or more.',
+  };
 }

@@ -40,7 +40,7 @@ function PreviewList({ kind, preview }: { kind: ImportListKind; preview: ImportP
       <Screen header={<StackHeader title={title} />}>
         <CardList
           items={items}
-          // A row number is not unique, and the list never changes while it is open.
+          // The list never changes while it is open.
           getKey={(_item, index) => String(index)}
           header={<Callout tone="neutral" icon="info" message={explanation} />}
           renderRow={renderRow}
