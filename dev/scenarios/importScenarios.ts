@@ -1,4 +1,4 @@
-import { releaseResponses, waitForever } from './commonSteps';
+import { waitForever } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
 import { refreshNamedCredentials } from './vaultVariants';
 
@@ -105,42 +105,4 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     runSteps: startAudit,
     expectedText: 'Couldn’t save these logins',
   },
-  'audit-running': {
-    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
-    async runSteps(driver, device) {
-      await startAudit(driver);
-      await releaseResponses(device, 18);
-    },
-    expectedText: /About \d+ s left/,
-  },
-  'audit-offline': {
-    configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
-    runSteps: startAudit,
-    expectedText: 'You’re offline',
-  },
-  'audit-service-error': {
-    configureDevice: ({ breachSource }) => breachSource.failRequests(),
-    runSteps: startAudit,
-    expectedText: 'The breach check didn’t finish',
-  },
-  'audit-cancelled': {
-    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
-    async runSteps(driver, device) {
-      await startAudit(driver);
-      await releaseResponses(device, 8);
-      await driver.pressButton('Cancel');
-    },
-    expectedText: 'Check stopped',
-  },
-  'audit-save-failed': {
-    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
-    async runSteps(driver, { breachSource, storage }) {
-      await startAudit(driver);
-      await driver.waitForText('Checking your passwords');
-      storage.failWrites();
-      breachSource.releaseResponses();
-    },
-    expectedText: 'The check didn’t finish',
-  },
-  'audit-finished': { runSteps: startAudit, expectedText: 'Check complete' },
 };

@@ -1,3 +1,4 @@
+import { AUDIT_SCENARIOS } from './auditScenarios';
 import { DETAIL_SCENARIOS } from './detailScenarios';
 import { IMPORT_SCENARIOS } from './importScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
@@ -10,6 +11,7 @@ import { TAB_SCENARIOS } from './tabScenarios';
 export const SCENARIOS: Record<string, Scenario> = {
   ...START_SCENARIOS,
   ...IMPORT_SCENARIOS,
+  ...AUDIT_SCENARIOS,
   ...QUEUE_SCENARIOS,
   ...DETAIL_SCENARIOS,
   ...REFRESH_SCENARIOS,

@@ -1,3 +1,4 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { createFetch, type $Fetch } from 'ofetch';
 import pRetry, { AbortError } from 'p-retry';
 import { isRangeResponse, MAX_RANGE_BYTE_COUNT } from '../domain/audit/rangeResponse';
@@ -118,14 +119,13 @@ async function sendRequest(
 /** Resolves to null as soon as `stream` has delivered more than `MAX_RANGE_BYTE_COUNT` bytes. */
 async function readBoundedText(stream: ReadableStream<Uint8Array>): Promise<string | null> {
   const reader = stream.getReader();
-  const decoder = new TextDecoder();
   let text = '';
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     byteCount += chunk.value.byteLength;
     if (byteCount > MAX_RANGE_BYTE_COUNT) return null;
     // A range is ASCII, so no character spans two chunks.
-    text += decoder.decode(chunk.value);
+    text += utf8toStringLoose(chunk.value);
   }
   return text;
 }

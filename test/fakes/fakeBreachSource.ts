@@ -4,16 +4,32 @@ import type { BreachSource, RangeResult } from '../../src/ports';
 
 const PREFIX_LENGTH = 5;
 
-/** The service never returns an empty range: every response has other hashes and padding. */
-const UNRELATED_LINE = `${'0'.repeat(35)}:3`;
+const UNRELATED_LINE_COUNT = 512;
+
+/** Sorted and spread over the whole range, as the service's are. Built once, so that a response is cheap. */
+const UNRELATED_LINES = Array.from({ length: UNRELATED_LINE_COUNT }, (_, index) => {
+  const suffixStart = ((index * 0x1000) / UNRELATED_LINE_COUNT).toString(16).toUpperCase().padStart(3, '0');
+  return `${suffixStart.padEnd(35, '0')}:3`;
+}).join('\r\n');
 const PADDING_LINE = `${'F'.repeat(35)}:0`;
+
+export function computeHash(password: string): string {
+  return bytesToHex(sha1(utf8ToBytes(password))).toUpperCase();
+}
+
+export const computePrefix = (password: string): string => computeHash(password).slice(0, PREFIX_LENGTH);
+
+/** Returns a whole range that has the `SUFFIX:COUNT` `lines` near its end. */
+export function buildRangeBody(lines: readonly string[] = []): string {
+  return [UNRELATED_LINES, ...lines, PADDING_LINE].join('\r\n');
+}
 
 export interface FakeBreachSource extends BreachSource {
   setBreachCount(password: string, count: number): void;
   /** Returns the prefix of every request, in order, including repeats. */
   getRequestedPrefixes(): string[];
-  /** Resolves requests to `failed` until `restore`. */
-  failRequests(): void;
+  /** Resolves requests to `failed` until `restore`: all of them, or only those for `passwords`. */
+  failRequests(options?: { passwords?: readonly string[]; retryAfterMs?: number }): void;
   restore(): void;
   /** Leaves each later request pending until it is released or its signal aborts. */
   holdResponses(): void;
@@ -31,12 +47,14 @@ export function createFakeBreachSource(): FakeBreachSource {
   const requestedPrefixes: string[] = [];
   const heldResponses = new Set<() => void>();
   let isHolding = false;
-  let isFailing = false;
+  let failure: { prefixes?: string[]; retryAfterMs: number } | null = null;
 
   function buildResult(prefix: string): RangeResult {
-    if (isFailing) return { kind: 'failed', retryAfterMs: 0 };
+    if (failure && (failure.prefixes?.includes(prefix) ?? true)) {
+      return { kind: 'failed', retryAfterMs: failure.retryAfterMs };
+    }
     const lines = Array.from(countsByPrefix.get(prefix) ?? [], ([suffix, count]) => `${suffix}:${count}`);
-    return { kind: 'fetched', body: [UNRELATED_LINE, ...lines, PADDING_LINE].join('\r\n') };
+    return { kind: 'fetched', body: buildRangeBody(lines) };
   }
 
   function waitForRelease(signal: AbortSignal): Promise<void> {
@@ -58,16 +76,16 @@ export function createFakeBreachSource(): FakeBreachSource {
       return signal.aborted ? { kind: 'cancelled' } : buildResult(prefix);
     },
     setBreachCount(password, count) {
-      const hash = bytesToHex(sha1(utf8ToBytes(password))).toUpperCase();
+      const hash = computeHash(password);
       const prefix = hash.slice(0, PREFIX_LENGTH);
       countsByPrefix.set(prefix, new Map(countsByPrefix.get(prefix)).set(hash.slice(PREFIX_LENGTH), count));
     },
     getRequestedPrefixes: () => [...requestedPrefixes],
-    failRequests() {
-      isFailing = true;
+    failRequests({ passwords, retryAfterMs = 0 } = {}) {
+      failure = { prefixes: passwords?.map(computePrefix), retryAfterMs };
     },
     restore() {
-      isFailing = false;
+      failure = null;
     },
     holdResponses() {
       isHolding = true;

@@ -6,14 +6,16 @@ const MIN_LINE_COUNT = 400;
 const RANGE_LINE_PATTERN = /^[0-9A-F]{35}:\d+$/;
 
 /**
- * Returns true when `body` has enough lines to be whole, and its first and last have the form `SUFFIX:COUNT`.
- * That rejects an empty body, a captive portal's page and a body that ends early, without parsing every line.
+ * Returns false for an empty body, a captive portal's page and a body that ends early, without parsing every
+ * line. The service sorts the suffixes and then appends its padding, so a whole body reaches those that start
+ * with F: the chance that 400 hashes have none is below 1 in 10^11.
  */
 export function isRangeResponse(body: string): boolean {
   const lastLineStart = body.lastIndexOf('\n', body.length - 2) + 1;
   return (
     RANGE_LINE_PATTERN.test(readToLineEnd(body, 0)) &&
     RANGE_LINE_PATTERN.test(readToLineEnd(body, lastLineStart)) &&
+    body.includes('\nF') &&
     body.trimEnd().split('\n', MIN_LINE_COUNT).length === MIN_LINE_COUNT
   );
 }

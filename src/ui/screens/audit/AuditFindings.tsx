@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Column } from '../../components/Stack';
@@ -15,6 +16,13 @@ const MAX_ROW_COUNT = 20;
 /** What a finished audit found. */
 export function AuditFindings({ result: { audit, newBreaches } }: { result: AuditResult }): ReactElement {
   const navigation = useNavigation();
+  const listIds = newBreaches.map(({ credential }) => credential.id);
+
+  function openItem({ credential: { id: credentialId }, status }: QueueItem): void {
+    if (status === 'done') navigation.navigate('Detail', { credentialId });
+    else navigation.navigate('Refresh', { credentialId, listIds });
+  }
+
   return (
     <Column gap="lg">
       <StatusMessage {...describeResult(audit, newBreaches)} isLarge />
@@ -29,11 +37,7 @@ export function AuditFindings({ result: { audit, newBreaches } }: { result: Audi
               title={item.displayName}
               subtitle={item.login.username}
               hasChevron
-              onPress={() =>
-                navigation.navigate(item.status === 'done' ? 'Detail' : 'Refresh', {
-                  credentialId: item.credential.id,
-                })
-              }
+              onPress={() => openItem(item)}
             />
           ))}
           {newBreaches.length > MAX_ROW_COUNT && (
