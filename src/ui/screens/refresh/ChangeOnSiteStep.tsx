@@ -1,55 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import type { Credential, PendingPassword } from '../../../domain/credential/credential';
-import { getPrimaryLogin } from '../../../domain/credential/savedLogins';
-import { getChangePasswordUrl, parseSite, type Site } from '../../../domain/site/site';
+import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { PendingPassword } from '../../../domain/credential/credential';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { findChangeSite } from '../../../domain/refresh/changeSite';
+import type { Site } from '../../../domain/site/site';
 import { Button } from '../../components/Button';
-import { Link } from '../../components/Link';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ClipboardCountdown, ClipboardLimitNote } from '../../features/ClipboardCountdown';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
+import { SPACING } from '../../theme/tokens';
+import { getShortName, shortenHost } from './refreshMessages';
+import { SignInHelpSheet } from './SignInHelpSheet';
 import { StepCard } from './StepCard';
 
-function describeDestination(site: Site, name: string): { title: string; instruction?: string } {
+function describeSite(site: Site, item: QueueItem): string {
   switch (site.kind) {
     case 'web':
-      return { title: `Change it on ${site.host}` };
+      return `Change it on ${getShortName(item, 'the site')}`;
     case 'app':
-      return {
-        title: `Change it in the ${name} app`,
-        instruction: 'Copy the new password, then open that app and paste it in your account settings.',
-      };
+      return `Change it in the ${getShortName(item, 'login’s')} app`;
     case 'other':
-      return {
-        title: 'No website saved',
-        instruction: 'Add one, or copy the new password and change it wherever you use this login.',
-      };
+      return 'No website saved';
   }
 }
 
+function Instructions({ site }: { site: Site }): ReactElement {
+  const oldWord = <Text variant="footnoteStrong">old</Text>;
+  const lines = {
+    a: site.kind === 'other' ? 'Go to where you use this login.' : <>Sign in with your {oldWord} password.</>,
+    b: 'Paste the new one where it asks.',
+    c: 'Come back here.',
+  };
+  return (
+    <Column style={styles.instructions}>
+      {Object.entries(lines).map(([letter, line]) => (
+        <Row key={letter} accessible>
+          <Text aria-hidden variant="footnoteStrong" color="textMuted" style={styles.letter}>
+            {letter}
+          </Text>
+          <Text variant="footnote">{line}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 export function ChangeOnSiteStep({
-  credential,
+  item,
   newPassword,
 }: {
-  credential: Credential;
+  item: QueueItem;
   newPassword: PendingPassword;
 }): ReactElement {
   const navigation = useNavigation();
-  const { clipboardStore, refreshActions } = useStores();
-  const { copyText } = clipboardStore.getState();
-  const { id, password } = credential;
-  const { name, url, username } = getPrimaryLogin(credential);
-  const site = parseSite(url);
-  const changePasswordUrl = getChangePasswordUrl(url);
-  const { title, instruction } = describeDestination(site, name);
-  const { isCopied } = newPassword;
-  const isOnClipboard = useCopyStatus(newPassword.value) === 'onClipboard';
+  const { refreshActions } = useStores();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const credentialId = item.credential.id;
+  const site = findChangeSite(item.credential);
+  const { isCopied, value } = newPassword;
+  const copyStatus = useCopyStatus(value);
+  const isOnClipboard = isCopied && copyStatus === 'onClipboard';
 
   async function copyNewPassword(openUrl?: string): Promise<void> {
-    if (!(await refreshActions.copyNewPassword(id, newPassword))) return;
+    if (!(await refreshActions.copyNewPassword(credentialId, newPassword))) return;
     AccessibilityInfo.announceForAccessibility('New password copied');
     if (openUrl) await refreshActions.openSite(openUrl);
   }
@@ -85,48 +101,45 @@ export function ChangeOnSiteStep({
       )}
     </Row>
   );
+  const copiedTitle = isOnClipboard ? 'Copied' : 'Change it';
 
   return (
     <StepCard
       number={2}
-      state={isCopied ? 'complete' : 'active'}
-      title={isCopied ? 'Copied' : title}
-      trailing={isCopied && <ClipboardCountdown password={newPassword.value} />}
+      state={isCopied && copyStatus !== 'failed' ? 'complete' : 'active'}
+      title={isCopied ? copiedTitle : describeSite(site, item)}
+      subtitle={site.kind === 'web' ? shortenHost(site.host) : undefined}
+      trailing={isCopied && <ClipboardCountdown password={value} />}
     >
-      {!isCopied && instruction !== undefined && <Text color="textMuted">{instruction}</Text>}
-      {isCopied && <ClipboardLimitNote />}
-      <Column gap="sm">
+      {!isCopied && <Instructions site={site} />}
+      {isOnClipboard && <ClipboardLimitNote />}
+      <Column style={styles.buttons}>
         {isCopied ? repeatButtons : primaryButton}
-        <Row isWrapping>
-          {username !== '' && (
+        <Row gap="xs" isWrapping>
+          <Button
+            label="Need help signing in?"
+            variant="text"
+            isFlexible
+            onPress={() => setIsHelpOpen(true)}
+          />
+          {site.kind === 'other' && (
             <Button
-              label="Username"
-              accessibilityLabel="Copy username"
-              variant="neutral"
-              icon="copy"
+              label="Add a website"
+              variant="text"
               isFlexible
-              onPress={() => void copyText(username, 'Username copied')}
+              onPress={() => navigation.navigate('Edit', { credentialId })}
             />
           )}
-          <Button
-            label="Current password"
-            accessibilityLabel="Copy current password"
-            variant="neutral"
-            icon="copy"
-            isFlexible
-            onPress={() => void copyText(password, 'Current password copied')}
-          />
         </Row>
       </Column>
-      {changePasswordUrl !== null && (
-        <Link
-          label="Try the site’s change-password page"
-          onPress={() => void copyNewPassword(changePasswordUrl)}
-        />
-      )}
-      {site.kind === 'other' && (
-        <Link label="Add a website" onPress={() => navigation.navigate('Edit', { credentialId: id })} />
-      )}
+      {isHelpOpen && <SignInHelpSheet item={item} onClose={() => setIsHelpOpen(false)} />}
     </StepCard>
   );
 }
+
+const styles = StyleSheet.create({
+  instructions: { gap: 2 },
+  letter: { flexShrink: 0, minWidth: SPACING.md },
+  // The last button's touch area extends into the card's padding.
+  buttons: { marginBottom: -SPACING.sm },
+});

@@ -1,70 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Credential, PasswordPolicy, PendingPassword } from '../../../domain/credential/credential';
+import type { PendingPassword } from '../../../domain/credential/credential';
 import { rateStrength } from '../../../domain/generator/strength';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { IconButton } from '../../components/IconButton';
 import { Link } from '../../components/Link';
 import { PasswordText } from '../../components/PasswordText';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { StrengthMeter } from '../../features/StrengthMeter';
 import { useStores } from '../../hooks/useStores';
-import { SPACING } from '../../theme/tokens';
+import { describePolicy } from './refreshMessages';
 import { StepCard } from './StepCard';
+import type { RefreshFlow } from './useRefreshFlow';
 
 interface Props {
-  credential: Credential;
+  flow: RefreshFlow;
   newPassword: PendingPassword;
-  onUseOwn: () => void;
-  onEditRules: () => void;
+  onOpenOptions: () => void;
 }
 
-function describePolicy({ maxLength, symbols }: PasswordPolicy): string {
-  return `Made to fit this site: ${maxLength} characters, with ${symbols === '' ? 'no symbols' : `only “${symbols}” for symbols`}.`;
-}
-
-export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules }: Props): ReactElement {
+export function NewPasswordStep({ flow, newPassword, onOpenOptions }: Props): ReactElement {
   const navigation = useNavigation();
   const { refreshActions } = useStores();
-  const { value, isCopied, optionsKey } = newPassword;
-  const isOwn = optionsKey === null;
+  const { credential, service } = flow.item;
+  const { value, isCopied } = newPassword;
+  const isOwn = newPassword.kind === 'entered';
   const policy = isOwn ? null : credential.passwordPolicy;
-  const isWeak = rateStrength(value).level === 1;
-  const hasEarlierCandidate = credential.history.some(
-    ({ kind, password }) => kind === 'candidate' && password !== value,
-  );
+  const followsSettings = !isCopied && !isOwn && policy === null;
+  const hasWeakSettings = followsSettings && rateStrength(value).level === 1;
 
-  const settingsLink = policy ? (
-    <Link label="Site rules" onPress={onEditRules} />
-  ) : (
-    <Link label="Generator settings" onPress={() => navigation.navigate('GeneratorSettings')} />
-  );
-  const regeneratePassword = (): void => void refreshActions.regeneratePassword(credential.id);
-  const savedLabel = (
-    <Row gap="xs" style={isCopied && styles.savedLabelWithButton}>
-      <Text variant="footnote" color="textMuted">
-        Saved in this app
-      </Text>
-      {isCopied && <IconButton icon="refresh" label="Regenerate" onPress={regeneratePassword} />}
-    </Row>
-  );
+  function renderTrailing(): ReactElement {
+    if (!followsSettings) {
+      return (
+        <Text variant="footnote" color="textMuted">
+          Safe in this app
+        </Text>
+      );
+    }
+    if (service?.isTypedOnDevices && !hasWeakSettings) {
+      const makeEasyToType = (): void =>
+        void flow.offerUndo(
+          refreshActions.setPasswordPolicy(credential.id, { kind: 'easyToType' }),
+          'New password made',
+        );
+      return <Link label="Make it easy to type" onPress={makeEasyToType} />;
+    }
+    return <Link label="Generator settings" onPress={() => navigation.navigate('GeneratorSettings')} />;
+  }
 
   return (
     <StepCard
       number={1}
       state={isCopied ? 'complete' : 'active'}
-      title={isOwn ? 'Your own password' : 'New password'}
-      trailing={isCopied || isOwn ? savedLabel : settingsLink}
+      title={isOwn ? 'Your password' : 'New password'}
+      trailing={renderTrailing()}
     >
       <PasswordText password={value} />
       {!isCopied && (
         <>
-          <StrengthMeter password={value} />
-          {policy && <Callout tone="accent" icon="short" message={describePolicy(policy)} />}
-          {isWeak && !isOwn && !policy && (
+          {policy && (
+            <Text variant="footnote" color="textMuted">
+              {describePolicy(policy)}
+            </Text>
+          )}
+          {hasWeakSettings && (
             <Callout
               tone="warning"
               icon="weak"
@@ -74,26 +73,22 @@ export function NewPasswordStep({ credential, newPassword, onUseOwn, onEditRules
           <Row isWrapping>
             <Button
               label="Regenerate"
-              variant="tonal"
+              variant="neutral"
               icon="refresh"
               isFlexible
-              onPress={regeneratePassword}
+              isRepeatable
+              onPress={() => void refreshActions.regeneratePassword(credential.id)}
             />
-            <Button label="Use my own" variant="tonal" icon="edit" isFlexible onPress={onUseOwn} />
+            <Button
+              label="Other options"
+              variant="neutral"
+              icon="options"
+              isFlexible
+              onPress={onOpenOptions}
+            />
           </Row>
-          {hasEarlierCandidate && (
-            <Link
-              label="See the passwords you tried before"
-              onPress={() => navigation.navigate('History', { credentialId: credential.id })}
-            />
-          )}
         </>
       )}
     </StepCard>
   );
 }
-
-// The button's touch area extends into the card's padding.
-const styles = StyleSheet.create({
-  savedLabelWithButton: { marginVertical: -SPACING.sm, marginRight: -SPACING.md },
-});

@@ -1,58 +1,57 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useMemo, useState, type ReactElement } from 'react';
+import { listUnconfirmedMatches } from '../../../domain/credential/accountMatches';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Button } from '../../components/Button';
-import { CredentialHeading } from '../../features/CredentialHeading';
-import { getUsernameLabel } from '../../features/credentialLabels';
-import { FindingBadges } from '../../features/FindingBadges';
+import { Card } from '../../components/Card';
+import { StatusMessage } from '../../components/StatusMessage';
 import { ScrollContent } from '../../features/Screen';
-import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { SPACING } from '../../theme/tokens';
+import { useVaultState } from '../../hooks/useStores';
+import { AccountQuestion } from './AccountQuestion';
+import { RefreshFrame, ScrollingHeading } from './RefreshFrame';
 import { RefreshSteps } from './RefreshSteps';
+import { useRefreshFlow } from './useRefreshFlow';
 
 interface Props {
-  item: QueueItem;
-  onKeep: () => void;
-  onFinished: () => void;
+  storedItem: QueueItem;
+  listIds: string[] | undefined;
 }
 
-/** One entry's refresh. Mounted again for each entry, so that no state carries over to the next. */
-export function RefreshContent({ item, onKeep, onFinished }: Props): ReactElement {
-  const { credential } = item;
+/** One credential's refresh: the account question when it is due, then the three steps. */
+export function RefreshContent({ storedItem, listIds }: Props): ReactElement {
+  const flow = useRefreshFlow(storedItem, listIds);
+  const { credential, status } = flow.item;
+  const credentials = useVaultState(({ vault }) => vault.credentials);
+  const storedCredential = storedItem.credential;
+  const matches = useMemo(
+    () => listUnconfirmedMatches(credentials, storedCredential),
+    [credentials, storedCredential],
+  );
+  // A credential that was done on arrival is here to be refreshed again. One that became done since is not.
+  const [isRepeatRequested, setIsRepeatRequested] = useState(status === 'done');
 
-  const scrollView = useRef<ScrollViewInstance>(null);
-  const opacity = useAnimatedNumber(1, 0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const isCopied = credential.pendingPassword?.isCopied === true;
-  const canKeep = item.status !== 'done' && !isCopied;
-  const isScrolledToLastStep = useRef(false);
-
-  /** After a copy, the last step must be in view on return from the site. A replacement starts at the first. */
-  function scrollToActiveStep(): void {
-    if (isScrolledToLastStep.current === isCopied) return;
-    isScrolledToLastStep.current = isCopied;
-    if (isCopied) scrollView.current?.scrollToEnd();
-    else scrollView.current?.scrollTo({ y: 0 });
+  if (status === 'done' && credential.pendingPassword === null && !isRepeatRequested) {
+    return (
+      <RefreshFrame flow={flow}>
+        <ScrollContent>
+          <ScrollingHeading flow={flow} />
+          <Card>
+            <StatusMessage
+              icon="done"
+              tone="accent"
+              title="This one is done"
+              message="Nothing is left to do here."
+            >
+              <Button label="Continue" isLarge onPress={flow.showNextDestination} />
+              <Button label="Change its password" variant="text" onPress={() => setIsRepeatRequested(true)} />
+            </StatusMessage>
+          </Card>
+        </ScrollContent>
+      </RefreshFrame>
+    );
   }
-
-  return (
-    <Animated.View style={[styles.content, fadeStyle]}>
-      <ScrollContent ref={scrollView} onContentSizeChange={scrollToActiveStep}>
-        <CredentialHeading item={item} subtitle={getUsernameLabel(item.login)} />
-        {!isCopied && (
-          <View style={styles.badges}>
-            <FindingBadges item={item} />
-          </View>
-        )}
-        <RefreshSteps credential={credential} onMarked={onFinished} />
-        {canKeep && <Button label="Keep the current password" variant="text" icon="keep" onPress={onKeep} />}
-      </ScrollContent>
-    </Animated.View>
+  return matches.length > 0 ? (
+    <AccountQuestion flow={flow} matches={matches} />
+  ) : (
+    <RefreshSteps flow={flow} />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  badges: { paddingHorizontal: SPACING.xs },
-});

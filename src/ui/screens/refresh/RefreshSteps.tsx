@@ -1,103 +1,102 @@
-import { useState, type ReactElement } from 'react';
-import type { Credential, PendingPassword } from '../../../domain/credential/credential';
-import { getPrimaryLogin } from '../../../domain/credential/savedLogins';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { getNextPolicy } from '../../../domain/generator/passwordPolicy';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Row } from '../../components/Stack';
 import { StatusMessage } from '../../components/StatusMessage';
+import { ScrollContent } from '../../features/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { ChangeOnSiteStep } from './ChangeOnSiteStep';
 import { ConfirmStep } from './ConfirmStep';
 import { NewPasswordStep } from './NewPasswordStep';
-import { OwnPasswordSheet } from './OwnPasswordSheet';
-import { SiteRulesSheet } from './SiteRulesSheet';
+import { ObstacleSheet } from './ObstacleSheet';
+import { OptionsSheet, type OptionsPage } from './OptionsSheet';
+import { ReasonCallout } from './ReasonCallout';
+import { RefreshFrame, ScrollingHeading, SkipButton } from './RefreshFrame';
 import { usePendingPassword } from './usePendingPassword';
+import type { RefreshFlow } from './useRefreshFlow';
 
 const SAVE_FAILURE_TITLE = 'Couldn’t save a new password';
 
-interface Props {
-  credential: Credential;
-  onMarked: () => void;
-}
-
-export function RefreshSteps({ credential, onMarked }: Props): ReactElement | null {
+export function RefreshSteps({ flow }: { flow: RefreshFlow }): ReactElement {
   const { refreshActions } = useStores();
-  const [openSheet, setOpenSheet] = useState<'ownPassword' | 'otherPassword' | 'siteRules' | null>(null);
-  // Marking removes the pending password. This keeps it on screen, and a new one from being made, meanwhile.
-  const [markedPassword, setMarkedPassword] = useState<PendingPassword | null>(null);
-  const { hasSaveFailed, retrySave } = usePendingPassword(credential, markedPassword !== null);
+  const { credential } = flow.item;
+  const newPassword = credential.pendingPassword;
+  const isCopied = newPassword?.isCopied === true;
+  const [optionsPage, setOptionsPage] = useState<OptionsPage | null>(null);
+  const [isObstacleSheetOpen, setIsObstacleSheetOpen] = useState(false);
+  const { hasSaveFailed, retrySave } = usePendingPassword(credential, flow.isFinishing);
   useAnnouncement(hasSaveFailed ? SAVE_FAILURE_TITLE : null);
-  const newPassword = markedPassword ?? credential.pendingPassword;
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const isScrolledToLastStep = useRef(false);
 
-  async function markAsUpdated(shownPassword: PendingPassword): Promise<boolean> {
-    if (markedPassword) return true;
-    setMarkedPassword(shownPassword);
-    const isMarked =
-      (await refreshActions.markAsUpdated(credential.id, shownPassword.value)).kind !== 'failed';
-    if (isMarked) onMarked();
-    else setMarkedPassword(null);
-    return isMarked;
+  /** After a copy, the last step must be in view on return from the site. A replacement starts at the first. */
+  function scrollToActiveStep(): void {
+    if (isScrolledToLastStep.current === isCopied) return;
+    isScrolledToLastStep.current = isCopied;
+    if (isCopied) scrollView.current?.scrollToEnd();
+    else scrollView.current?.scrollTo({ y: 0 });
   }
 
   function offerNextCandidate(): void {
-    const nextPolicy = getNextPolicy(credential.passwordPolicy);
-    if (nextPolicy) void refreshActions.setPasswordPolicy(credential.id, nextPolicy);
-    else setOpenSheet('siteRules');
+    const { id, passwordPolicy } = credential;
+    const nextPolicy = getNextPolicy(passwordPolicy);
+    if (nextPolicy)
+      void flow.offerUndo(refreshActions.setPasswordPolicy(id, nextPolicy), 'Here’s another to try');
+    else setOptionsPage(passwordPolicy?.kind === 'digitsOnly' ? 'digitsOnly' : 'siteRules');
   }
 
-  if (!newPassword) {
-    return hasSaveFailed ? (
-      <Card>
-        <StatusMessage
-          icon="alert"
-          tone="warning"
-          title={SAVE_FAILURE_TITLE}
-          message="A password is shown only once it’s safely stored. Free up some space and try again."
-        >
-          <Button label="Try again" icon="refresh" onPress={retrySave} />
-        </StatusMessage>
-      </Card>
-    ) : null;
-  }
-
-  const closeSheet = (): void => setOpenSheet(null);
+  const footer = (
+    <Row gap="xs" isWrapping>
+      <SkipButton flow={flow} />
+      <Button
+        label="I can’t change it"
+        variant="text"
+        isFlexible
+        onPress={() => setIsObstacleSheetOpen(true)}
+      />
+    </Row>
+  );
 
   return (
-    <>
-      <NewPasswordStep
-        credential={credential}
-        newPassword={newPassword}
-        onUseOwn={() => setOpenSheet('ownPassword')}
-        onEditRules={() => setOpenSheet('siteRules')}
-      />
-      <ChangeOnSiteStep credential={credential} newPassword={newPassword} />
-      <ConfirmStep
-        name={getPrimaryLogin(credential).name}
-        newPassword={newPassword}
-        onMark={() => void markAsUpdated(newPassword)}
-        onRejected={offerNextCandidate}
-        onUsedOther={() => setOpenSheet('otherPassword')}
-      />
-      {openSheet === 'ownPassword' && (
-        <OwnPasswordSheet
-          currentPassword={credential.password}
-          title="Use my own"
-          confirmLabel="Use this password"
-          onSubmit={(value) => refreshActions.setOwnPassword(credential.id, value)}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'otherPassword' && (
-        <OwnPasswordSheet
-          currentPassword={credential.password}
-          title="Which password did you use?"
-          confirmLabel="Save and mark as updated"
-          onSubmit={(value) => markAsUpdated({ kind: 'entered', value, isCopied: false })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'siteRules' && <SiteRulesSheet credential={credential} onClose={closeSheet} />}
-    </>
+    <RefreshFrame flow={flow} footer={footer}>
+      <ScrollContent ref={scrollView} onContentSizeChange={scrollToActiveStep}>
+        <ScrollingHeading flow={flow} />
+        {!isCopied && <ReasonCallout flow={flow} />}
+        {newPassword && (
+          <>
+            <NewPasswordStep
+              flow={flow}
+              newPassword={newPassword}
+              onOpenOptions={() => setOptionsPage('menu')}
+            />
+            <ChangeOnSiteStep item={flow.item} newPassword={newPassword} />
+            {/* The key unticks "My browser saved it too" for each new password. */}
+            <ConfirmStep
+              key={newPassword.value}
+              flow={flow}
+              newPassword={newPassword}
+              onRefused={offerNextCandidate}
+            />
+          </>
+        )}
+        {!newPassword && hasSaveFailed && (
+          <Card>
+            <StatusMessage
+              icon="alert"
+              tone="warning"
+              title={SAVE_FAILURE_TITLE}
+              message="A password is shown only once it’s safely stored. Free up some space and try again."
+            >
+              <Button label="Try again" icon="refresh" onPress={retrySave} />
+            </StatusMessage>
+          </Card>
+        )}
+      </ScrollContent>
+      {optionsPage && <OptionsSheet flow={flow} page={optionsPage} onChangePage={setOptionsPage} />}
+      {isObstacleSheetOpen && <ObstacleSheet flow={flow} onClose={() => setIsObstacleSheetOpen(false)} />}
+    </RefreshFrame>
   );
 }

@@ -2,37 +2,51 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { StepMarker, type StepState } from '../../components/NumberedSteps';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/tokens';
 
 interface Props {
   number: number;
   state: StepState;
   title: string;
+  subtitle?: string;
   trailing?: ReactNode;
 }
 
+/** Tighter than other cards, so that both taps of a refresh fit a 360 × 800 screen. */
 export function StepCard({
   number,
   state,
   title,
+  subtitle,
   trailing,
   children,
 }: PropsWithChildren<Props>): ReactElement {
   return (
-    <Card>
-      <Row isSpread isWrapping>
-        <Row gap="md" style={styles.heading}>
-          <StepMarker number={number} state={state} />
-          <Text role="heading" variant="headline" numberOfLines={3}>
-            {title}
-          </Text>
-        </Row>
-        {trailing}
+    <Card style={styles.card}>
+      <Row gap="md">
+        <StepMarker number={number} state={state} />
+        <Column isFlexible>
+          <Row isSpread isWrapping style={styles.titleRow}>
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            {trailing}
+          </Row>
+          {subtitle !== undefined && (
+            <Text variant="footnote" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
       </Row>
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ heading: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  titleRow: { rowGap: 0 },
+});
