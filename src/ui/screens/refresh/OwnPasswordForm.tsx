@@ -93,8 +93,8 @@ export function OwnPasswordForm({
           <Callout
             tone={isLocalCheckComplete ? 'accent' : 'neutral'}
             icon={isLocalCheckComplete ? 'healthy' : 'pending'}
-            title={isLocalCheckComplete ? 'Looks good so far' : 'Checking…'}
-            message="Next it’s checked against known leaks, without leaving this phone."
+            title={isLocalCheckComplete ? 'Looks good' : 'Nothing wrong so far'}
+            message="Next it’s checked against known leaks. The password itself stays on this phone."
           />
         )
       )}

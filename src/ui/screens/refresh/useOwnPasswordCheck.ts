@@ -26,6 +26,8 @@ export function useOwnPasswordCheck(password: string, item: QueueItem): OwnPassw
     void auditStore
       .getState()
       .matchPattern(password)
+      // The other checks do not need the dictionaries, and the audit repeats this one after the save.
+      .catch((): PatternResult => ({ password, result: 'pending' }))
       .then((result) => isCurrent && setPattern(result));
     return () => {
       isCurrent = false;
