@@ -1,4 +1,5 @@
 import { AUDIT_SCENARIOS } from './auditScenarios';
+import { BROWSER_SCENARIOS } from './browserScenarios';
 import { DETAIL_SCENARIOS } from './detailScenarios';
 import { IMPORT_SCENARIOS } from './importScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
@@ -16,4 +17,5 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...DETAIL_SCENARIOS,
   ...REFRESH_SCENARIOS,
   ...TAB_SCENARIOS,
+  ...BROWSER_SCENARIOS,
 };

@@ -4,7 +4,6 @@ import type { Scenario } from './scenario';
 import {
   buildFinishedVault,
   buildPartWayVault,
-  changeCredential,
   changeGeneratorSettings,
   getSampleVault,
 } from './vaultVariants';
@@ -124,24 +123,6 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
     undefined,
     ['Privacy policy and credits'],
     'Pwned Passwords',
-  ),
-  'settings-save-passwords': buildTabScenario(
-    'Settings',
-    (vault) => changeCredential(buildPartWayVault(vault), 'Daily Lantern', { password: '=8Jq$w2Rm#xH9vLe' }),
-    ['Save updated'],
-    'The file is not encrypted',
-  ),
-  'settings-save-passwords-saved': buildTabScenario(
-    'Settings',
-    buildPartWayVault,
-    ['Save updated', 'Choose a folder'],
-    'File saved',
-  ),
-  'settings-save-passwords-empty': buildTabScenario(
-    'Settings',
-    undefined,
-    ['Save updated'],
-    'No file to save',
   ),
   'settings-typed-confirmation': buildTabScenario(
     'Settings',

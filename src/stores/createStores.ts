@@ -4,6 +4,7 @@ import { createAuditStore, type AuditStore } from './auditStore';
 import { createClipboardStore, type ClipboardStore } from './clipboardStore';
 import { createCredentialActions, type CredentialActions } from './credentialActions';
 import { createExportActions, type ExportActions } from './exportActions';
+import { createExportStepsStore, type ExportStepsStore } from './exportStepsStore';
 import { createGeneratorStore, type GeneratorStore } from './generatorStore';
 import { createImportStore, type ImportStore } from './importStore';
 import { createLockStore, type LockStore } from './lockStore';
@@ -28,6 +29,7 @@ export interface Stores extends StateStores {
   credentialActions: CredentialActions;
   exportActions: ExportActions;
   refreshActions: RefreshActions;
+  exportStepsStore: ExportStepsStore;
   clock: Clock;
 }
 
@@ -55,6 +57,7 @@ export function createStores(adapters: Adapters): Stores {
     credentialActions: createCredentialActions(vaultStore),
     exportActions: createExportActions(adapters, vaultStore, lockStore),
     refreshActions: createRefreshActions(adapters, stores),
+    exportStepsStore: createExportStepsStore(),
     clock: adapters.clock,
   };
 }

@@ -45,7 +45,7 @@ export const FILE_BUILDERS = {
     ),
 
   async exported(app) {
-    await app.exportActions.saveUpdatedPasswords();
+    await app.exportActions.savePasswordFile('chrome');
     return app.adapters.fileSaver.getSavedFiles().at(-1)?.text ?? '';
   },
 } satisfies Record<string, (app: TestApp, variant: number) => Promise<string>>;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { auditRecordSchema } from '../audit/auditRecord';
 import { credentialSchema, type Credential } from '../credential/credential';
+import { browserFileSchema } from '../export/browserFile';
 import { plaintextFileSchema } from '../export/plaintextFiles';
 import { DEFAULT_GENERATOR_SETTINGS, generatorSettingsSchema } from '../generator/generatorSettings';
 import {
@@ -40,6 +41,7 @@ export const vaultSchema = v.object({
   audit: v.optional(v.nullable(auditRecordSchema), null),
   /** Newest first. */
   plaintextFiles: v.optional(v.array(plaintextFileSchema), []),
+  browserFile: v.optional(v.nullable(browserFileSchema), null),
   suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
 });
 
@@ -55,6 +57,7 @@ export const EMPTY_VAULT: Vault = {
   clipboardDeadline: null,
   audit: null,
   plaintextFiles: [],
+  browserFile: null,
   suggestionDismissals: {},
 };
 

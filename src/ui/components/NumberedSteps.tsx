@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useColors, type ColorName } from '../theme/colors';
 import { MOTION_MS, RADIUS, SPACING } from '../theme/tokens';
-import { ListCard } from './Card';
+import { Card, ListCard } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -36,23 +36,56 @@ export function StepMarker({ number, state }: { number: number; state: StepState
   );
 }
 
-/** In each of `steps`, text between asterisks is emphasized. */
+/** In `step`, text between asterisks is emphasized. */
+function StepText({ step }: { step: string }): ReactElement {
+  return (
+    <Text>
+      {step.split('*').map((part, index) => (
+        <Text key={index} variant={index % 2 === 1 ? 'bodyStrong' : 'body'}>
+          {part}
+        </Text>
+      ))}
+    </Text>
+  );
+}
+
 export function NumberedSteps({ steps }: { steps: readonly string[] }): ReactElement {
   return (
     <ListCard>
       {steps.map((step, stepIndex) => (
         <Row key={step} gap="md" style={styles.step}>
           <StepMarker number={stepIndex + 1} state="upcoming" />
-          <Text>
-            {step.split('*').map((part, index) => (
-              <Text key={index} variant={index % 2 === 1 ? 'bodyStrong' : 'body'}>
-                {part}
-              </Text>
-            ))}
-          </Text>
+          <StepText step={step} />
         </Row>
       ))}
     </ListCard>
+  );
+}
+
+/** Steps that share their screen with a list. */
+export function CompactSteps({
+  steps,
+  footnote,
+}: {
+  steps: readonly string[];
+  footnote?: string;
+}): ReactElement {
+  return (
+    <Card style={styles.compactCard}>
+      {steps.map((step, stepIndex) => (
+        <Row key={step} gap="md" style={styles.compactStep}>
+          <Text variant="bodyStrong" color="textMuted" isCounter style={styles.compactNumber}>
+            {stepIndex + 1}
+          </Text>
+          <StepText step={step} />
+        </Row>
+      ))}
+      {footnote !== undefined && (
+        <Text variant="footnote" color="textMuted">
+          {footnote}
+        </Text>
+      )}
+    </Card>
   );
 }
 
@@ -64,5 +97,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactCard: { gap: SPACING.sm },
+  compactStep: { alignItems: 'flex-start' },
+  compactNumber: { flexShrink: 0 },
   step: { paddingVertical: SPACING.md },
 });

@@ -1,8 +1,7 @@
 import { isOutOfDateInBrowser } from '../../domain/credential/passwords';
 import { useVaultState } from './useStores';
 
-/** The number of refreshed logins that no import { isOutOfDateInBrowser } from '../../domain/credential/passwords';
-import has shown to be in the browser. */
+/** Returns the number of credentials on the checklist of Save updated passwords. */
 export function useNotInBrowserCount(): number {
   return useVaultState(({ vault }) => vault.credentials).filter(isOutOfDateInBrowser).length;
 }

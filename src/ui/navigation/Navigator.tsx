@@ -3,6 +3,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AuditScreen } from '../screens/audit/AuditScreen';
+import { DeleteExportScreen } from '../screens/browser/DeleteExportScreen';
+import { SavePasswordsScreen } from '../screens/browser/SavePasswordsScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { EditScreen } from '../screens/detail/EditScreen';
 import { HistoryScreen } from '../screens/detail/HistoryScreen';
@@ -18,7 +20,6 @@ import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { RefreshScreen } from '../screens/refresh/RefreshScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
-import { SavePasswordsScreen } from '../screens/settings/SavePasswordsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useColors } from '../theme/colors';
 import type { StackParamList, TabParamList } from './routes';
@@ -67,6 +68,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Edit" component={EditScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="SavePasswords" component={SavePasswordsScreen} />
+        <Stack.Screen name="DeleteExport" component={DeleteExportScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,15 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import type { ExportStepsState } from '../../../stores/exportStepsStore';
 import { Chips } from '../../components/Chips';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { SegmentedControl } from '../../components/SegmentedControl';
-
-type Source = 'safari' | 'chrome' | 'other';
-type Device = 'phone' | 'computer';
+import { useStores } from '../../hooks/useStores';
 
 const TRANSFER_STEP = 'Move the file to this phone by cable or a direct transfer, not by email';
 
-const BROWSER_STEPS: Record<Exclude<Source, 'other'>, Record<Device, string[]>> = {
+/** On iOS 26, Continue starts a transfer to another app and writes no file. */
+const IOS_CHROME_EXPORT_STEPS = [
+  'Tap *Export data*',
+  'On iOS 26, open the toolbar’s menu and tap *Download to CSV*, not Continue',
+];
+
+const BROWSER_STEPS: Record<'safari' | 'chrome', Record<ExportStepsState['device'], string[]>> = {
   safari: {
     phone: [
       'Open *Settings › Apps › Safari* (iOS 18.2+)',
@@ -25,7 +31,7 @@ const BROWSER_STEPS: Record<Exclude<Source, 'other'>, Record<Device, string[]>> 
   chrome: {
     phone: [
       'Open *Google Password Manager › Settings*',
-      `Tap *${Platform.OS === 'ios' ? 'Export data' : 'Export passwords'}*`,
+      ...(Platform.OS === 'ios' ? IOS_CHROME_EXPORT_STEPS : ['Tap *Export passwords*']),
       'Save the file on this phone, then come back',
     ],
     computer: [
@@ -54,18 +60,24 @@ const DEVICES = [
 ] as const;
 
 export function ExportSteps(): ReactElement {
-  const [source, setSource] = useState<Source>(Platform.OS === 'android' ? 'chrome' : 'safari');
-  const [device, setDevice] = useState<Device>('phone');
+  const { exportStepsStore } = useStores();
+  const { source: chosenSource, device } = useStore(exportStepsStore);
+  const source = chosenSource ?? (Platform.OS === 'android' ? 'chrome' : 'safari');
   return (
     <>
       <SegmentedControl
         label="Where your passwords are saved"
         options={SOURCES}
         selectedValue={source}
-        onSelect={setSource}
+        onSelect={(value) => exportStepsStore.setState({ source: value })}
       />
       {source !== 'other' && (
-        <Chips label="Where you export" options={DEVICES} selectedValue={device} onSelect={setDevice} />
+        <Chips
+          label="Where you export"
+          options={DEVICES}
+          selectedValue={device}
+          onSelect={(value) => exportStepsStore.setState({ device: value })}
+        />
       )}
       <NumberedSteps steps={source === 'other' ? OTHER_STEPS : BROWSER_STEPS[source][device]} />
     </>

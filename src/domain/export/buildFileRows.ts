@@ -1,0 +1,94 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import type { Credential, SavedLogin } from '../credential/credential';
+import { containsLoginRows } from '../import/noteLogins';
+import { getChangePasswordUrl } from '../site/site';
+import { isRestoredPassword } from './checklist';
+import type { FileRow, TargetDescription } from './exportTargets';
+import { containsFormula } from './spreadsheetFormula';
+
+/**
+ * `alreadyInTarget`: only another browser is out of date.
+ * `conflict`: the target would take the row for a login of another credential.
+ * `fileFull`: the row is beyond the target's limit for one file.
+ */
+export type RowOmission =
+  'alreadyInTarget' | 'conflict' | 'fileFull' | 'formula' | 'restored' | 'tooLong' | 'unusableUrl';
+
+export type NoteOmission = 'noteHasFormula' | 'noteHasLogins' | 'noteTooLong' | 'noteUnsupported';
+
+export interface PlannedRow {
+  savedLogin: SavedLogin;
+  row: FileRow;
+  noteOmission: NoteOmission | null;
+}
+
+export function countBytes(text: string): number {
+  return utf8fromStringLoose(text).length;
+}
+
+/** Equal for the rows that a browser takes for one login: it ignores the path, but not `www.` or the scheme. */
+export function getBrowserLoginKey(
+  { name, url, username, httpRealm }: Omit<FileRow, 'password' | 'note'>,
+  { columns }: TargetDescription,
+): string {
+  // The well-known URL stands for the normalized origin.
+  const address = getChangePasswordUrl(url) ?? (url || ` ${name}`);
+  return `${address}\0${columns.includes('httpRealm') ? httpRealm : ''}\0${username}`;
+}
+
+function findNoteOmission(note: string, maxByteCount: number): NoteOmission | null {
+  if (note === '') return null;
+  if (maxByteCount === 0) return 'noteUnsupported';
+  if (containsLoginRows(note)) return 'noteHasLogins';
+  if (containsFormula(note)) return 'noteHasFormula';
+  return countBytes(note) > maxByteCount ? 'noteTooLong' : null;
+}
+
+/** The browser has the exported fields, so the user's edit applies only when the exported URL is unusable. */
+function findAddress(
+  savedLogin: SavedLogin,
+  { formatUrl, updatedSource }: TargetDescription,
+): Pick<FileRow, 'url' | 'username'> | null {
+  for (const fields of [savedLogin, savedLogin.edit]) {
+    const url = fields && formatUrl(fields.url);
+    if (url) return { url, username: fields.username };
+  }
+  return updatedSource === null ? { url: savedLogin.url, username: savedLogin.username } : null;
+}
+
+/**
+ * Values are exact: escaping a formula would change what the browser imports, so such a row is omitted.
+ * An omitted note is written as empty, which does not erase the note of a login that Chrome replaces.
+ */
+function buildFileRow(
+  savedLogin: SavedLogin,
+  password: string,
+  description: TargetDescription,
+): PlannedRow | RowOmission {
+  const address = findAddress(savedLogin, description);
+  if (!address) return 'unusableUrl';
+  const { maxByteCounts } = description;
+  const { name, note, httpRealm } = savedLogin;
+  const noteOmission = findNoteOmission(note, maxByteCounts.note);
+  const row = { ...address, name, password, note: noteOmission ? '' : note, httpRealm };
+  if (description.listCells(row, 0).some(containsFormula)) return 'formula';
+  const fields = ['url', 'username', 'password'] as const;
+  if (fields.some((field) => countBytes(row[field]) > maxByteCounts[field])) return 'tooLong';
+  return { savedLogin, row, noteOmission };
+}
+
+/**
+ * Returns a row or an omission for each saved login that the target has, since another browser's address
+ * would add a login to it. For a credential that the target lacks, all saved logins count.
+ */
+export function buildFileRows(
+  credential: Credential,
+  description: TargetDescription,
+): (PlannedRow | RowOmission)[] {
+  if (isRestoredPassword(credential)) return ['restored'];
+  const { password, savedLogins } = credential;
+  const targetLogins = savedLogins.filter(({ source }) => source === description.updatedSource);
+  const logins = targetLogins.length > 0 ? targetLogins : savedLogins;
+  if (logins.every(({ browserPassword }) => browserPassword === password)) return ['alreadyInTarget'];
+  return logins.map((savedLogin) => buildFileRow(savedLogin, password, description));
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { ClipboardCountdown } from '../../features/ClipboardCountdown';
+import { getUsernameLabel } from '../../features/credentialLabels';
+import { SiteIcon } from '../../features/SiteIcon';
+import { useCopyStatus } from '../../hooks/useCopyStatus';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useStores } from '../../hooks/useStores';
+import { useUndoOffer } from '../../hooks/useUndoOffer';
+import { useColors } from '../../theme/colors';
+import { RADIUS, SPACING } from '../../theme/tokens';
+
+interface Props {
+  item: QueueItem;
+  isTicked: boolean;
+  /** Lines below the username. */
+  remarks: string[];
+}
+
+function TickMark({ isTicked }: { isTicked: boolean }): ReactElement {
+  const { accent, textMuted } = useColors();
+  return (
+    <View
+      style={[
+        styles.tick,
+        isTicked ? { backgroundColor: accent, borderColor: accent } : { borderColor: textMuted },
+      ]}
+    >
+      {isTicked && <Icon name="check" color="onAccent" size={15} strokeWidth={3} />}
+    </View>
+  );
+}
+
+export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { clipboardStore, exportActions } = useStores();
+  const offerUndo = useUndoOffer();
+  const isNarrowLayout = useIsNarrowLayout();
+  const { credential, displayName, login } = item;
+  const isCopied = useCopyStatus(credential.password) === 'onClipboard' && !isTicked;
+  const username = getUsernameLabel(login);
+  const addressCount = new Set(credential.savedLogins.map(({ host }) => host)).size;
+
+  function toggleTick(): void {
+    const message = isTicked ? `${displayName} is back on the list` : `${displayName} ticked off`;
+    void offerUndo(exportActions.setSavedInBrowser(credential.id, !isTicked), message);
+  }
+
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isTicked}
+        aria-label={`${displayName}, ${username}, in your browser`}
+        onPress={toggleTick}
+        style={styles.tickArea}
+      >
+        <TickMark isTicked={isTicked} />
+      </Touchable>
+      <Touchable
+        onPress={() => navigation.navigate('Detail', { credentialId: credential.id })}
+        style={styles.summary}
+      >
+        {!isNarrowLayout && <SiteIcon item={item} />}
+        <Column isFlexible>
+          <Text variant="headline" numberOfLines={3}>
+            {displayName}
+          </Text>
+          <Text variant="footnote" color="textMuted" numberOfLines={3}>
+            {addressCount > 1 ? `${username} · saved for ${addressCount} addresses` : username}
+          </Text>
+          {remarks.map((remark) => (
+            <Text key={remark} variant="footnote" color="warning">
+              {remark}
+            </Text>
+          ))}
+          {isCopied && (
+            <Row style={styles.countdown}>
+              <ClipboardCountdown password={credential.password} />
+            </Row>
+          )}
+        </Column>
+      </Touchable>
+      {!isTicked && (
+        <IconButton
+          icon="copy"
+          label={`Copy password for ${displayName}, ${username}`}
+          onPress={() => void clipboardStore.getState().copyText(credential.password, 'Password copied')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+  tickArea: { alignSelf: 'stretch', alignItems: 'center' },
+  tick: {
+    width: 24,
+    height: 24,
+    borderWidth: 2,
+    borderRadius: RADIUS.capsule,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  countdown: { marginTop: SPACING.xs },
+});
