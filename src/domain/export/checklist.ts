@@ -1,7 +1,7 @@
 import type { Credential, ExportFormat } from '../credential/credential';
-import { groupByKey } from '../groupByKey';
+import { countByKey } from '../groupByKey';
 import { applyBrowserFile, type BrowserFile } from './browserFile';
-import { getTargetOfSource, type ExportTarget } from './exportTargets';
+import { EXPORT_TARGETS, getTargetOfSource, type ExportTarget } from './exportTargets';
 
 /** True when the password of `credential` has changed since its first import, or was made here. */
 export function hasChangedPassword({ passwordOrigin, history }: Credential): boolean {
@@ -48,8 +48,7 @@ export function getDefaultTarget(
   );
   const logins =
     outOfDateLogins.length > 0 ? outOfDateLogins : credentials.flatMap(({ savedLogins }) => savedLogins);
-  const [largestGroup] = [...groupByKey(logins, ({ source }) => getTargetOfSource(source))].sort(
-    ([, left], [, right]) => right.length - left.length,
-  );
-  return largestGroup?.[0] ?? 'other';
+  const countByTarget = countByKey(logins, ({ source }) => getTargetOfSource(source));
+  const maxCount = Math.max(...countByTarget.values());
+  return EXPORT_TARGETS.find((target) => countByTarget.get(target) === maxCount) ?? 'other';
 }
