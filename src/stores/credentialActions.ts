@@ -27,6 +27,8 @@ export interface CredentialActions {
     credentialIds: readonly string[],
     importanceOverride: Credential['importanceOverride'],
   ): Promise<ChangeResult>;
+  /** Has no undo: the same control reverses it. Resolves to false when the save fails. */
+  setTwoStepConfirmed(credentialId: string, isConfirmed: boolean): Promise<boolean>;
   restorePassword(credentialId: string, password: string): Promise<ChangeResult>;
   /** With `isOtherAccount`, the edited saved login also moves to a credential of its own. */
   editSavedLogin(
@@ -50,7 +52,7 @@ export interface CredentialActions {
 const getItemId = ({ credential }: QueueItem): string => credential.id;
 
 export function createCredentialActions(vaultStore: VaultStore): CredentialActions {
-  const { updateVaultWithUndo } = vaultStore.getState();
+  const { updateVault, updateVaultWithUndo } = vaultStore.getState();
 
   function updateCredentials(
     ...changeArguments: Parameters<typeof changeCredentials>
@@ -94,6 +96,12 @@ export function createCredentialActions(vaultStore: VaultStore): CredentialActio
           ? credential
           : { ...credential, importanceOverride },
       ),
+
+    setTwoStepConfirmed: (credentialId, isConfirmed) =>
+      updateVault((vault) => {
+        const otherIds = vault.twoStepCredentialIds.filter((id) => id !== credentialId);
+        return { ...vault, twoStepCredentialIds: isConfirmed ? [...otherIds, credentialId] : otherIds };
+      }),
 
     restorePassword: (credentialId, password) =>
       updateCredentials([credentialId], (credential, now) => restorePassword(credential, password, now)),

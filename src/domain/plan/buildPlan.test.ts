@@ -118,3 +118,21 @@ describe('the membership', () => {
     expect([steps.length, doneSteps.length, strongItems.length]).toEqual(expected);
   });
 });
+
+describe('keyAccounts', () => {
+  it('starts with an inbox, even one that needs no change', () => {
+    const { keyAccounts } = planCredentials(
+      buildBreached('paypal.com'),
+      buildBreached('netflix.com'),
+      buildBreached('accounts.google.com', { breachCount: 0 }),
+    );
+
+    expect(listHosts(keyAccounts)).toEqual(['accounts.google.com', 'paypal.com']);
+  });
+
+  it('omits a set-aside credential', () => {
+    const status = { kind: 'done', outcome: 'siteGone', acceptedRisks: [] };
+
+    expect(planCredentials(buildBreached('paypal.com', { status })).keyAccounts).toEqual([]);
+  });
+});

@@ -1,5 +1,5 @@
 import { listFindingKinds } from '../audit/findings';
-import { isChecked } from '../credential/credential';
+import { isChecked, isSetAside } from '../credential/credential';
 import { isRefreshUnfinished } from '../credential/passwords';
 import type { QueueItem } from '../queue/buildQueue';
 import { createInboxIndex, type InboxIndex } from '../site/inboxes';
@@ -24,6 +24,8 @@ export interface Plan {
   steps: PlanStep[];
   /** The done credentials that needed a change, in the same order. */
   doneSteps: PlanStep[];
+  /** Every key account that is not set aside, whether or not it needs a change, inboxes first. */
+  keyAccounts: PlanStep[];
   /** The stage of every credential, also of one that is not in the plan. */
   stageById: ReadonlyMap<string, Stage>;
   /** The open, checked credentials that need no change, except any in mid-refresh. */
@@ -81,12 +83,14 @@ export function buildPlan(queue: readonly QueueItem[]): Plan {
   const inboxIndex = createInboxIndex(queue.map(({ login }) => login.username));
   const steps: PlanStep[] = [];
   const doneSteps: PlanStep[] = [];
+  const keyAccounts: PlanStep[] = [];
   const stageById = new Map<string, Stage>();
   const strongItems: QueueItem[] = [];
 
   for (const item of queue) {
     const step = createStep(item, inboxIndex);
     stageById.set(item.credential.id, step.stage);
+    if (step.stage === 'key' && !isSetAside(item.credential)) keyAccounts.push(step);
     if (item.status === 'done') {
       if (isRefreshed(item) || needsChange(item)) doneSteps.push(step);
     } else if (needsChange(item)) {
@@ -95,5 +99,11 @@ export function buildPlan(queue: readonly QueueItem[]): Plan {
       strongItems.push(item);
     }
   }
-  return { steps: sortSteps(steps), doneSteps: sortSteps(doneSteps), stageById, strongItems };
+  return {
+    steps: sortSteps(steps),
+    doneSteps: sortSteps(doneSteps),
+    keyAccounts: sortSteps(keyAccounts),
+    stageById,
+    strongItems,
+  };
 }

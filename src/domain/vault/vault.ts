@@ -42,6 +42,8 @@ export const vaultSchema = v.object({
   /** Newest first. */
   plaintextFiles: v.optional(v.array(plaintextFileSchema), []),
   browserFile: v.optional(v.nullable(browserFileSchema), null),
+  /** The credentials whose two-step sign-in and recovery details the user has ticked off. */
+  twoStepCredentialIds: v.optional(v.array(v.string()), []),
   suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
 });
 
@@ -58,6 +60,7 @@ export const EMPTY_VAULT: Vault = {
   audit: null,
   plaintextFiles: [],
   browserFile: null,
+  twoStepCredentialIds: [],
   suggestionDismissals: {},
 };
 

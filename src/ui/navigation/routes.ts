@@ -42,6 +42,7 @@ export type StackParamList = {
   PlanSummary: undefined;
   Plan: { stage: Stage };
   Milestone: { stage: Stage };
+  TwoStep: undefined;
   CredentialList: CredentialListParams;
   Refresh: RefreshTarget;
   GeneratorSettings: undefined;
