@@ -8,7 +8,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Returns, for example, "9,204" or, from a million on, "52M". */
+/** Returns, for example, "9,204", or from 10,000 on "96K" and "52M". Rounds down. */
 export function formatCompactNumber(count: number): string {
-  return count >= 1_000_000 ? `${Math.floor(count / 1_000_000)}M` : formatNumber(count);
+  if (count >= 1_000_000) return `${Math.floor(count / 1_000_000)}M`;
+  return count >= 10_000 ? `${Math.floor(count / 1_000)}K` : formatNumber(count);
 }

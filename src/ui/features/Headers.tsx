@@ -7,30 +7,43 @@ import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 
+interface Action {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
 interface Props {
   title: string;
-  action?: { icon: IconName; label: string; onPress: () => void };
+  action?: Action;
 }
 
 /** A header stays on screen, so its title must leave room for the content. */
-const MAX_FONT_SCALE = 1.4;
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 function HeaderAction({ action }: Pick<Props, 'action'>): ReactElement {
   return action ? <IconButton {...action} background="card" /> : <View style={styles.placeholder} />;
 }
 
-export function TabHeader({ title, action }: Props): ReactElement {
+export function TabHeader({
+  title,
+  action,
+  secondaryAction,
+}: Props & { secondaryAction?: Action }): ReactElement {
   return (
     <Row isSpread style={styles.header}>
       <Text
         role="heading"
         variant="largeTitle"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.tabTitle}
       >
         {title}
       </Text>
-      <HeaderAction action={action} />
+      <Row>
+        {secondaryAction && <HeaderAction action={secondaryAction} />}
+        <HeaderAction action={action} />
+      </Row>
     </Row>
   );
 }
@@ -41,7 +54,7 @@ export function StackHeader({ title, action }: Partial<Props>): ReactElement {
     <Row isSpread style={styles.header}>
       <IconButton icon="back" label="Back" background="card" onPress={() => navigation.goBack()} />
       {title !== undefined && (
-        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </Text>
       )}
