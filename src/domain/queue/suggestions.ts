@@ -1,3 +1,4 @@
+import { isCheckOverdue } from '../audit/audit';
 import { isOutOfDateInBrowser } from '../credential/passwords';
 import type { Plan } from '../plan/buildPlan';
 import { formatLocalDate } from '../progress/refreshEvent';
@@ -5,9 +6,6 @@ import type { Vault, VaultChange } from '../vault/vault';
 import type { QueueItem } from './buildQueue';
 import { listCredentialItems } from './credentialLists';
 import type { QueueSummary } from './summarizeQueue';
-
-const isCheckOverdue = (s: QueueSummary, now: number): boolean =>
-  s.oldestCheckedAt !== null && now - Date.parse(s.oldestCheckedAt) >= 30 * 86_400_000;
 
 export type DismissibleKind = keyof Vault['suggestionDismissals'];
 

@@ -14,6 +14,7 @@ const VARIANTS = {
   raised: { background: 'card', foreground: 'text' },
   text: { background: 'transparent', foreground: 'accent' },
   destructive: { background: 'danger', foreground: 'card' },
+  destructiveTonal: { background: 'dangerTint', foreground: 'danger' },
   destructiveText: { background: 'transparent', foreground: 'danger' },
   hero: { background: 'heroHighlight', foreground: 'onHeroHighlight' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;

@@ -17,6 +17,7 @@ import { MilestoneScreen } from '../screens/plan/MilestoneScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PlanSummaryScreen } from '../screens/plan/PlanSummaryScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { CredentialListScreen } from '../screens/queue/CredentialListScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { RefreshScreen } from '../screens/refresh/RefreshScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
@@ -56,6 +57,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="PlanSummary" component={PlanSummaryScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="Milestone" component={MilestoneScreen} />
+        <Stack.Screen name="CredentialList" component={CredentialListScreen} />
         <Stack.Screen name="Refresh" component={RefreshScreen} />
         {/* From iOS 26 the back swipe starts anywhere by default, and would take the drag of a slider. */}
         <Stack.Screen

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../components/icons';
 import { Text } from '../components/Text';
@@ -22,7 +22,7 @@ const MAX_FONT_SCALE = 1.3;
 /** iOS has no trait for the `tab` role, so VoiceOver would announce none. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const selectedRoute = state.routes[state.index];
 
@@ -37,11 +37,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View
+    <Animated.View
       role="tablist"
       style={[
         styles.bar,
         { backgroundColor: colors.card, borderColor: colors.divider, paddingBottom: insets.bottom },
+        descriptors[selectedRoute?.key ?? '']?.options.tabBarStyle,
       ]}
     >
       {TABS.map(({ name, icon }) => {
@@ -66,7 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 

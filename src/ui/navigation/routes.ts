@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { FindingKind } from '../../domain/audit/findings';
 import type { Stage } from '../../domain/plan/buildPlan';
 import type { RefreshTarget } from '../../domain/plan/planNavigation';
+import type { CredentialListParams } from '../../domain/queue/credentialLists';
 
 export type TabParamList = {
   Queue: undefined;
@@ -26,12 +26,6 @@ export type ImportListKind =
   | 'retained'
   | 'noteLogins'
   | 'altered';
-
-/** The list behind a count. */
-export type CredentialListParams =
-  | { kind: 'finding'; finding: FindingKind }
-  | { kind: 'sharedPassword'; credentialId: string }
-  | { kind: 'strong' | 'unfinished' | 'refreshed' | 'kept' | 'keptBreached' | 'setAside' | 'skipped' };
 
 /** Parameters carry identifiers, never a password. */
 export type StackParamList = {

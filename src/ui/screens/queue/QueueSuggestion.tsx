@@ -9,7 +9,7 @@ import {
   type Suggestion,
 } from '../../../domain/queue/suggestions';
 import { Button } from '../../components/Button';
-import { BreachCheckBanner } from '../../features/BreachCheckBanner';
+import { BreachCheckBanner, useIsBreachCheckBannerVisible } from '../../features/BreachCheckBanner';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
@@ -58,7 +58,7 @@ function DismissibleCard({
   }
 
   function rerunAudit(): void {
-    void auditStore.getState().runAudit('all');
+    void auditStore.getState().rerunAudit();
     navigation.navigate('Audit');
   }
 
@@ -135,7 +135,7 @@ function DismissibleCard({
 export const QueueSuggestion = memo(function QueueSuggestion(): ReactElement | null {
   const { clock } = useStores();
   const vaultState = useVaultState((state) => state);
-  const isBannerVisible = vaultState.summary.breachPendingCount + vaultState.summary.breachErrorCount > 0;
+  const isBannerVisible = useIsBreachCheckBannerVisible();
   // Renders again when the date changes, which ends a reminder's dismissal.
   useToday();
   const suggestion = findSuggestion(vaultState, clock.getTime());
