@@ -1,14 +1,103 @@
-import { copyNewPassword, releaseResponses } from './commonSteps';
-import type { Scenario } from './scenario';
+import { subDays } from 'date-fns/subDays';
+import { listRisks } from '../../src/domain/audit/findings';
+import { buildPlan, type Stage } from '../../src/domain/plan/buildPlan';
+import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
+import { closeCredential, setPendingPassword, skipCredential } from '../../src/domain/refresh/transitions';
+import type { Vault } from '../../src/domain/vault/vault';
+import { openTab, releaseResponses } from './commonSteps';
+import type { Driver, Scenario } from './scenario';
 import {
-  addAppLogin,
   addLongNames,
   buildFinishedVault,
-  buildPartWayVault,
+  changeItems,
   getSampleVault,
+  keepStrongItems,
   markUnchecked,
-  refreshNamedCredentials,
+  refreshItems,
+  SCENARIO_CONTEXT,
+  skipItems,
 } from './vaultVariants';
+
+function listPlanItems(vault: Vault, ...stages: Stage[]): QueueItem[] {
+  return buildPlan(buildQueue(vault.credentials))
+    .steps.filter(({ stage }) => stages.length === 0 || stages.includes(stage))
+    .map(({ item }) => item);
+}
+
+/** Records that the browser has every current password, so that the queue has no reminder of them. */
+function syncBrowser(vault: Vault): Vault {
+  return changeItems(vault, buildQueue(vault.credentials), (credential) => ({
+    ...credential,
+    savedLogins: credential.savedLogins.map((login) => ({ ...login, browserPassword: credential.password })),
+  }));
+}
+
+/** The second and third key accounts are refreshed, the strong ones kept, and the plan's last three skipped. */
+function buildStartedVault(vault: Vault): Vault {
+  const items = listPlanItems(vault);
+  return syncBrowser(skipItems(keepStrongItems(refreshItems(vault, items.slice(1, 3))), items.slice(-3)));
+}
+
+function finishStages(vault: Vault, ...stages: Stage[]): Vault {
+  return syncBrowser(keepStrongItems(refreshItems(vault, listPlanItems(vault, ...stages))));
+}
+
+function copyPendingPasswords(vault: Vault, items: readonly QueueItem[]): Vault {
+  return changeItems(vault, items, (credential, now) =>
+    setPendingPassword(
+      credential,
+      { kind: 'entered', value: `bZ3@hY6f${credential.id}`, isCopied: true },
+      now,
+    ),
+  );
+}
+
+function buildUnfinishedVault(vault: Vault): Vault {
+  const items = listPlanItems(vault);
+  return changeItems(copyPendingPasswords(vault, items.slice(0, 2)), items.slice(4, 5), (credential) =>
+    skipCredential(credential, 'awaitingEmail'),
+  );
+}
+
+function buildKeptBreachedVault(vault: Vault): Vault {
+  const keptVault = listPlanItems(vault, 'other')
+    .filter(({ findings }) => findings.breachCount > 0)
+    .slice(0, 3)
+    .reduce(
+      (changedVault, item) =>
+        changeItems(changedVault, [item], (credential, now) =>
+          closeCredential(credential, 'kept', listRisks(item.findings), now),
+        ),
+      vault,
+    );
+  return syncBrowser(buildFinishedVault(keptVault));
+}
+
+function buildOverdueVault(vault: Vault): Vault {
+  const breachCheckedAt = subDays(SCENARIO_CONTEXT.now, 45).toISOString();
+  return changeItems(vault, buildQueue(vault.credentials), (credential) => ({
+    ...credential,
+    checks: { ...credential.checks, breachCheckedAt },
+  }));
+}
+
+/** The first rows were kept before their breach was known. */
+function buildReopenedVault(vault: Vault): Vault {
+  return changeItems(buildStartedVault(vault), buildQueue(vault.credentials).slice(0, 2), (credential, now) =>
+    closeCredential(credential, 'kept', ['reused'], now),
+  );
+}
+
+async function selectMatches(driver: Driver, query: string): Promise<void> {
+  await driver.typeText('Search', query);
+  await driver.pressButton('Select logins');
+  await driver.pressButton('Select all');
+}
+
+async function swipeFirstMatch(driver: Driver): Promise<void> {
+  await driver.typeText('Search', 'air');
+  await driver.swipeRow('Airbnb,');
+}
 
 function buildFilterScenario(
   filterLabel: string,
@@ -18,62 +107,182 @@ function buildFilterScenario(
   return { buildVault, runSteps: (driver) => driver.pressControl('radio', filterLabel), expectedText };
 }
 
-export const QUEUE_SCENARIOS: Record<string, Scenario> = {
-  'queue-full': { buildVault: buildPartWayVault, expectedText: 'Breached ×52' },
-  'queue-start-here': { buildVault: getSampleVault, expectedText: /This inbox can reset/ },
-  'queue-empty-to-do': buildFilterScenario('To do', 'Nothing to do', buildFinishedVault),
-  'queue-empty-skipped': buildFilterScenario('Skipped', 'Nothing skipped'),
+const CARD_SCENARIOS: Record<string, Scenario> = {
+  'queue-full': { buildVault: buildStartedVault, expectedText: 'Start with Google' },
+  'queue-stage-everyday': {
+    buildVault(vault) {
+      const skippedItems = listPlanItems(vault, 'key').slice(-2);
+      return syncBrowser(
+        skipItems(
+          keepStrongItems(refreshItems(vault, listPlanItems(vault, 'key').slice(0, -2))),
+          skippedItems,
+        ),
+      );
+    },
+    expectedText: '2 key accounts are still skipped',
+  },
+  'queue-stage-other': {
+    buildVault: (vault) => finishStages(vault, 'key', 'everyday'),
+    expectedText: 'Everything else',
+  },
+  'queue-only-skipped': {
+    buildVault(vault) {
+      const items = listPlanItems(vault);
+      return syncBrowser(skipItems(keepStrongItems(refreshItems(vault, items.slice(7))), items.slice(0, 7)));
+    },
+    expectedText: 'Only skipped logins are left',
+  },
+  'queue-checks-unfinished': {
+    buildVault: (vault) => markUnchecked(finishStages(vault)),
+    configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
+    expectedText: 'Nothing to change so far',
+  },
+  'queue-only-strong': {
+    buildVault: (vault) => syncBrowser(refreshItems(vault, listPlanItems(vault))),
+    expectedText: 'Nothing left to change',
+  },
+  'queue-all-clear': { buildVault: finishStages, expectedText: 'All clear' },
+  'queue-kept-breached': {
+    buildVault: buildKeptBreachedVault,
+    expectedText: '3 kept passwords are still breached',
+  },
+};
+
+const SUGGESTION_SCENARIOS: Record<string, Scenario> = {
+  'queue-refresh-to-continue': {
+    buildVault: (vault) => copyPendingPasswords(vault, listPlanItems(vault).slice(0, 1)),
+    expectedText: 'Continue with Google',
+  },
+  'queue-refreshes-to-continue': { buildVault: buildUnfinishedVault, expectedText: 'See all 3 unfinished' },
+  'queue-retry-banner': {
+    buildVault: markUnchecked,
+    configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
+    expectedText: 'Retry',
+  },
+  'queue-check-running': {
+    buildVault: (vault) => ({
+      ...markUnchecked(vault),
+      audit: { id: 'audit', kind: 'newPasswords', status: 'unfinished', newlyBreachedIds: [] },
+    }),
+    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
+    runSteps: (_driver, device) => releaseResponses(device, 30),
+    expectedText: /left/,
+  },
+  'queue-save-reminder': {
+    buildVault: (vault) => refreshItems(vault, listPlanItems(vault).slice(0, 6)),
+    expectedText: 'Bring 6 passwords to your browser',
+  },
+  'queue-delete-export': {
+    buildVault: (vault) => ({
+      ...vault,
+      plaintextFiles: [{ kind: 'imported', name: 'Chrome Passwords.csv', uri: null }],
+    }),
+    expectedText: 'Delete the exported file',
+  },
+  'queue-check-overdue': { buildVault: buildOverdueVault, expectedText: 'Last checked 45 days ago' },
+  'queue-keep-strong': { buildVault: getSampleVault, expectedText: /^Keep \d+ strong passwords/ },
+};
+
+const ROW_SCENARIOS: Record<string, Scenario> = {
+  'queue-reopened': { buildVault: buildReopenedVault, expectedText: /^Back because/ },
+  'queue-done': buildFilterScenario('Done', 'Kept', buildStartedVault),
+  'queue-empty-to-do': buildFilterScenario('To do', 'Nothing to do', finishStages),
+  'queue-empty-skipped': buildFilterScenario('Skipped', 'Nothing skipped', keepStrongItems),
   'queue-empty-done': buildFilterScenario('Done', 'Nothing done yet'),
   'queue-no-search-match': {
-    buildVault: getSampleVault,
+    buildVault: buildStartedVault,
     runSteps: (driver) => driver.typeText('Search', 'zebra'),
     expectedText: 'No matches',
   },
-  'queue-retry-banner': { buildVault: markUnchecked, expectedText: 'Retry breach check' },
-  'queue-check-running': {
-    buildVault: markUnchecked,
-    configureDevice: ({ breachSource }) => breachSource.holdResponses(),
-    async runSteps(driver, device) {
-      await driver.pressButton('Retry breach check');
-      await releaseResponses(device, 12);
-    },
-    expectedText: /s left/,
-  },
-  'queue-swipe-open': {
-    buildVault: buildPartWayVault,
-    runSteps: (driver) => driver.swipeRow('Northbank,'),
-    expectedText: 'Delete',
-  },
-  'queue-undo': {
-    buildVault: buildPartWayVault,
+  'queue-matches-in-other-filter': {
+    buildVault: buildStartedVault,
     async runSteps(driver) {
-      await driver.swipeRow('Northbank,');
+      await driver.typeText('Search', 'chase');
+      await driver.pressControl('radio', 'Skipped');
+    },
+    expectedText: 'No matches in Skipped',
+  },
+  'queue-swipe-open': { buildVault: buildStartedVault, runSteps: swipeFirstMatch, expectedText: 'Delete' },
+  'queue-undo': {
+    buildVault: buildStartedVault,
+    async runSteps(driver) {
+      await swipeFirstMatch(driver);
       await driver.pressButton('Delete');
     },
     expectedText: 'Undo',
   },
-  'queue-refresh-to-continue': {
-    buildVault: buildPartWayVault,
+  'queue-select': {
+    buildVault: buildStartedVault,
+    runSteps: (driver) => selectMatches(driver, 'forum'),
+    expectedText: 'Select none',
+  },
+  'queue-select-hidden': {
+    buildVault: buildStartedVault,
     async runSteps(driver) {
-      await copyNewPassword(driver, 'Northbank');
-      await driver.pressButton('Back to queue');
-      await driver.pressButton('Clear search');
+      await selectMatches(driver, 'forum');
+      await driver.typeText('Search', '192.168');
     },
-    expectedText: 'Continue with Northbank',
+    expectedText: /not shown here/,
   },
-  'queue-keep-healthy': {
-    buildVault: (vault) => refreshNamedCredentials(vault, ['Fastpost Mail', 'Streamly']),
-    expectedText: /Keep \d+ healthy passwords/,
+  'queue-set-aside': {
+    buildVault: buildStartedVault,
+    async runSteps(driver) {
+      await selectMatches(driver, 'forum');
+      await driver.pressButton('Set aside');
+    },
+    expectedText: 'It isn’t mine',
   },
-  'queue-same-account': {
-    buildVault: addAppLogin,
-    runSteps: (driver) => driver.pressButton('1 account saved'),
-    expectedText: 'Group 1 account',
+};
+
+const LIST_SCENARIOS: Record<string, Scenario> = {
+  'list-finding': {
+    buildVault: buildStartedVault,
+    async runSteps(driver) {
+      await openTab(driver, 'Progress');
+      await driver.pressButton('Breached');
+    },
+    expectedText: 'Breached passwords',
   },
-  'queue-all-clear': { buildVault: buildFinishedVault, expectedText: 'All clear' },
+  'list-unfinished': {
+    buildVault: buildUnfinishedVault,
+    runSteps: (driver) => driver.pressButton('See all'),
+    expectedText: 'Unfinished',
+  },
+  'list-kept-breached': {
+    buildVault: buildKeptBreachedVault,
+    runSteps: (driver) => driver.pressButton('3 kept passwords'),
+    expectedText: 'Kept, still breached',
+  },
+  'list-strong': {
+    buildVault: getSampleVault,
+    runSteps: (driver) => driver.pressButton('Already strong'),
+    expectedText: /^Not breached, reused/,
+  },
+  'list-empty': {
+    buildVault: getSampleVault,
+    async runSteps(driver) {
+      await driver.pressButton('Already strong');
+      await driver.pressButton('Keep');
+    },
+    expectedText: 'None left to keep',
+  },
+};
+
+const LARGE_SAMPLE_SCENARIOS = Object.entries({
+  ...CARD_SCENARIOS,
+  ...SUGGESTION_SCENARIOS,
+  ...ROW_SCENARIOS,
+  ...LIST_SCENARIOS,
+}).map(([name, scenario]): [string, Scenario] => [
+  name,
+  { ...scenario, sampleFileName: 'chrome-400-logins.csv' },
+]);
+
+export const QUEUE_SCENARIOS: Record<string, Scenario> = {
+  ...Object.fromEntries(LARGE_SAMPLE_SCENARIOS),
   'queue-long-and-right-to-left-names': {
-    buildVault: (vault) => addLongNames(refreshNamedCredentials(vault, ['Streamly'])),
-    runSteps: (driver) => driver.pressControl('radio', 'To do'),
+    buildVault: addLongNames,
+    runSteps: (driver) => driver.typeText('Search', 'e'),
     expectedText: /Amalgamated/,
   },
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { memo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { isAwaitingEmail } from '../../../domain/queue/credentialLists';
 import {
   dismissSuggestion,
@@ -9,8 +10,9 @@ import {
   type Suggestion,
 } from '../../../domain/queue/suggestions';
 import { Button } from '../../components/Button';
-import { BreachCheckBanner, useIsBreachCheckBannerVisible } from '../../features/BreachCheckBanner';
+import { BreachCheckBanner } from '../../features/BreachCheckBanner';
 import { formatCount, formatNumber } from '../../formatCount';
+import { useAuditResult } from '../../hooks/useAuditResult';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
 import { getShortName } from './rowLabels';
@@ -115,8 +117,8 @@ function DismissibleCard({
         <SuggestionCard
           icon="healthy"
           tone="accent"
-          title={`${formatCount(suggestion.count, 'password is', 'passwords are')} already strong`}
-          message="Keeping counts as done"
+          title="Already strong"
+          message={`${formatCount(suggestion.count, 'password needs', 'passwords need')} no change`}
           onPress={() => navigation.navigate('CredentialList', { kind: 'strong' })}
           dismissal={offerDismissal}
         >
@@ -133,13 +135,14 @@ function DismissibleCard({
 
 /** Shows at most one of an unfinished refresh, the breach check's banner and another suggestion, in that order. */
 export const QueueSuggestion = memo(function QueueSuggestion(): ReactElement | null {
-  const { clock } = useStores();
+  const { auditStore, clock } = useStores();
   const vaultState = useVaultState((state) => state);
-  const isBannerVisible = useIsBreachCheckBannerVisible();
+  const isAuditIdle = useStore(auditStore, ({ phase }) => phase === 'idle');
+  const auditResult = useAuditResult();
   // Renders again when the date changes, which ends a reminder's dismissal.
   useToday();
   const suggestion = findSuggestion(vaultState, clock.getTime());
   if (suggestion?.kind === 'unfinished') return <UnfinishedCard {...suggestion} />;
-  if (isBannerVisible) return <BreachCheckBanner />;
+  if (!isAuditIdle || auditResult) return <BreachCheckBanner />;
   return suggestion && <DismissibleCard suggestion={suggestion} />;
 });
