@@ -1,14 +1,11 @@
 import '../../test/stores/mockDictionary';
 import {
-  advanceTime,
   buildLogin,
   chooseCsv,
-  copyNewPassword,
   formatLogins,
   getCredential,
-  getUndo,
   getVault,
-  groupLogins,
+  getWarningCode,
   importLogins,
   refreshPassword,
   restartApp,
@@ -16,16 +13,28 @@ import {
   type TestApp,
 } from '../../test/stores/testApp';
 import { MAX_CSV_BYTE_COUNT, MAX_ZIP_BYTE_COUNT } from '../domain/import/importLimits';
+import type { ImportPreview } from './importStore';
 
 const BANK = buildLogin('Bank', 'Summer2024');
-const BANK_APP = buildLogin('App.Bank', 'Summer2024');
 const SHOP = buildLogin('Shop', 'password1');
 const VALID_FILE = { name: 'Passwords.csv', content: formatLogins([SHOP]) };
 
-const listNames = (app: TestApp): string[] =>
-  getVault(app)
-    .credentials.map(({ name }) => name)
+const listNames = ({ vaultStore }: TestApp): string[] =>
+  vaultStore
+    .getState()
+    .queue.map(({ displayName }) => displayName)
     .sort();
+
+const getPreview = ({ importStore }: TestApp): ImportPreview => importStore.getState().step as ImportPreview;
+
+const listOutcomeKinds = (app: TestApp): string[] =>
+  getPreview(app).simulation.outcomes.map(({ kind }) => kind);
+
+async function offerUndoOfSkip(app: TestApp): Promise<void> {
+  const result = await app.credentialActions.skipCredentials(app.vaultStore.getState().queue);
+  if (result.kind !== 'saved') throw new Error(`Expected a saved change, received ${result.kind}`);
+  app.noticeStore.getState().showNotice({ kind: 'undoable', message: 'Skipped', undo: result.undo });
+}
 
 describe("the picker's copy", () => {
   it.each([
@@ -72,7 +81,7 @@ describe("the picker's copy", () => {
 
     await chooseCsv(app, VALID_FILE.content);
 
-    expect(app.noticeStore.getState().notice?.message).toMatch(/temporary copy/);
+    expect(getWarningCode(app)).toBe('temporaryFileRemains');
   });
 });
 
@@ -93,27 +102,79 @@ describe('chooseFile', () => {
     expect(adapters.storage.getEntries()).toEqual(storedEntries);
   });
 
-  it('previews the matches and stores nothing', async () => {
+  it('simulates the import and stores nothing', async () => {
     const app = await setUpApp([BANK]);
 
     await chooseCsv(app, formatLogins([BANK, SHOP]));
 
-    expect(app.importStore.getState().step).toMatchObject({ matches: [{ kind: 'unchanged', name: 'Bank' }] });
+    expect(listOutcomeKinds(app)).toEqual(['unchanged', 'added']);
     expect(listNames(app)).toEqual(['Bank']);
+  });
+
+  it('withdraws an earlier undo, which would outdate the preview', async () => {
+    const app = await setUpApp([BANK]);
+    await offerUndoOfSkip(app);
+
+    await chooseCsv(app, VALID_FILE.content);
+
+    expect(app.noticeStore.getState().notices).toEqual([]);
+  });
+
+  it("recognizes the app's own file of release 1 by its name", async () => {
+    const app = await setUpApp();
+    app.adapters.filePicker.setNextFile({ ...VALID_FILE, name: 'Updated passwords 2027-01-09.csv' });
+
+    await app.importStore.getState().chooseFile();
+
+    expect(getPreview(app).parsedExport.isOwnFile).toBe(true);
+  });
+});
+
+describe('changeChoices', () => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    app = await setUpApp([BANK]);
+    await chooseCsv(app, formatLogins([BANK]));
+  });
+
+  it('simulates the import again for another mode', () => {
+    app.importStore.getState().changeChoices({ mode: 'replace' });
+
+    expect(listOutcomeKinds(app)).toEqual(['added']);
+  });
+
+  it.each([{ chosenRowNumbers: new Set([2]) }, { setsMissingAside: true }])(
+    'retains the simulation for %j',
+    (changes) => {
+      const { simulation } = getPreview(app);
+
+      app.importStore.getState().changeChoices(changes);
+
+      expect(getPreview(app).simulation).toBe(simulation);
+    },
+  );
+
+  it('has no effect while the import is being saved', async () => {
+    const save = app.importStore.getState().confirmImport();
+
+    app.importStore.getState().changeChoices({ mode: 'replace' });
+    await save;
+
+    expect(getPreview(app).choices.mode).toBe('merge');
   });
 });
 
 describe('confirmImport', () => {
   it.each([
-    ['merge', ['App.Bank', 'Bank', 'Mail', 'News', 'Shop']],
-    ['replaceSaved', ['App.Bank', 'Bank', 'Shop']],
-    ['replaceAll', ['Shop']],
-  ] as const)('with %s, one refreshed and one copied entry, leaves %j', async (mode, expectedNames) => {
-    const app = await setUpApp([BANK, BANK_APP, buildLogin('Mail', 'a'), buildLogin('News', 'b')]);
+    [{ mode: 'merge' }, ['Bank', 'Mail', 'Shop']],
+    [{ mode: 'replace' }, ['Bank', 'Shop']],
+    [{ mode: 'replace', removesIrreplaceable: true }, ['Shop']],
+  ] as const)('with %j and a refreshed Bank, leaves %j', async (choices, expectedNames) => {
+    const app = await setUpApp([BANK, buildLogin('Mail', 'a')]);
     await refreshPassword(app, 'Bank');
-    await copyNewPassword(app, 'App.Bank');
 
-    await importLogins(app, [SHOP], mode);
+    await importLogins(app, [SHOP], choices);
 
     expect(listNames(app)).toEqual(expectedNames);
   });
@@ -127,55 +188,41 @@ describe('confirmImport', () => {
     expect(app.importStore.getState()).toMatchObject({ saveState: 'failed', step: { kind: 'preview' } });
   });
 
-  it('retains a refreshed password when the old file is merged', async () => {
-    const app = await setUpApp([BANK]);
-    const password = await refreshPassword(app, 'Bank');
+  it('leaves the simulation as it was before the save', async () => {
+    const app = await setUpApp();
 
-    await importLogins(app, [BANK]);
+    await importLogins(app, [SHOP]);
 
-    expect(getVault(app).credentials).toMatchObject([{ password, status: 'done', isSavedInBrowser: false }]);
+    expect(listOutcomeKinds(app)).toEqual(['added']);
   });
 
-  it('adds no entry when the old file is merged after an edit of the URL', async () => {
+  it('applies chosenRowNumbers, which the simulation omits', async () => {
     const app = await setUpApp([BANK]);
-    await advanceTime(app, 1_000);
-    await app.credentialActions.editCredential(getCredential(app, 'Bank').id, {
-      ...BANK,
-      url: 'new.example',
-    });
+    await refreshPassword(app, 'Bank');
 
-    await importLogins(app, [BANK]);
+    await importLogins(app, [BANK], { chosenRowNumbers: new Set([2]) });
 
-    expect(getVault(app).credentials).toMatchObject([{ host: 'new.example' }]);
+    expect(getCredential(app, 'Bank').password).toBe(BANK.password);
   });
 
-  it("logs one event when it completes an account group's refresh", async () => {
-    const app = await setUpApp([BANK, BANK_APP]);
-    await groupLogins(app, 'Bank', 'App.Bank');
-    const { value: password } = await copyNewPassword(app, 'Bank');
+  it('imports once when it is called twice', async () => {
+    const app = await setUpApp();
+    await chooseCsv(app, VALID_FILE.content);
+    const { confirmImport } = app.importStore.getState();
 
-    await importLogins(app, [
-      { ...BANK, password },
-      { ...BANK_APP, password },
-    ]);
+    const results = await Promise.all([confirmImport(), confirmImport()]);
 
-    expect(getVault(app)).toMatchObject({
-      credentials: [
-        { password, status: 'done' },
-        { password, status: 'done' },
-      ],
-      events: [{ action: 'updated' }],
-    });
+    expect(results.map(({ kind }) => kind)).toEqual(['saved', 'failed']);
   });
 
-  it('invalidates an earlier undo', async () => {
-    const app = await setUpApp([BANK]);
-    await app.credentialActions.deleteCredential(getCredential(app, 'Bank'));
-    const undo = getUndo(app);
-    await importLogins(app, [BANK]);
+  it('stores nothing when the preview is discarded before the save starts', async () => {
+    const app = await setUpApp();
+    await chooseCsv(app, VALID_FILE.content);
+    const save = app.importStore.getState().confirmImport();
 
-    await undo();
+    app.importStore.getState().discardImport();
+    await save;
 
-    expect(listNames(app)).toEqual(['Bank']);
+    expect(getVault(app).credentials).toEqual([]);
   });
 });

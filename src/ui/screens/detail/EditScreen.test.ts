@@ -13,13 +13,21 @@ beforeEach(async () => {
   await pressButton('Edit');
 });
 
+it('saves the name', async () => {
+  await enterText('Name', 'Season ticket');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Season ticket' })).toBeOnTheScreen();
+});
+
 it('saves the website and the username', async () => {
   await enterText('Website', 'trains.example');
   await enterText('Username', 'sam.trains');
 
   await pressButton('Save');
 
-  expect(screen.getByText('trains.example')).toBeOnTheScreen();
+  expect(screen.getByText('Done · trains.example')).toBeOnTheScreen();
   expect(screen.getByText('sam.trains')).toBeOnTheScreen();
 });
 
@@ -60,6 +68,6 @@ it('returns to the saved values after Back and Discard', async () => {
   expect(screen.getByText('sam.k')).toBeOnTheScreen();
 });
 
-it('disables autocorrection in both fields', () => {
-  expect(['Website', 'Username'].map(isPrivateField)).toEqual([true, true]);
+it('disables autocorrection in every field', () => {
+  expect(['Name', 'Website', 'Username'].map(isPrivateField)).toEqual([true, true, true]);
 });
