@@ -145,9 +145,9 @@ describe('generateForSite with a policy', () => {
     [12, 12],
     [100, 32],
   ])('turns a maximum length of %i into %i characters', (maxLength, expectedLength) => {
-    expect(generateForSite(buildSettings(), { maxLength, symbols: '!' }, createSeededRandom(1))).toHaveLength(
-      expectedLength,
-    );
+    expect(
+      generateForSite(buildSettings(), { kind: 'siteRules', maxLength, symbols: '!' }, createSeededRandom(1)),
+    ).toHaveLength(expectedLength);
   });
 
   it.each([
@@ -155,13 +155,15 @@ describe('generateForSite with a policy', () => {
     ['', ''],
     ['_ - _ a é', '-_'],
   ])('turns the accepted symbols "%s" into "%s"', (symbols, expectedSymbols) => {
-    expect(listSymbols(generateSamples({}, { maxLength: 12, symbols }))).toBe(expectedSymbols);
+    expect(listSymbols(generateSamples({}, { kind: 'siteRules', maxLength: 12, symbols }))).toBe(
+      expectedSymbols,
+    );
   });
 
   it.each([{ mode: 'passphrase' }, { upper: false, digits: false, symbols: false }] as const)(
     'includes letters, digits and a symbol despite %j',
     (changes) => {
-      const samples = generateSamples(changes, { maxLength: 6, symbols: '!' });
+      const samples = generateSamples(changes, { kind: 'siteRules', maxLength: 6, symbols: '!' });
 
       expect(
         samples.filter((password) => !/^(?=.*[a-z])(?=.*[A-Z])(?=.*\d)(?=.*!).{6}$/.test(password)),
@@ -170,14 +172,17 @@ describe('generateForSite with a policy', () => {
   );
 
   it('omits look-alike characters on request, even the only accepted symbol', () => {
-    const samples = generateSamples({ avoidSimilar: true }, { maxLength: 12, symbols: '|' });
+    const samples = generateSamples(
+      { avoidSimilar: true },
+      { kind: 'siteRules', maxLength: 12, symbols: '|' },
+    );
 
     expect(samples.join('')).not.toMatch(/[0O1lI|]/);
   });
 });
 
 describe('getOptionsKey', () => {
-  const POLICY = { maxLength: 12, symbols: '!' };
+  const POLICY: PasswordPolicy = { kind: 'siteRules', maxLength: 12, symbols: '!' };
   type Case = [
     changes: Partial<GeneratorSettings>,
     base: Partial<GeneratorSettings>,
@@ -215,10 +220,11 @@ describe('getOptionsKey', () => {
     );
   });
 
-  it.each([null, { maxLength: 13, symbols: '!' }, { maxLength: 12, symbols: '' }])(
-    'changes when the policy becomes %j',
-    (policy) => {
-      expect(getOptionsKey(buildSettings(), policy)).not.toBe(getOptionsKey(buildSettings(), POLICY));
-    },
-  );
+  it.each<PasswordPolicy | null>([
+    null,
+    { kind: 'siteRules', maxLength: 13, symbols: '!' },
+    { kind: 'siteRules', maxLength: 12, symbols: '' },
+  ])('changes when the policy becomes %j', (policy) => {
+    expect(getOptionsKey(buildSettings(), policy)).not.toBe(getOptionsKey(buildSettings(), POLICY));
+  });
 });

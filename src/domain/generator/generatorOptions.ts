@@ -5,6 +5,8 @@ import type { GeneratorSettings } from './generatorSettings';
 import { DIGIT_COUNT_RANGE, POLICY_LENGTH_RANGE } from './passwordPolicy';
 
 const LOOK_ALIKE_PATTERN = /[0O1lI|]/g;
+/** The fewest words that a meter rates Strong. */
+const EASY_TO_TYPE_WORD_COUNT = 5;
 
 export interface PasswordOptions {
   mode: 'password';
@@ -43,7 +45,13 @@ function resolvePolicyOptions(
 ): PasswordOptions | PassphraseOptions {
   switch (policy.kind) {
     case 'easyToType':
-      return { mode: 'passphrase', wordCount: 4, separator: '-', capitalize: true, addDigit: true };
+      return {
+        mode: 'passphrase',
+        wordCount: EASY_TO_TYPE_WORD_COUNT,
+        separator: '-',
+        capitalize: true,
+        addDigit: true,
+      };
     case 'digitsOnly':
       return buildPasswordOptions(
         clampToRange(policy.length, DIGIT_COUNT_RANGE),

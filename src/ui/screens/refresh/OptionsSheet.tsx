@@ -79,7 +79,7 @@ export function OptionsSheet({ flow, page, onChangePage }: Props): ReactElement 
           <ListRow
             icon="reopen"
             tone="neutral"
-            title="Back to my usual kind"
+            title="Use my generator settings"
             onPress={() => applyPolicy(null)}
           />
         )}
