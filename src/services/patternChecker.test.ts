@@ -94,7 +94,10 @@ describe('createPatternChecker', () => {
   async function recordRun(passwords: string[], resultDurationMs: number): Promise<string[]> {
     const events: string[] = [];
     const clock = { ...createFakeClock(), yieldToEventLoop: async () => void events.push('yield') };
-    await createPatternChecker({ clock }).checkPasswords(passwords, {
+    const checker = createPatternChecker({ clock });
+    await checker.matchPattern('loads the dictionaries');
+    events.length = 0;
+    await checker.checkPasswords(passwords, {
       signal: new AbortController().signal,
       onResult({ password }) {
         events.push(password);
@@ -104,7 +107,7 @@ describe('createPatternChecker', () => {
     return events;
   }
 
-  it('yields before loading and after each 12 ms of work', async () => {
+  it('yields at the start and after each 12 ms of work', async () => {
     expect(await recordRun(['a', 'b', 'c', 'd', 'e'], 6)).toEqual([
       'yield',
       'a',

@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { dismissAuditResult, startAudit, startRerun } from '../domain/audit/audit';
-import { hasNewUncheckedPassword, isJustRefreshed, listCheckBatches } from '../domain/audit/checkOrder';
+import {
+  hasNewUncheckedPassword,
+  isJustRefreshed,
+  orderUncheckedCredentials,
+} from '../domain/audit/checkOrder';
 import type { BreachResult, PatternResult } from '../domain/audit/checkResults';
 import type { Credential } from '../domain/credential/credential';
 import type { Adapters } from '../ports';
@@ -16,8 +20,10 @@ const CONNECTION_POLL_INTERVAL_MS = 3_000;
 /** Why something still lacks a result. `failed` is a failed save or an exception. */
 export type StoppedPhase = 'offline' | 'serviceError' | 'cancelled' | 'failed';
 
-/** `running` and `paused` are phases of an audit. The check of a single changed password leaves it `idle`. */
+/** `running` and `paused` are phases of an audit. The check of a changed password runs during `idle`. */
 export type AuditPhase = 'idle' | 'running' | 'paused' | StoppedPhase;
+
+type RunOutcome = BreachCheckOutcome | 'failed';
 
 interface AuditState {
   phase: AuditPhase;
@@ -27,7 +33,7 @@ interface AuditState {
   /** Checks whatever lacks a result, also after a cancellation. */
   retryAudit(): Promise<void>;
   /** Stops the audit's requests until `retryAudit`. Pattern checks and those of refreshed passwords continue. */
-  cancelAudit(): Promise<void>;
+  cancelAudit(): void;
   /** Continues a check that stopped for any reason but a cancellation. */
   resumeAudit(): void;
   dismissResult(): Promise<void>;
@@ -68,25 +74,21 @@ export function createAuditStore(
   const isAuditUnfinished = (): boolean =>
     (vaultStore.getState().vault.audit?.status ?? 'finished') !== 'finished';
 
+  const isAuditCancelled = (): boolean => isCancelled && isAuditUnfinished();
+
   const lacksBreachResult = ({ checks, password }: Credential): boolean =>
     checks.breachState !== 'checked' && !resultBuffer.hasBreachCount(password);
-
-  const needsLookup = (credential: Credential): boolean =>
-    lacksBreachResult(credential) && (!isCancelled || isJustRefreshed(credential));
-
-  const needsPatternCheck = ({ checks, password }: Credential): boolean =>
-    checks.patternResult === 'pending' && !resultBuffer.hasPatternResult(password);
 
   function showAuditPhase(phase: AuditPhase): void {
     if (isAuditUnfinished() && !isCancelled) store.setState({ phase });
   }
 
-  async function checkBatches(signal: AbortSignal): Promise<BreachCheckOutcome | 'failed'> {
+  /** Runs both checks side by side, and saves the results of the urgent credentials as soon as it has them. */
+  async function runChecks(signal: AbortSignal): Promise<RunOutcome> {
     const { plan, queue, vault } = vaultStore.getState();
+    const { urgent, remaining } = orderUncheckedCredentials(queue, plan);
     const tracker = createProgressTracker(vault.credentials, lacksBreachResult, adapters.clock);
     store.setState({ progress: tracker.getProgress() });
-    let outcome: BreachCheckOutcome = 'finished';
-    let hasException = false;
 
     function onResult(result: BreachResult): void {
       resultBuffer.addBreachResult(result);
@@ -96,29 +98,42 @@ export function createAuditStore(
       showAuditPhase('running');
     }
 
-    async function lookUpBatch(batch: Credential[]): Promise<void> {
-      if (outcome !== 'finished') return;
+    function checkBreaches(credentials: Credential[]): Promise<BreachCheckOutcome> {
+      const allowed = isAuditCancelled() ? credentials.filter(isJustRefreshed) : credentials;
       const options = { signal, onResult, onPause: () => showAuditPhase('paused') };
-      outcome = await breachChecker.checkPasswords(listPasswords(batch.filter(needsLookup)), options);
-      // The pattern check of a large import can take much longer.
-      if (outcome === 'offline' || outcome === 'serviceError') showAuditPhase(outcome);
+      return breachChecker.checkPasswords(listPasswords(allowed.filter(lacksBreachResult)), options);
     }
 
-    for (const batch of listCheckBatches(queue, plan)) {
-      const patternPasswords = listPasswords(batch.filter(needsPatternCheck));
-      const checks = await Promise.allSettled([
-        lookUpBatch(batch),
-        patternChecker.checkPasswords(patternPasswords, { signal, onResult: resultBuffer.addPatternResult }),
-      ]);
-      if (signal.aborted) return 'cancelled';
-      hasException ||= checks.some(({ status }) => status === 'rejected');
-      if (batch.length > 0) void resultBuffer.flushResults();
+    function checkPatterns(credentials: Credential[]): Promise<void> {
+      const pending = credentials.filter(
+        ({ checks, password }) =>
+          checks.patternResult === 'pending' && !resultBuffer.hasPatternResult(password),
+      );
+      return patternChecker.checkPasswords(listPasswords(pending), {
+        signal,
+        onResult: resultBuffer.addPatternResult,
+      });
     }
-    return hasException ? 'failed' : outcome;
+
+    const urgentBreaches = checkBreaches(urgent);
+    const urgentPatterns = checkPatterns(urgent);
+    void Promise.allSettled([urgentBreaches, urgentPatterns]).then(resultBuffer.flushResults);
+    const [breachCheck, patternCheck] = await Promise.allSettled([
+      urgentBreaches.then(async (urgentOutcome) => {
+        const outcome = urgentOutcome === 'finished' ? await checkBreaches(remaining) : urgentOutcome;
+        // The pattern check of a large import can take much longer.
+        if (outcome === 'offline' || outcome === 'serviceError') showAuditPhase(outcome);
+        return outcome;
+      }),
+      urgentPatterns.then(() => checkPatterns(remaining)),
+    ]);
+    return breachCheck.status === 'fulfilled' && patternCheck.status === 'fulfilled'
+      ? breachCheck.value
+      : 'failed';
   }
 
-  function getFinalPhase(outcome: BreachCheckOutcome | 'failed'): AuditPhase {
-    if (isCancelled && isAuditUnfinished()) return 'cancelled';
+  function getFinalPhase(outcome: RunOutcome): AuditPhase {
+    if (isAuditCancelled()) return 'cancelled';
     if (outcome !== 'finished') return outcome;
     return vaultStore.getState().summary.breachErrorCount > 0 ? 'serviceError' : 'idle';
   }
@@ -127,7 +142,7 @@ export function createAuditStore(
     controller.abort();
     controller = new AbortController();
     const { signal } = controller;
-    const outcome = await checkBatches(signal);
+    const outcome = await runChecks(signal);
     if (signal.aborted) return;
     const isSaved = await resultBuffer.flushResults();
     if (signal.aborted) return;
@@ -174,12 +189,12 @@ export function createAuditStore(
       await vaultStore.getState().updateVault(startAudit);
     },
 
-    async cancelAudit() {
+    cancelAudit() {
       if (!isAuditUnfinished()) return;
       isCancelled = true;
       set({ phase: 'cancelled' });
       void restartChecks();
-      await resultBuffer.flushResults();
+      void resultBuffer.flushResults();
     },
 
     resumeAudit() {
@@ -200,7 +215,8 @@ export function createAuditStore(
       isCancelled = false;
       resultBuffer.discardResults();
       breachChecker.clearCache();
-      set({ phase: 'idle', progress: NO_PROGRESS });
+      // The audit outlives an erase that failed.
+      set({ phase: isAuditUnfinished() ? 'failed' : 'idle', progress: NO_PROGRESS });
     },
   }));
 

@@ -47,6 +47,7 @@ export function startRerun(vault: Vault, context: ChangeContext): Vault {
 
 function advanceAudit(vault: Vault, credentials: Credential[], isCancelled: boolean): Vault['audit'] {
   const { audit } = vault;
+  if (credentials.length === 0) return null;
   if (audit === null || audit.status === 'finished') return audit;
   const stoppedStatus = isCancelled ? 'cancelled' : 'unfinished';
   const status = credentials.every(isChecked) ? 'finished' : stoppedStatus;

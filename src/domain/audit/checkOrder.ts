@@ -8,11 +8,14 @@ export function isJustRefreshed({ checks, history, passwordOrigin }: Credential)
 }
 
 /**
- * Returns the credentials that lack a result, as two batches in the order of checking: just-refreshed passwords
- * and key accounts, then the rest by risk score. Those that failed before come last, so that a retry does not
- * stop where the last attempt did.
+ * Returns the credentials that lack a result, in the order of checking. `urgent` has the just-refreshed ones,
+ * then the key accounts. `remaining` is by risk score, except that those that failed before come last, so that
+ * a retry does not stop where the last attempt did.
  */
-export function listCheckBatches(queue: readonly QueueItem[], { stageById }: Plan): Credential[][] {
+export function orderUncheckedCredentials(
+  queue: readonly QueueItem[],
+  { stageById }: Plan,
+): { urgent: Credential[]; remaining: Credential[] } {
   const refreshed: Credential[] = [];
   const keyAccounts: Credential[] = [];
   const others: Credential[] = [];
@@ -25,7 +28,7 @@ export function listCheckBatches(queue: readonly QueueItem[], { stageById }: Pla
   }
 
   for (const { credential } of queue) if (!isChecked(credential)) selectGroup(credential).push(credential);
-  return [refreshed.concat(keyAccounts), others.concat(failed)];
+  return { urgent: refreshed.concat(keyAccounts), remaining: others.concat(failed) };
 }
 
 /** True when `credentials` has an unchecked password that `previousCredentials` did not have unchecked. */

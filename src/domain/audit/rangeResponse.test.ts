@@ -1,16 +1,20 @@
+import { buildRangeBody } from '../../../test/fakes/fakeBreachSource';
 import { findBreachCount, isRangeResponse } from './rangeResponse';
 
 const SUFFIX = '0018A45C4D1DEF81644B54AB7F969B88D65';
 const OTHER_SUFFIX = 'F'.repeat(35);
 
+const RANGE = buildRangeBody();
+const LINES = RANGE.split('\r\n');
+
 describe('isRangeResponse', () => {
   it.each([
-    ['one line', `${SUFFIX}:3`],
-    ['CRLF line endings', `${SUFFIX}:3\r\n${OTHER_SUFFIX}:10`],
-    ['LF line endings', `${SUFFIX}:3\n${OTHER_SUFFIX}:10`],
-    ['a final CRLF', `${SUFFIX}:3\r\n${OTHER_SUFFIX}:10\r\n`],
-    ['a final LF', `${SUFFIX}:3\n${OTHER_SUFFIX}:10\n`],
-    ['a padding line', `${SUFFIX}:3\r\n${OTHER_SUFFIX}:0`],
+    ['CRLF line endings', RANGE],
+    ['LF line endings', LINES.join('\n')],
+    ['a final CRLF', `${RANGE}\r\n`],
+    ['a final LF', `${LINES.join('\n')}\n`],
+    ['unsorted padding at its end', `${RANGE}\r\n${SUFFIX}:0`],
+    ['400 lines', LINES.slice(-400).join('\r\n')],
   ])('accepts a body with %s', (_description, body) => {
     expect(isRangeResponse(body)).toBe(true);
   });
@@ -19,10 +23,12 @@ describe('isRangeResponse', () => {
     ['an empty body', ''],
     ['a blank line', '\r\n'],
     ['an HTML page', '<!DOCTYPE html>\n<html><body>Sign in to Wi-Fi</body></html>'],
-    ['text before the range', `Notice\r\n${SUFFIX}:3`],
-    ['a body truncated in a suffix', `${SUFFIX}:3\r\n${OTHER_SUFFIX.slice(0, 20)}`],
-    ['a body truncated before a count', `${SUFFIX}:3\r\n${OTHER_SUFFIX}:`],
-    ['a lowercase suffix, which no lookup would match', `${SUFFIX.toLowerCase()}:3`],
+    ['text before the range', `Notice\r\n${RANGE}`],
+    ['a body truncated in a suffix', RANGE.slice(0, -10)],
+    ['a body truncated before a count', RANGE.slice(0, -1)],
+    ['399 lines', `${LINES.slice(-399).join('\r\n')}\r\n`],
+    ['a body that ends before the suffixes with F', LINES.slice(0, 450).join('\r\n')],
+    ['lowercase suffixes, which no lookup would match', RANGE.toLowerCase()],
   ])('rejects %s', (_description, body) => {
     expect(isRangeResponse(body)).toBe(false);
   });

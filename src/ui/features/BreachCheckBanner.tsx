@@ -85,9 +85,15 @@ function ResultBanner({ result: { audit, newBreaches } }: { result: AuditResult 
   const navigation = useNavigation();
   const { dismissResult } = useStores().auditStore.getState();
   const status = describeResult(audit, newBreaches);
-  // The audit screen continues to the plan after the first audit.
+
+  function openResult(): void {
+    if (audit.kind !== 'first') return navigation.navigate('Audit');
+    navigation.navigate('PlanSummary');
+    void dismissResult();
+  }
+
   return (
-    <Banner {...status} onPress={() => navigation.navigate('Audit')}>
+    <Banner {...status} onPress={openResult}>
       <IconButton
         icon="close"
         label="Dismiss check result"

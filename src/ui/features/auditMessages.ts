@@ -70,7 +70,7 @@ export function describeResult(
       icon: 'check',
       tone: 'accent',
       title: 'Your plan is ready',
-      message: 'Every password is checked.',
+      message: 'See which accounts to fix first.',
     };
   }
   if (newBreaches.length > 0) {
@@ -87,7 +87,7 @@ export function describeResult(
       icon: 'healthy',
       tone: 'accent',
       title: 'No new breaches left',
-      message: 'You’ve dealt with every one that the check found.',
+      message: 'The breached passwords that the check found are gone.',
     };
   }
   return {

@@ -18,9 +18,12 @@ export function AuditScreen({ navigation }: StackScreenProps<'Audit'>): ReactEle
   const isFocused = useIsFocused();
 
   const isPlanReady = result?.audit.kind === 'first';
+  // A check outside an audit has no result to show, and neither has an import that was undone.
+  const isEmpty = phase === 'idle' && result === null;
   useEffect(() => {
-    if (isPlanReady && isFocused) navigation.replace('PlanSummary');
-  }, [isFocused, isPlanReady, navigation]);
+    if (isFocused && isPlanReady) navigation.replace('PlanSummary');
+    if (isFocused && isEmpty) navigation.popTo('Tabs');
+  }, [isEmpty, isFocused, isPlanReady, navigation]);
   // Leaving this screen by any means acknowledges a result. It has no effect on an unfinished audit.
   useEffect(
     () => navigation.addListener('beforeRemove', () => void dismissResult()),
@@ -28,7 +31,7 @@ export function AuditScreen({ navigation }: StackScreenProps<'Audit'>): ReactEle
   );
 
   const isActive = result === null && isActivePhase(phase);
-  const isStopped = result === null && !isActive && phase !== 'idle';
+  const isStopped = result === null && !isActive && !isEmpty;
   const footer = (
     <>
       <Button
@@ -37,7 +40,7 @@ export function AuditScreen({ navigation }: StackScreenProps<'Audit'>): ReactEle
         isLarge
         onPress={() => navigation.popTo('Tabs', { screen: 'Queue' })}
       />
-      {isActive && <Button label="Cancel" variant="text" onPress={() => void cancelAudit()} />}
+      {isActive && <Button label="Cancel" variant="text" onPress={cancelAudit} />}
       {isStopped && <Button label="Retry breach check" variant="text" onPress={() => void retryAudit()} />}
     </>
   );
