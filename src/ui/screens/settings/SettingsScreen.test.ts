@@ -54,7 +54,7 @@ describe('Re-run breach check', () => {
 
     await pressButton(/^Re-run breach check/);
 
-    expect(screen.getByText('You’re offline. Tap to try again.')).toBeOnTheScreen();
+    expect(getButton(/^Finish breach check/)).toHaveTextContent(/You’re offline/);
   });
 });
 
