@@ -1,28 +1,126 @@
-import type { ReactElement } from 'react';
-import { SectionLabel } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { CardList } from '../../features/CardList';
-import { STAGE_LABELS } from '../../features/credentialLabels';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { STAGES, type Stage } from '../../../domain/plan/buildPlan';
+import { findStartTarget } from '../../../domain/plan/planNavigation';
+import { countUndecided, listOpenSteps, listStageSteps } from '../../../domain/progress/progress';
+import { findQueueItem } from '../../../domain/queue/buildQueue';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { ListCardSegment, SectionLabel } from '../../components/Card';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Column } from '../../components/Stack';
+import { StatusMessage } from '../../components/StatusMessage';
 import { StackHeader } from '../../features/Headers';
-import { Screen } from '../../features/Screen';
+import { Screen, SCROLL_PROPS } from '../../features/Screen';
+import { STAGE_APPEARANCE } from '../../features/stageAppearance';
+import { formatCount, formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import type { StackScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/tokens';
+import { buildPlanRows, listDetailLines } from './planRows';
+import { PlanStepRow } from './PlanStepRow';
+
+const STAGE_DESCRIPTIONS: Record<Stage, string> = {
+  key: 'Key accounts are your email, money, ID, health, phone and work.',
+  everyday: 'Everyday accounts are well-known shopping, social, travel and streaming sites.',
+  other: 'This stage is for smaller sites, apps and devices at home.',
+};
+
+function EmptyStage({ stage }: { stage: Stage }): ReactElement {
+  const undecidedCount = useVaultState(({ queue, plan }) => countUndecided(queue, plan, stage));
+  const { icon, noun } = STAGE_APPEARANCE[stage];
+  return undecidedCount > 0 ? (
+    <StatusMessage
+      icon="pending"
+      tone="warning"
+      title="None found so far"
+      message={`${formatCount(undecidedCount, `${noun} is`, `${noun}s are`)} not checked yet.`}
+    />
+  ) : (
+    <StatusMessage icon={icon} title={`No ${noun}s to change`} message={STAGE_DESCRIPTIONS[stage]} />
+  );
+}
+
+function KeyAccountHint(): ReactElement {
+  return (
+    <Callout
+      tone="neutral"
+      icon="keyAccount"
+      title="Any login can be a key account"
+      message="Mark it as key in its Details, or select several in the queue."
+    />
+  );
+}
+
+function StageList({ stage }: { stage: Stage }): ReactElement {
+  const plan = useVaultState((state) => state.plan);
+  const rows = useMemo(() => buildPlanRows(listStageSteps(plan, stage)), [plan, stage]);
+  const formatTime = useTimeFormatter();
+  return (
+    <FlatList
+      {...SCROLL_PROPS}
+      data={rows}
+      keyExtractor={({ step }) => step.item.credential.id}
+      renderItem={({ item: row }) => (
+        <>
+          {row.isFirst && (
+            <View style={styles.sectionLabel}>
+              <SectionLabel>{row.sectionTitle}</SectionLabel>
+            </View>
+          )}
+          <ListCardSegment isFirst={row.isFirst} isLast={row.isLast}>
+            <PlanStepRow item={row.step.item} detailLines={listDetailLines(row, formatTime)} />
+          </ListCardSegment>
+        </>
+      )}
+      ListEmptyComponent={
+        <Column isFlexible style={styles.emptyStage}>
+          <EmptyStage stage={stage} />
+        </Column>
+      }
+      ListFooterComponent={KeyAccountHint}
+      ListFooterComponentStyle={styles.hint}
+    />
+  );
+}
 
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): ReactElement {
-  const steps = useVaultState(({ plan }) => plan.steps).filter(({ stage }) => stage === route.params.stage);
+  const { stage } = route.params;
+  const plan = useVaultState((state) => state.plan);
+  const startTarget = findStartTarget(listOpenSteps(plan, stage));
+  const startItem = useVaultState(({ queue }) => startTarget && findQueueItem(queue, startTarget.credentialId));
+  const options = STAGES.map((value) => ({
+    value,
+    label: `${STAGE_APPEARANCE[value].shortLabel} ${formatNumber(listOpenSteps(plan, value).length)}`,
+  }));
+
+  const footer = startTarget && startItem && (
+    <Button
+      label={`Start with ${startItem.displayName}`}
+      isLarge
+      onPress={() => navigation.navigate('Refresh', startTarget)}
+    />
+  );
   return (
-    <Screen header={<StackHeader title="Your plan" />}>
-      <CardList
-        header={<SectionLabel>{STAGE_LABELS[route.params.stage]}</SectionLabel>}
-        items={steps}
-        getKey={({ item }) => item.credential.id}
-        renderRow={({ item }) => (
-          <ListRow
-            title={item.displayName}
-            onPress={() => navigation.navigate('Refresh', { credentialId: item.credential.id })}
-          />
-        )}
-      />
+    <Screen header={<StackHeader title="Your plan" />} footer={footer}>
+      <View style={styles.stages}>
+        <SegmentedControl
+          label="Stage"
+          options={options}
+          selectedValue={stage}
+          onSelect={(selectedStage) => navigation.setParams({ stage: selectedStage })}
+        />
+      </View>
+      {/* The key returns the scroll position to the top. */}
+      <StageList key={stage} stage={stage} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stages: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  sectionLabel: { marginTop: SPACING.sm, marginBottom: SPACING.md },
+  emptyStage: { justifyContent: 'center' },
+  hint: { marginTop: SPACING.lg },
+});

@@ -1,21 +1,22 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { findTodoStep } from '../../../domain/progress/progress';
+import type { QueueSummary } from '../../../domain/queue/summarizeQueue';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { ListCard } from '../../components/Card';
+import { ListCard, SectionLabel } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { StatusMessage } from '../../components/StatusMessage';
 import { BreachCheckBanner } from '../../features/BreachCheckBanner';
+import { FindingTiles } from '../../features/FindingTiles';
+import { FollowUpTasks } from '../../features/FollowUpTasks';
 import { TabHeader } from '../../features/Headers';
-import { SavePasswordsRow } from '../../features/SavePasswordsRow';
 import { Screen, ScrollContent } from '../../features/Screen';
-import { formatCount } from '../../formatCount';
-import { useNotInBrowserCount } from '../../hooks/useNotInBrowserCount';
 import { useVaultState } from '../../hooks/useStores';
 import type { TabParamList } from '../../navigation/routes';
-import { Celebration } from './Celebration';
-import { FindingCounts } from './FindingCounts';
 import { ProgressHero } from './ProgressHero';
+import { describeKeptBreached } from './progressMessages';
+import { StageRows } from './StageRows';
 import { StreakCard } from './StreakCard';
 
 function EmptyProgress(): ReactElement {
@@ -33,16 +34,21 @@ function EmptyProgress(): ReactElement {
   );
 }
 
-/** A kept entry counts as done, so 100% alone would hide that its password has leaked. */
-function KeptBreachedNote(): ReactElement | null {
-  const count = useVaultState(({ summary }) => summary.keptBreachedCount);
-  if (count === 0) return null;
+/** A kept credential counts as done, so the ring alone would hide that its password has leaked. */
+function KeptBreachedWarning({ summary }: { summary: QueueSummary }): ReactElement {
+  const navigation = useNavigation();
   return (
-    <Callout
-      tone="warning"
-      icon="breach"
-      message={`${formatCount(count, 'password that you kept is', 'passwords that you kept are')} in known leaks. Look under Done in the queue.`}
-    />
+    <ListCard>
+      <ListRow
+        icon="breach"
+        tone="danger"
+        title={describeKeptBreached(summary)}
+        titleColor="danger"
+        subtitle="Attackers try leaked passwords first"
+        hasChevron
+        onPress={() => navigation.navigate('CredentialList', { kind: 'keptBreached' })}
+      />
+    </ListCard>
   );
 }
 
@@ -51,29 +57,34 @@ export function ProgressScreen({
   route,
 }: BottomTabScreenProps<TabParamList, 'Progress'>): ReactElement {
   const summary = useVaultState((state) => state.summary);
-  const notInBrowserCount = useNotInBrowserCount();
+  const hasTodoStep = useVaultState(({ plan }) => findTodoStep(plan.steps) !== undefined);
   useEffect(
     () => navigation.addListener('blur', () => navigation.setParams({ hasFinishedQueue: false })),
     [navigation],
   );
-  const isCelebrating = route.params?.hasFinishedQueue === true && summary.todoCount === 0;
-  const isComplete = summary.doneCount === summary.totalCount;
+  const hasFinishedQueue = route.params?.hasFinishedQueue === true && !hasTodoStep;
 
   return (
     <Screen header={<TabHeader title="Progress" />}>
       {summary.totalCount === 0 ? (
         <EmptyProgress />
       ) : (
-        // The key returns the scroll position to the top, where the celebration is.
-        <ScrollContent key={String(isCelebrating)}>
-          {isCelebrating ? <Celebration summary={summary} /> : <ProgressHero summary={summary} />}
+        // The key returns the scroll position to the top, where the result is.
+        <ScrollContent key={String(hasFinishedQueue)}>
+          {summary.keptBreachedCount > 0 && <KeptBreachedWarning summary={summary} />}
+          <ProgressHero hasFinishedQueue={hasFinishedQueue} />
           <BreachCheckBanner />
-          <ListCard>
-            {notInBrowserCount > 0 && <SavePasswordsRow notInBrowserCount={notInBrowserCount} />}
-          </ListCard>
+          {!hasTodoStep && <FollowUpTasks title="Before you stop" />}
+          <StageRows />
           <StreakCard />
-          {!isComplete && <FindingCounts counts={summary.openFindingCounts} />}
-          <KeptBreachedNote />
+          {summary.doneCount < summary.totalCount && (
+            <>
+              <SectionLabel>Still to fix</SectionLabel>
+              <FindingTiles kinds={['breached', 'reused', 'weak']} />
+              <FindingTiles kinds={['guessable', 'short', 'noSpecial']} />
+            </>
+          )}
+          {hasTodoStep && <FollowUpTasks title="Also to do" />}
         </ScrollContent>
       )}
     </Screen>
