@@ -78,7 +78,7 @@ export function MilestoneScreen({ navigation, route }: StackScreenProps<'Milesto
               : `Go on to ${STAGE_LABELS[nextStep.stage].toLowerCase()}`
           }
           isLarge
-          onPress={() => navigation.popTo('Refresh', { credentialId: nextStep.item.credential.id })}
+          onPress={() => navigation.replace('Refresh', { credentialId: nextStep.item.credential.id })}
         />
       ) : (
         <Button

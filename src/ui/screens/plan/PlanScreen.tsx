@@ -48,7 +48,7 @@ function KeyAccountHint(): ReactElement {
       tone="neutral"
       icon="keyAccount"
       title="Any login can be a key account"
-      message="Mark it as key in its Details, or select several in the queue."
+      message="Turn on Key account in its Details, or select several in the queue and tap Key."
     />
   );
 }

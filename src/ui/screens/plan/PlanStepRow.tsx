@@ -8,9 +8,10 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { DisplayName } from '../../features/DisplayName';
 import { FINDING_APPEARANCE } from '../../features/findingAppearance';
 import { SiteIcon } from '../../features/SiteIcon';
-import { TruncatedName } from '../../features/TruncatedName';
+
 import { SPACING } from '../../theme/tokens';
 
 const ICON_SIZE = 40;
@@ -36,7 +37,7 @@ export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLine
     >
       <SiteIcon item={item} size={ICON_SIZE} />
       <Column isFlexible>
-        <TruncatedName item={item} />
+        <DisplayName item={item} />
         {detailLines.map((line) => (
           <Text key={line} variant="footnote" color="textMuted" numberOfLines={3}>
             {line}

@@ -29,7 +29,7 @@ const KEY_SECTION_TITLES: Partial<Record<SiteCategory, SectionTitle>> = {
 };
 
 const SET_ASIDE_LABELS: Record<Exclude<DoneOutcome, 'refreshed' | 'kept'>, string> = {
-  siteGone: 'Set aside: no longer used',
+  siteGone: 'Set aside: gone or unused',
   otherSignIn: 'Set aside: you sign in another way',
   otherOwner: 'Set aside: not yours',
 };
