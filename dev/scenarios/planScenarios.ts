@@ -21,7 +21,11 @@ const SAMPLE_FILE_NAME = 'chrome-400-logins.csv';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** For each stage, the step that a scenario leaves open and then finishes through Refresh. */
-const LAST_STEP_NAMES: Record<Stage, string> = { key: 'Fidelity', everyday: 'Duolingo', other: 'couponbarn.example' };
+const LAST_STEP_NAMES: Record<Stage, string> = {
+  key: 'Fidelity',
+  everyday: 'Duolingo',
+  other: 'couponbarn.example',
+};
 
 const STRONG_ROWS = [
   'Etsy,https://www.etsy.com/signin,sam.k,tK7$wq2Rm#xH9vLe,',
@@ -81,7 +85,10 @@ async function refreshLastStep(driver: Driver, stage: Stage): Promise<void> {
 function buildSummaryScenario(expectedText: Scenario['expectedText'], rows?: readonly string[]): Scenario {
   return {
     async runSteps(driver) {
-      await driver.selectFile({ name: SAMPLE_FILE_NAME, content: rows && [CHROME_HEADER, ...rows].join('\n') });
+      await driver.selectFile({
+        name: SAMPLE_FILE_NAME,
+        content: rows && [CHROME_HEADER, ...rows].join('\n'),
+      });
       await driver.pressButton('Import CSV');
       await driver.pressButton('Import and check');
     },
@@ -119,7 +126,8 @@ function buildLastStepScenario(
 }
 
 function buildMilestoneScenario(stage: Stage, expectedText: Scenario['expectedText']): Scenario {
-  const buildVault = (vault: Vault): Vault => addImportedFile(refreshItems(vault, listItemsButLast(vault, stage)));
+  const buildVault = (vault: Vault): Vault =>
+    addImportedFile(refreshItems(vault, listItemsButLast(vault, stage)));
   return buildLastStepScenario(stage, buildVault, expectedText);
 }
 
@@ -167,7 +175,9 @@ export const PLAN_SCENARIOS: Record<string, Scenario> = {
   'plan-two-step': buildProgressScenario(
     (vault) => ({
       ...vault,
-      twoStepCredentialIds: listStageItems(vault, 'key').slice(0, 1).map(({ credential }) => credential.id),
+      twoStepCredentialIds: listStageItems(vault, 'key')
+        .slice(0, 1)
+        .map(({ credential }) => credential.id),
     }),
     'Add a second step',
     'Turn on two-step sign-in',

@@ -2,6 +2,7 @@ import { AUDIT_SCENARIOS } from './auditScenarios';
 import { BROWSER_SCENARIOS } from './browserScenarios';
 import { DETAIL_SCENARIOS } from './detailScenarios';
 import { IMPORT_SCENARIOS } from './importScenarios';
+import { PLAN_SCENARIOS } from './planScenarios';
 import { QUEUE_SCENARIOS } from './queueScenarios';
 import { REFRESH_SCENARIOS } from './refreshScenarios';
 import type { Scenario } from './scenario';
@@ -13,6 +14,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...START_SCENARIOS,
   ...IMPORT_SCENARIOS,
   ...AUDIT_SCENARIOS,
+  ...PLAN_SCENARIOS,
   ...QUEUE_SCENARIOS,
   ...DETAIL_SCENARIOS,
   ...REFRESH_SCENARIOS,

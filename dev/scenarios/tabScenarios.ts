@@ -1,12 +1,7 @@
 import type { GeneratorSettings } from '../../src/domain/generator/generatorSettings';
-import { copyNewPassword, openCredential, openTab, releaseResponses } from './commonSteps';
+import { openTab, releaseResponses } from './commonSteps';
 import type { Scenario } from './scenario';
-import {
-  buildFinishedVault,
-  buildPartWayVault,
-  changeGeneratorSettings,
-  getSampleVault,
-} from './vaultVariants';
+import { buildPartWayVault, changeGeneratorSettings } from './vaultVariants';
 
 /** Opens the tab, then presses each of `buttonNames`. */
 function buildTabScenario(
@@ -78,30 +73,6 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
     [...HISTORY_STEPS, 'Clear history'],
     'Clear 3 passwords?',
   ),
-  'progress-empty': buildTabScenario('Progress', undefined, [], 'Nothing to track yet'),
-  'progress-zero': buildTabScenario('Progress', getSampleVault, [], '0%'),
-  'progress-part-way': buildTabScenario('Progress', buildPartWayVault, [], '4-day streak'),
-  'progress-broken-streak': {
-    ...buildTabScenario('Progress', buildPartWayVault, [], 'Start a new streak'),
-    configureDevice: ({ clock }) => clock.advanceTime(2 * 24 * 60 * 60 * 1000),
-  },
-  'progress-celebration': {
-    buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
-    async runSteps(driver) {
-      await copyNewPassword(driver, 'Northbank');
-      await driver.pressButton('Mark as Updated');
-    },
-    expectedText: /^All clear\./,
-  },
-  'progress-end-with-skipped': {
-    buildVault: (vault) => buildFinishedVault(vault, ['Northbank']),
-    async runSteps(driver) {
-      await openCredential(driver, 'Northbank');
-      await driver.pressButton('Skip for now');
-    },
-    expectedText: 'End of the queue',
-  },
-  'progress-all-clear': buildTabScenario('Progress', buildFinishedVault, [], 'All clear'),
   'settings-default': buildTabScenario('Settings', buildPartWayVault, [], /^Last run today/),
   'settings-lock-unavailable': {
     ...buildTabScenario('Settings', undefined, [], 'App lock is off'),

@@ -84,7 +84,7 @@ export function chooseChromeExport(adapters: FakeAdapters, rows: string[]): Prom
 /** Confirms the preview and continues from the audit to the queue. */
 export async function confirmImport(): Promise<void> {
   await pressButton('Import and check');
-  await pressButton('Start fixing now');
+  await pressButton(/^(Start fixing now|Go to the queue)$/);
 }
 
 export async function importChromeExport(adapters: FakeAdapters, rows: string[]): Promise<void> {

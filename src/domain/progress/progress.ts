@@ -30,13 +30,17 @@ export function findTodoStep(steps: readonly PlanStep[]): PlanStep | undefined {
 /** Returns the number of open credentials that an unfinished check may still add to the steps of `stage`. */
 export function countUndecided(queue: readonly QueueItem[], plan: Plan, stage: Stage): number {
   const openItems = queue.filter(
-    (item) => item.status !== 'done' && !needsChange(item) && plan.stageById.get(item.credential.id) === stage,
+    (item) =>
+      item.status !== 'done' && !needsChange(item) && plan.stageById.get(item.credential.id) === stage,
   );
   return countUnchecked(openItems);
 }
 
 /** Returns the key accounts that `twoStepCredentialIds` lacks, inboxes first. */
-export function listWithoutTwoStep({ keyAccounts }: Plan, twoStepCredentialIds: readonly string[]): PlanStep[] {
+export function listWithoutTwoStep(
+  { keyAccounts }: Plan,
+  twoStepCredentialIds: readonly string[],
+): PlanStep[] {
   const confirmedIds = new Set(twoStepCredentialIds);
   return keyAccounts.filter(({ item }) => !confirmedIds.has(item.credential.id));
 }

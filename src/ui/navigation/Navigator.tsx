@@ -16,6 +16,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { MilestoneScreen } from '../screens/plan/MilestoneScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PlanSummaryScreen } from '../screens/plan/PlanSummaryScreen';
+import { TwoStepScreen } from '../screens/plan/TwoStepScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { CredentialListScreen } from '../screens/queue/CredentialListScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
@@ -57,6 +58,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="PlanSummary" component={PlanSummaryScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="Milestone" component={MilestoneScreen} />
+        <Stack.Screen name="TwoStep" component={TwoStepScreen} />
         <Stack.Screen name="CredentialList" component={CredentialListScreen} />
         <Stack.Screen name="Refresh" component={RefreshScreen} />
         {/* From iOS 26 the back swipe starts anywhere by default, and would take the drag of a slider. */}

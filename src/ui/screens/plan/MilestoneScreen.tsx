@@ -57,7 +57,12 @@ function MilestoneCard({ stage, onPress }: { stage: Stage; onPress: () => void }
       </Column>
       {summary.totalCount > 0 && (
         <Touchable aria-label="See these accounts" onPress={onPress} style={styles.accounts}>
-          <SiteIconRow items={listStageSteps(plan, stage).map(({ item }) => item)} maxCount={6} size={36} isCentered />
+          <SiteIconRow
+            items={listStageSteps(plan, stage).map(({ item }) => item)}
+            maxCount={6}
+            size={36}
+            isCentered
+          />
         </Touchable>
       )}
     </Card>

@@ -89,7 +89,9 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
   const { stage } = route.params;
   const plan = useVaultState((state) => state.plan);
   const startTarget = findStartTarget(listOpenSteps(plan, stage));
-  const startItem = useVaultState(({ queue }) => startTarget && findQueueItem(queue, startTarget.credentialId));
+  const startItem = useVaultState(
+    ({ queue }) => startTarget && findQueueItem(queue, startTarget.credentialId),
+  );
   const options = STAGES.map((value) => ({
     value,
     label: `${STAGE_APPEARANCE[value].shortLabel} ${formatNumber(listOpenSteps(plan, value).length)}`,

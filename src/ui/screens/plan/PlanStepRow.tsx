@@ -47,7 +47,9 @@ export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLine
       </Column>
       {!isStacked && badge}
       {item.status === 'skipped' && <Icon name="skip" color="textMuted" />}
-      {isDone && <Icon name="done" color={item.findings.breachCount > 0 ? 'textMuted' : 'accent'} size={24} />}
+      {isDone && (
+        <Icon name="done" color={item.findings.breachCount > 0 ? 'textMuted' : 'accent'} size={24} />
+      )}
     </Touchable>
   );
 }

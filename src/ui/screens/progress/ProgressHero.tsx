@@ -79,7 +79,12 @@ export function ProgressHero({ hasFinishedQueue }: { hasFinishedQueue: boolean }
           <CompletionRing summary={summary} isLarge />
         </Column>
         <Column gap="xs" isFlexible={!isStacked}>
-          <Text role="heading" variant={isCelebrating ? 'largeTitle' : 'title'} color="onHero" isCentered={isStacked}>
+          <Text
+            role="heading"
+            variant={isCelebrating ? 'largeTitle' : 'title'}
+            color="onHero"
+            isCentered={isStacked}
+          >
             {title}
           </Text>
           <Text color="onHeroMuted" isCentered={isStacked}>

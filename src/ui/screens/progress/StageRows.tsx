@@ -28,11 +28,17 @@ function StageRow({ stage }: { stage: Stage }): ReactElement {
           color="accent"
           trackColor="inset"
         >
-          <Icon name={STAGE_APPEARANCE[stage].icon} color={doneCount > 0 ? 'accent' : 'textMuted'} size={16} />
+          <Icon
+            name={STAGE_APPEARANCE[stage].icon}
+            color={doneCount > 0 ? 'accent' : 'textMuted'}
+            size={16}
+          />
         </ProgressRing>
       }
       title={STAGE_LABELS[stage]}
-      subtitle={totalCount > 0 ? `${formatNumber(doneCount)} of ${formatNumber(totalCount)} done` : emptyMessage}
+      subtitle={
+        totalCount > 0 ? `${formatNumber(doneCount)} of ${formatNumber(totalCount)} done` : emptyMessage
+      }
       hasChevron
       onPress={() => navigation.navigate('Plan', { stage })}
     />

@@ -19,7 +19,8 @@ interface ProgressFacts {
 export function getMotivation(percent: number): Message {
   if (percent === 0) return { title: 'Start with one', message: 'The one that matters most comes first.' };
   if (percent < 25) return { title: 'A good start', message: 'A few each day is all it takes.' };
-  if (percent < 50) return { title: 'Making headway', message: 'Every new password protects one more account.' };
+  if (percent < 50)
+    return { title: 'Making headway', message: 'Every new password protects one more account.' };
   if (percent < 75) return { title: 'Well on your way', message: 'Keep going at your own pace.' };
   return { title: 'Nearly there', message: 'Each one you refresh closes a door.' };
 }
@@ -33,7 +34,12 @@ export function describeKeptBreached({ keptBreachedCount }: QueueSummary): strin
   return `${formatCount(keptBreachedCount, 'kept password is', 'kept passwords are')} still breached`;
 }
 
-export function describeProgress({ plan, summary, uncheckedCount, hasFinishedQueue }: ProgressFacts): Message {
+export function describeProgress({
+  plan,
+  summary,
+  uncheckedCount,
+  hasFinishedQueue,
+}: ProgressFacts): Message {
   if (findTodoStep(plan.steps)) return getMotivation(computePercent(summary.doneCount, summary.totalCount));
   if (plan.steps.length > 0) {
     return {
@@ -60,7 +66,8 @@ export function describeProgress({ plan, summary, uncheckedCount, hasFinishedQue
       message: `${formatCount(openCount, 'refresh is', 'refreshes are')} waiting in the queue for you to finish.`,
     };
   }
-  if (!isAllClear(summary)) return { title: 'End of the queue', message: 'You’ve been through every password.' };
+  if (!isAllClear(summary))
+    return { title: 'End of the queue', message: 'You’ve been through every password.' };
   return hasFinishedQueue
     ? { title: 'You did it', message: 'All clear. You’ve been through every password.' }
     : { title: 'All clear', message: 'Every login is checked, and none is left to do.' };
