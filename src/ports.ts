@@ -11,6 +11,7 @@ export interface Adapters {
   haptics: Haptics;
   keyStore: KeyStore;
   networkMonitor: NetworkMonitor;
+  recoveryFile: RecoveryFile;
   screenPrivacy: ScreenPrivacy;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
@@ -132,7 +133,10 @@ export interface KeyStore {
   deleteKey(): Promise<void>;
 }
 
-/** Every method rejects when the storage fails. Only `setItem` is atomic. */
+/**
+ * Every method rejects when the storage fails. Only `setItem` is atomic, and on iOS not when it replaces a
+ * value above 1,024 characters with one that is not.
+ */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
@@ -144,6 +148,15 @@ export interface KeyValueStorage {
 export interface NetworkMonitor {
   /** Reads the device's own network state, with no request. An unknown state is online. Never rejects. */
   isOnline(): Promise<boolean>;
+}
+
+/** One private file, apart from `KeyValueStorage`. Every method rejects when the file system fails. */
+export interface RecoveryFile {
+  /** Resolves to null when there is no file. */
+  readText(): Promise<string | null>;
+  /** Replaces an existing text atomically. An interrupted first write can leave part of `text`. */
+  writeText(text: string): Promise<void>;
+  deleteFile(): Promise<void>;
 }
 
 export interface ScreenPrivacy {

@@ -1,7 +1,8 @@
 import { createStore, del, delMany, get, keys, set, setMany } from 'idb-keyval';
-import type { KeyStore, KeyValueStorage } from '../../src/ports';
+import type { KeyStore, KeyValueStorage, RecoveryFile } from '../../src/ports';
 
 const KEY_NAME = 'key';
+const FILE_NAME = 'recovery';
 
 /** Uses IndexedDB, because a large import exceeds the quota of localStorage. */
 export function createBrowserStorage(): KeyValueStorage {
@@ -16,6 +17,15 @@ export function createBrowserStorage(): KeyValueStorage {
         store,
       ),
     removeItems: (removedKeys) => delMany([...removedKeys], store),
+  };
+}
+
+export function createBrowserRecoveryFile(): RecoveryFile {
+  const store = createStore('preview-files', 'entries');
+  return {
+    readText: async () => (await get<string>(FILE_NAME, store)) ?? null,
+    writeText: (text) => set(FILE_NAME, text, store),
+    deleteFile: () => del(FILE_NAME, store),
   };
 }
 

@@ -6,7 +6,7 @@ import { createFakeScreenPrivacy } from '../../test/fakes/fakeScreenPrivacy';
 import { createFakeSplashScreen } from '../../test/fakes/fakeSplashScreen';
 import { showOpenedUrl } from '../previewPanel';
 import { createBrowserFilePicker, createBrowserFileSaver } from './browserFiles';
-import { createBrowserKeyStore, createBrowserStorage } from './browserStorage';
+import { createBrowserKeyStore, createBrowserRecoveryFile, createBrowserStorage } from './browserStorage';
 import { createSampleBreachSource } from './sampleBreaches';
 import { createWebCryptoProvider } from './webCryptoProvider';
 
@@ -69,6 +69,7 @@ export function createPreviewAdapters(): Adapters {
     haptics: createFakeHaptics(),
     keyStore: createBrowserKeyStore(),
     networkMonitor: { isOnline: async () => navigator.onLine },
+    recoveryFile: createBrowserRecoveryFile(),
     screenPrivacy: createFakeScreenPrivacy(),
     splashScreen: createFakeSplashScreen(),
     storage: createBrowserStorage(),

@@ -9,6 +9,7 @@ import { createDeviceFileSaver } from './deviceFileSaver';
 import { createDeviceHaptics } from './deviceHaptics';
 import { createDeviceKeyStore } from './deviceKeyStore';
 import { createDeviceNetworkMonitor } from './deviceNetworkMonitor';
+import { createDeviceRecoveryFile } from './deviceRecoveryFile';
 import { createDeviceScreenPrivacy } from './deviceScreenPrivacy';
 import { createDeviceSplashScreen } from './deviceSplashScreen';
 import { createDeviceStorage } from './deviceStorage';
@@ -29,6 +30,7 @@ export function createDeviceAdapters(): Adapters {
     haptics: createDeviceHaptics(),
     keyStore: createDeviceKeyStore(),
     networkMonitor: createDeviceNetworkMonitor(),
+    recoveryFile: createDeviceRecoveryFile(),
     screenPrivacy: createDeviceScreenPrivacy(),
     splashScreen: createDeviceSplashScreen(),
     storage: createDeviceStorage(),

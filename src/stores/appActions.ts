@@ -1,9 +1,10 @@
 import type { Adapters, LifecycleEvent } from '../ports';
 import type { StateStores } from './createStores';
+import type { ReadMode } from './vaultStore';
 
 export interface AppActions {
   /** Loads the stored data and resumes what a restart interrupted. Also the Retry for unreadable data. */
-  startApp(): Promise<void>;
+  startApp(mode?: ReadMode): Promise<void>;
   /** The subscription lasts as long as the process. */
   subscribeToLifecycle(): void;
   /** Resolves to false when stored data, a temporary file or a copied password may remain. */
@@ -57,19 +58,16 @@ export function createAppActions(
       .clearCopiedText(loadState === 'loaded' ? vault : null);
     const areFilesDeleted = await importStore.getState().deleteTemporaryFiles();
     generatorStore.getState().regeneratePassword();
-    // A failed erase reloads the data, which can succeed where the load at launch did not.
-    const isFirstLoad =
-      vaultStore.getState().loadState === 'loaded' && lockStore.getState().lockStatus === 'undetermined';
-    if (isErased || isFirstLoad) await lockStore.getState().lockAtLaunch();
+    if (isErased) await lockStore.getState().lockAtLaunch();
     return isErased && isClipboardCleared && areFilesDeleted;
   }
 
   return {
-    async startApp() {
+    async startApp(mode) {
       await Promise.all([
         protectScreen(),
         importStore.getState().deleteTemporaryFiles(),
-        vaultStore.getState().loadVault(),
+        vaultStore.getState().loadVault(mode),
       ]);
       if (vaultStore.getState().loadState !== 'loaded') return;
       generatorStore.getState().regeneratePassword();

@@ -7,10 +7,15 @@ import { summarizeQueue, type QueueSummary } from '../domain/queue/summarizeQueu
 import { revertChange } from '../domain/vault/revertChange';
 import { EMPTY_VAULT, type ChangeContext, type Vault, type VaultChange } from '../domain/vault/vault';
 import type { Adapters } from '../ports';
-import { createVaultRepository, type UnreadableReason } from '../services/storage/vaultRepository';
+import {
+  createVaultRepository,
+  type ReadMode,
+  type StoragePorts,
+  type UnreadableReason,
+} from '../services/storage/vaultRepository';
 import type { NoticeStore, Undo } from './noticeStore';
 
-export type { UnreadableReason };
+export type { ReadMode, UnreadableReason };
 
 interface DerivedState {
   queue: QueueItem[];
@@ -28,7 +33,7 @@ export type ChangeResult = { kind: 'saved'; undo: Undo } | { kind: 'unchanged' }
 export interface VaultState extends DerivedState {
   vault: Vault;
   loadState: 'loading' | 'loaded' | UnreadableReason;
-  loadVault(): Promise<void>;
+  loadVault(mode?: ReadMode): Promise<void>;
   /**
    * Applies `change` after all earlier changes, and publishes the result only once it is stored.
    * Resolves to false, with the previous state intact, when the save fails.
@@ -61,10 +66,7 @@ function deriveState(credentials: readonly Credential[]): DerivedState {
 }
 
 /** The only writer of stored data. What it publishes is always what a restart would load. */
-export function createVaultStore(
-  adapters: Pick<Adapters, 'clock' | 'cryptoProvider' | 'keyStore' | 'storage'>,
-  noticeStore: NoticeStore,
-): VaultStore {
+export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStore): VaultStore {
   const repository = createVaultRepository(adapters);
   const runSerially = pLimit(1);
   let suspensionCount = 0;
@@ -75,18 +77,17 @@ export function createVaultStore(
       set({ vault, loadState, ...(hasSameCredentials ? {} : deriveState(vault.credentials)) });
     }
 
-    async function readStoredVault(): Promise<void> {
-      const result = await repository.loadVault();
-      if (result.kind === 'loaded') publishVault(result.vault);
-      else publishVault(EMPTY_VAULT, result.reason);
-    }
-
     return {
       vault: EMPTY_VAULT,
       loadState: 'loading',
       ...deriveState([]),
 
-      loadVault: () => runSerially(readStoredVault),
+      loadVault: (mode) =>
+        runSerially(async () => {
+          const result = await repository.loadVault(mode);
+          if (result.kind === 'loaded') publishVault(result.vault);
+          else publishVault(EMPTY_VAULT, result.reason);
+        }),
 
       updateVault: (change, { isSilent = false } = {}) =>
         runSerially(async () => {
@@ -127,7 +128,7 @@ export function createVaultStore(
       eraseVault: () =>
         runSerially(async () => {
           const isErased = (await repository.eraseVault()) === 'erased';
-          await readStoredVault();
+          publishVault(EMPTY_VAULT, isErased ? 'loaded' : 'unfinishedErase');
           return isErased;
         }),
     };

@@ -110,6 +110,12 @@ describe('the iOS project', () => {
     );
   });
 
+  it('excludes the Documents directory, which holds the recovery file, from backups', () => {
+    expect(readOutput('ios/PasswordRefreshCoach/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]+\.documentDirectory[^}]+\(true, forKey: \.isExcludedFromBackupKey\)/,
+    );
+  });
+
   it('asks for no permission besides Face ID', () => {
     expect(readInfoPlist().match(/\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
   });

@@ -10,6 +10,7 @@ import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeKeyStore, type FakeKeyStore } from './fakeKeyStore';
 import { createFakeNetworkMonitor, type FakeNetworkMonitor } from './fakeNetworkMonitor';
 import type { FakePlatform } from './fakePlatform';
+import { createFakeRecoveryFile, type FakeRecoveryFile } from './fakeRecoveryFile';
 import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './fakeScreenPrivacy';
 import { createFakeSplashScreen, type FakeSplashScreen } from './fakeSplashScreen';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
@@ -26,6 +27,7 @@ export interface FakeAdapters extends Adapters {
   haptics: FakeHaptics;
   keyStore: FakeKeyStore;
   networkMonitor: FakeNetworkMonitor;
+  recoveryFile: FakeRecoveryFile;
   screenPrivacy: FakeScreenPrivacy;
   splashScreen: FakeSplashScreen;
   storage: FakeStorage;
@@ -53,6 +55,7 @@ export function createFakeDevice(platform: FakePlatform, cryptoProvider: CryptoP
     haptics: createFakeHaptics(),
     keyStore: createFakeKeyStore(),
     networkMonitor: createFakeNetworkMonitor(),
+    recoveryFile: createFakeRecoveryFile(),
     screenPrivacy: createFakeScreenPrivacy(),
     splashScreen: createFakeSplashScreen(),
     storage: createFakeStorage(platform),
@@ -62,6 +65,7 @@ export function createFakeDevice(platform: FakePlatform, cryptoProvider: CryptoP
       adapters.breachSource.discardHeldResponses();
       adapters.clock.clearTimers();
       adapters.keyStore.restore();
+      adapters.recoveryFile.restore();
       adapters.screenPrivacy.reset();
       adapters.splashScreen.reset();
       adapters.storage.restore();

@@ -32,6 +32,16 @@ describe('createFakeStorage', () => {
     expect(storage.getEntries()).toEqual(expectedEntries);
   });
 
+  it('loses an iOS value whose replacement by one of 1,024 characters is interrupted', async () => {
+    const storage = createFakeStorage('ios');
+    await storage.setItem('key', 'a'.repeat(1025));
+    storage.interruptAfterWrites(1);
+
+    await Promise.allSettled([storage.setItem('key', 'b'.repeat(1024))]);
+
+    expect(storage.getEntries()).toEqual({});
+  });
+
   it('fails reads after an interruption', async () => {
     const storage = createFakeStorage('ios');
     storage.interruptAfterWrites(0);

@@ -6,6 +6,9 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const ANDROID_ROW_LIMIT = 2 * BYTES_PER_MEGABYTE;
 const ANDROID_TOTAL_LIMIT = storageLimits.androidDatabaseSizeInMegabytes * BYTES_PER_MEGABYTE;
 
+/** iOS stores a longer value in a file of its own. */
+const IOS_INLINE_LENGTH_LIMIT = 1024;
+
 /** A null `value` removes the key. */
 type Change = readonly [key: string, value: string | null];
 
@@ -14,6 +17,8 @@ export interface FakeStorage extends KeyValueStorage {
   getEntries(): Record<string, string>;
   /** Returns the number of completed writes: one for each key on iOS, one for each call on Android. */
   getWriteCount(): number;
+  /** Replaces the database with an empty one, as Android does after it fails to open it. */
+  loseDatabase(): void;
   failReads(): void;
   failWrites(): void;
   /** Lets `writeCount` more writes complete. The next write fails, and so does every operation after it. */
@@ -49,10 +54,23 @@ export function createFakeStorage(platform: FakePlatform): FakeStorage {
     remainingWriteCount -= 1;
   }
 
+  /** iOS deletes the file of a value before it stores a replacement that is short enough to be inline. */
+  function splitIosChange([key, value]: Change): Change[] {
+    const hasFile = (entries.get(key)?.length ?? 0) > IOS_INLINE_LENGTH_LIMIT;
+    const becomesInline = hasFile && value !== null && value.length <= IOS_INLINE_LENGTH_LIMIT;
+    return becomesInline
+      ? [
+          [key, null],
+          [key, value],
+        ]
+      : [[key, value]];
+  }
+
   /** Android commits a batch in one SQLite transaction; iOS writes one file for each key. */
   async function writeBatch(changes: readonly Change[]): Promise<void> {
     if (changes.length === 0) return;
-    const transactions = platform === 'android' ? [changes] : changes.map((change) => [change]);
+    const transactions =
+      platform === 'android' ? [changes] : changes.flatMap(splitIosChange).map((change) => [change]);
     transactions.forEach(commitTransaction);
   }
 
@@ -74,6 +92,7 @@ export function createFakeStorage(platform: FakePlatform): FakeStorage {
     removeItems: (keys) => writeBatch(keys.map((key) => [key, null])),
     getEntries: () => Object.fromEntries(entries),
     getWriteCount: () => completedWriteCount,
+    loseDatabase: () => entries.clear(),
     failReads() {
       canRead = false;
     },

@@ -2,6 +2,7 @@ import '../stores/mockDictionary';
 import './nativeModules/mockNativeModules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceAdapters } from '../../src/adapters/createDeviceAdapters';
+import { createDeviceRecoveryFile } from '../../src/adapters/deviceRecoveryFile';
 import type { Adapters } from '../../src/ports';
 import { createStores, type Stores } from '../../src/stores/createStores';
 import { createFakeBreachSource } from '../fakes/fakeBreachSource';
@@ -25,6 +26,7 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  await createDeviceRecoveryFile().deleteFile();
   nativeAuthentication.setHasScreenLock(true);
   nativeClipboard.copyFromOtherApp('');
   nativeDocumentPicker.resetDevice();

@@ -19,7 +19,10 @@ export interface Findings {
 }
 
 /** Returns the findings that reopen a done credential unless the user has accepted them. */
-export function listRisks({ breachCount, reusedCount }: Findings): Risk[] {
+export function listRisks({
+  breachCount,
+  reusedCount,
+}: Pick<Findings, 'breachCount' | 'reusedCount'>): Risk[] {
   const risks: Risk[] = breachCount > 0 ? ['breached'] : [];
   return reusedCount > 0 ? [...risks, 'reused'] : risks;
 }

@@ -24,6 +24,13 @@ const suggestionDismissalsSchema = v.record(
   v.string(),
 );
 
+const dataLossSchema = v.object({
+  /** True when the database had no credential left. */
+  isTotal: v.boolean(),
+  /** False when there was no recovery file, so a password that was made here may be lost. */
+  hasRecoveryData: v.boolean(),
+});
+
 /**
  * Everything that the app stores. A change to this schema needs a new format version and a migration.
  * Every number has a fallback: JSON stores a non-finite one as null, which would make the vault unreadable.
@@ -45,8 +52,11 @@ export const vaultSchema = v.object({
   /** The credentials whose two-step sign-in and recovery details the user has ticked off. */
   twoStepCredentialIds: v.optional(v.array(v.string()), []),
   suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
+  /** Set from a load that found rows missing until the user has seen the message. */
+  dataLoss: v.nullable(dataLossSchema),
 });
 
+export type DataLoss = v.InferOutput<typeof dataLossSchema>;
 export type Vault = v.InferOutput<typeof vaultSchema>;
 export type ClipboardDeadline = v.InferOutput<typeof clipboardDeadlineSchema>;
 
@@ -57,6 +67,7 @@ export const EMPTY_VAULT: Vault = {
   generatorHistory: [],
   isLockEnabled: null,
   clipboardDeadline: null,
+  dataLoss: null,
   audit: null,
   plaintextFiles: [],
   browserFile: null,

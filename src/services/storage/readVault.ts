@@ -1,109 +1,175 @@
 import * as v from 'valibot';
-import { EMPTY_VAULT, type Vault } from '../../domain/vault/vault';
-import type { Adapters } from '../../ports';
+import {
+  decryptRecoveryData,
+  ERASE_MARKER,
+  isRecoveryDataEqual,
+  recoverVault,
+  type RecoveryData,
+  selectRecoveryData,
+} from './recoveryData';
 import { parseSegments } from './segments';
 import {
   buildAssociatedData,
+  CorruptedDataError,
+  decryptText,
   FORMAT_VERSION,
   getRowKeys,
   isVaultKey,
   MANIFEST_KEY,
   manifestSchema,
+  parseJson,
   segmentListSchema,
   type SegmentReference,
   type Snapshot,
-  type StoredSegment,
+  type StoragePorts,
   versionSchema,
 } from './storedFormat';
+import { migrateVersion1 } from './version1/migrateVersion1';
 
-export type UnreadableReason = 'missingKey' | 'corrupted' | 'newerFormat' | 'deviceError';
+export type UnreadableReason = 'missingKey' | 'corrupted' | 'newerFormat' | 'deviceError' | 'unfinishedErase';
 
-type Ports = Pick<Adapters, 'cryptoProvider' | 'keyStore' | 'storage'>;
+/** `salvage` treats a row that fails authentication as lost; `strict` makes the vault unreadable. */
+export type ReadMode = 'strict' | 'salvage';
 
-/** `snapshot` is null when nothing is stored. */
+/**
+ * `current`: the storage and the recovery file hold `snapshot.vault` in the current format.
+ * `outdated`: the storage holds it, but in an earlier format or with another recovery file.
+ * `unverified`: the storage holds it, and reading the recovery file failed.
+ * `recovered`: rows are lost, and `snapshot.vault` is what remains.
+ */
 type ReadResult =
-  | { kind: 'loaded'; vault: Vault; snapshot: Snapshot | null }
+  | { kind: 'empty' }
+  | { kind: 'current' | 'outdated' | 'unverified' | 'recovered'; snapshot: Snapshot }
   | { kind: 'unreadable'; reason: UnreadableReason };
 
-class CorruptedDataError extends Error {}
+interface Manifest {
+  version: number;
+  references: SegmentReference[];
+}
+
+interface RowContent {
+  snapshot: Snapshot;
+  /** Null when the manifest is lost. */
+  version: number | null;
+  isWhole: boolean;
+}
 
 /** Reads, decrypts and validates the stored vault. Never writes and never rejects. */
-export async function readVault(ports: Ports): Promise<ReadResult> {
+export async function readVault(ports: StoragePorts, mode: ReadMode): Promise<ReadResult> {
   try {
-    return await readStoredVault(ports);
+    return await readStoredVault(ports, mode);
   } catch (error) {
     const isCorrupted = error instanceof CorruptedDataError || v.isValiError(error);
     return { kind: 'unreadable', reason: isCorrupted ? 'corrupted' : 'deviceError' };
   }
 }
 
-async function readStoredVault(ports: Ports): Promise<ReadResult> {
-  const manifestText = await ports.storage.getItem(MANIFEST_KEY);
-  if (manifestText === null) {
-    // A manifest is stored before the first row, so rows without one mean that it was lost.
-    const hasRows = (await ports.storage.getAllKeys()).some(isVaultKey);
-    if (hasRows) throw new CorruptedDataError(`${MANIFEST_KEY} is missing while rows exist`);
-    return { kind: 'loaded', vault: EMPTY_VAULT, snapshot: null };
-  }
-  if (parseJson(versionSchema, manifestText).version > FORMAT_VERSION) {
+async function readStoredVault(ports: StoragePorts, mode: ReadMode): Promise<ReadResult> {
+  // Undefined after a read error, which matters only when rows are lost.
+  const fileText = await ports.recoveryFile.readText().catch(() => undefined);
+  if (fileText === ERASE_MARKER) return { kind: 'unreadable', reason: 'unfinishedErase' };
+
+  const hasRows = (await ports.storage.getAllKeys()).some(isVaultKey);
+  if (!hasRows && fileText === null) return { kind: 'empty' };
+  const manifestText = (await ports.storage.getItem(MANIFEST_KEY))?.trimEnd() ?? null;
+  if (manifestText !== null && isNewerFormat(manifestText))
     return { kind: 'unreadable', reason: 'newerFormat' };
-  }
-  const manifest = parseJson(manifestSchema, manifestText);
 
   const encryptionKey = await ports.keyStore.getKey();
-  if (encryptionKey === null) return { kind: 'unreadable', reason: 'missingKey' };
+  // A recovery file without rows and without its key came from another phone.
+  if (encryptionKey === null)
+    return hasRows ? { kind: 'unreadable', reason: 'missingKey' } : { kind: 'empty' };
+  const recoveryData = fileText ? await decryptRecoveryData(ports, encryptionKey, fileText) : null;
+  if (recoveryData === 'newerFormat') return { kind: 'unreadable', reason: 'newerFormat' };
 
-  const segmentListText = await decryptText(ports, manifest.segments, encryptionKey, MANIFEST_KEY);
-  const storedSegments = await Promise.all(
-    parseJson(segmentListSchema, segmentListText).map((reference) =>
-      readSegment(ports, reference, encryptionKey),
-    ),
+  const { snapshot, version, isWhole } = await readRows(
+    ports,
+    mode,
+    encryptionKey,
+    manifestText,
+    recoveryData,
   );
-  const { vault, segments } = buildVault(storedSegments);
-  return { kind: 'loaded', vault, snapshot: { encryptionKey, manifestText, segments } };
-}
-
-async function readSegment(
-  ports: Ports,
-  reference: SegmentReference,
-  encryptionKey: string,
-): Promise<StoredSegment> {
-  const rows = await Promise.all(getRowKeys(reference).map((rowKey) => ports.storage.getItem(rowKey)));
-  if (rows.includes(null)) throw new CorruptedDataError(`A row of ${reference.storageKey} is missing`);
-  const text = await decryptText(ports, rows.join(''), encryptionKey, reference.storageKey);
-  return { reference, values: parseJson(v.array(v.unknown()), text) };
-}
-
-/** A save detects changes by object identity, so the returned segments hold the objects of the vault. */
-function buildVault(storedSegments: readonly StoredSegment[]): { vault: Vault; segments: StoredSegment[] } {
-  if (storedSegments.length === 0) return { vault: EMPTY_VAULT, segments: [] };
-  const { vault, segments } = parseSegments(
-    new Map(storedSegments.map(({ reference, values }) => [reference.name, values])),
-  );
-  return {
-    vault,
-    segments: storedSegments.map(({ reference }) => ({
-      reference,
-      values: segments.get(reference.name) ?? [],
-    })),
-  };
-}
-
-async function decryptText(
-  { cryptoProvider }: Ports,
-  ciphertext: string,
-  encryptionKey: string,
-  storageKey: string,
-): Promise<string> {
-  try {
-    return await cryptoProvider.decrypt(ciphertext, encryptionKey, buildAssociatedData(storageKey));
-  } catch {
-    throw new CorruptedDataError(`The ciphertext of ${storageKey} failed authentication`);
+  if (!isWhole) {
+    if (fileText === undefined) return { kind: 'unreadable', reason: 'deviceError' };
+    if (version === null && recoveryData === null) {
+      return hasRows ? { kind: 'unreadable', reason: 'corrupted' } : { kind: 'empty' };
+    }
+    return {
+      kind: 'recovered',
+      snapshot: { ...snapshot, vault: recoverVault(snapshot.vault, recoveryData) },
+    };
   }
+  if (version !== FORMAT_VERSION) return { kind: 'outdated', snapshot };
+  if (fileText === undefined) return { kind: 'unverified', snapshot };
+  const isCurrent = recoveryData && isRecoveryDataEqual(recoveryData, selectRecoveryData(snapshot.vault));
+  return { kind: isCurrent ? 'current' : 'outdated', snapshot };
 }
 
-function parseJson<Output>(schema: v.GenericSchema<unknown, Output>, text: string): Output {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-  if (!result.success) throw new CorruptedDataError('A stored value is not JSON of the expected schema');
-  return result.output;
+/** Reads every segment that remains, and takes lost settings from `recoveryData`. */
+async function readRows(
+  ports: StoragePorts,
+  mode: ReadMode,
+  encryptionKey: string,
+  manifestText: string | null,
+  recoveryData: RecoveryData | null,
+): Promise<RowContent> {
+  function handleDamage(error: unknown): null {
+    if (mode === 'salvage' && error instanceof CorruptedDataError) return null;
+    throw error;
+  }
+  const manifest =
+    manifestText === null ? null : await readManifest(ports, encryptionKey, manifestText).catch(handleDamage);
+  const references = manifest?.references ?? [];
+  const texts = manifest
+    ? await Promise.all(
+        references.map((reference) =>
+          readSegment(ports, encryptionKey, manifest.version, reference).catch(handleDamage),
+        ),
+      )
+    : [];
+  const textByName = new Map(
+    references.flatMap(({ name }, index) => (texts[index] ? [[name, texts[index]] as const] : [])),
+  );
+
+  const isWhole = manifest !== null && !texts.includes(null);
+  const defaults = isWhole ? {} : { ...recoveryData };
+  const { vault, segments } =
+    manifest?.version === 1
+      ? { vault: await migrateVersion1(ports.clock, textByName, defaults), segments: null }
+      : await parseSegments(ports.clock, textByName, defaults);
+  const storedSegments = references.map((reference) => ({
+    reference,
+    values: textByName.has(reference.name) ? (segments?.get(reference.name) ?? []) : [],
+  }));
+  const snapshot = { encryptionKey, manifestText, segments: storedSegments, vault };
+  return { snapshot, version: manifest?.version ?? null, isWhole };
+}
+
+function isNewerFormat(manifestText: string): boolean {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), versionSchema), manifestText);
+  return result.success && result.output.version > FORMAT_VERSION;
+}
+
+async function readManifest(
+  { cryptoProvider }: StoragePorts,
+  encryptionKey: string,
+  manifestText: string,
+): Promise<Manifest> {
+  const { version, segments } = parseJson(manifestSchema, manifestText);
+  const associatedData = buildAssociatedData(version, MANIFEST_KEY);
+  const segmentListText = await decryptText(cryptoProvider, segments, encryptionKey, associatedData);
+  return { version, references: parseJson(segmentListSchema, segmentListText) };
+}
+
+/** Resolves to the plaintext of the segment, or to null when one of its rows is missing. */
+async function readSegment(
+  { cryptoProvider, storage }: StoragePorts,
+  encryptionKey: string,
+  formatVersion: number,
+  reference: SegmentReference,
+): Promise<string | null> {
+  const rows = await Promise.all(getRowKeys(reference).map((rowKey) => storage.getItem(rowKey)));
+  if (rows.includes(null)) return null;
+  const associatedData = buildAssociatedData(formatVersion, reference.storageKey);
+  return decryptText(cryptoProvider, rows.join(''), encryptionKey, associatedData);
 }

@@ -1,9 +1,14 @@
 import * as v from 'valibot';
 import { compareText } from '../../domain/compareText';
 import { EMPTY_VAULT, type Vault, vaultSchema } from '../../domain/vault/vault';
+import type { Clock } from '../../ports';
+import { parseJson } from './storedFormat';
 
 /** The values of each segment by segment name. A segment is the unit of encryption and of rewriting. */
 export type Segments = ReadonlyMap<string, readonly unknown[]>;
+
+/** The decrypted JSON array of each segment by segment name. */
+export type SegmentTexts = ReadonlyMap<string, string>;
 
 /** Each top-level field other than the two lists is a segment, named with this prefix. */
 const SETTING_PREFIX = 'setting.';
@@ -13,6 +18,8 @@ const BUCKET_COUNTS = { credentials: 61, events: 13 } as const;
 
 /** Every save hashes every id, so the hash reads only the end of the id, which is random in a UUID. */
 const HASHED_CHARACTER_COUNT = 3;
+
+const TIME_SLICE_MS = 30;
 
 type ListName = keyof typeof BUCKET_COUNTS;
 
@@ -28,28 +35,58 @@ export function splitVault(vault: Vault): Segments {
 }
 
 /**
- * Reverses `splitVault`, with the events in chronological order and the schema's fallbacks applied. The
- * returned segments hold the same objects as the vault. Throws a `ValiError` when a value is invalid.
+ * Reverses `splitVault`, with the events in chronological order and the schema's fallbacks applied. A setting
+ * without a segment has its value in `defaults`. The returned segments hold the same objects as the vault.
+ * Rejects when a value is invalid.
  */
-export function parseSegments(storedSegments: Segments): { vault: Vault; segments: Segments } {
-  const settings = [...storedSegments]
+export async function parseSegments(
+  clock: Clock,
+  texts: SegmentTexts,
+  defaults: Partial<Vault>,
+): Promise<{ vault: Vault; segments: Segments }> {
+  const settings = [...texts]
     .filter(([name]) => name.startsWith(SETTING_PREFIX))
-    .map(([name, [value]]) => [name.slice(SETTING_PREFIX.length), value]);
-  const credentialSegments = parseList('credentials', vaultSchema.entries.credentials, storedSegments);
-  const eventSegments = parseList('events', vaultSchema.entries.events, storedSegments);
+    .map(([name, text]) => [name.slice(SETTING_PREFIX.length), parseJson(v.array(v.unknown()), text)[0]]);
+  const credentialSegments = await parseList(clock, texts, 'credentials', vaultSchema.entries.credentials);
+  const eventSegments = await parseList(clock, texts, 'events', vaultSchema.entries.events);
   const vault: Vault = {
-    ...v.parse(settingsSchema, { ...EMPTY_VAULT, ...Object.fromEntries(settings) }),
+    ...v.parse(settingsSchema, { ...EMPTY_VAULT, ...defaults, ...Object.fromEntries(settings) }),
     credentials: credentialSegments.flatMap(([, credentials]) => credentials),
-    events: eventSegments
-      .flatMap(([, events]) => events)
-      .sort((left, right) => compareText(left.occurredAt, right.occurredAt)),
+    events: sortEvents(eventSegments.flatMap(([, events]) => events)),
   };
-  const segments = new Map<string, readonly unknown[]>([
-    ...splitSettings(vault),
-    ...credentialSegments,
-    ...eventSegments,
-  ]);
-  return { vault, segments };
+  return { vault, segments: new Map([...splitSettings(vault), ...credentialSegments, ...eventSegments]) };
+}
+
+/** Returns the name and the items of each segment of the list `listName`. */
+export function parseList<Item>(
+  clock: Clock,
+  texts: SegmentTexts,
+  listName: ListName,
+  listSchema: v.GenericSchema<unknown, Item[]>,
+): Promise<[string, Item[]][]> {
+  const listTexts = [...texts].filter(([name]) => name.startsWith(`${listName}.`));
+  return mapInTimeSlices(clock, listTexts, ([name, text]) => [name, parseJson(listSchema, text)]);
+}
+
+export function sortEvents(events: Vault['events']): Vault['events'] {
+  return events.sort((left, right) => compareText(left.occurredAt, right.occurredAt));
+}
+
+/** As `items.map(mapItem)`, but lets input and rendering run whenever a time slice has elapsed. */
+export async function mapInTimeSlices<Item, Result>(
+  clock: Clock,
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let sliceStart = clock.getMonotonicTime();
+  for (const item of items) {
+    results.push(mapItem(item));
+    if (clock.getMonotonicTime() - sliceStart < TIME_SLICE_MS) continue;
+    await clock.yieldToEventLoop();
+    sliceStart = clock.getMonotonicTime();
+  }
+  return results;
 }
 
 function splitSettings(vault: Vault): [string, unknown[]][] {
@@ -65,16 +102,6 @@ function splitList(listName: ListName, items: readonly { id: string }[]): [strin
   return buckets
     .map((bucket, index): [string, unknown[]] => [`${listName}.${index}`, bucket])
     .filter(([, bucket]) => bucket.length > 0);
-}
-
-function parseList<Item>(
-  listName: ListName,
-  listSchema: v.GenericSchema<unknown, Item[]>,
-  segments: Segments,
-): [string, Item[]][] {
-  return [...segments]
-    .filter(([name]) => name.startsWith(`${listName}.`))
-    .map(([name, values]) => [name, v.parse(listSchema, values)]);
 }
 
 function hashId(id: string): number {

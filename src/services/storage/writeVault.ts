@@ -1,5 +1,4 @@
-import type { Vault } from '../../domain/vault/vault';
-import type { Adapters } from '../../ports';
+import { EMPTY_VAULT, type Vault } from '../../domain/vault/vault';
 import { splitVault } from './segments';
 import {
   buildAssociatedData,
@@ -10,33 +9,45 @@ import {
   MANIFEST_KEY,
   MAX_ROW_LENGTH,
   type Snapshot,
+  type StoragePorts,
   type StoredSegment,
 } from './storedFormat';
 
-type Ports = Pick<Adapters, 'cryptoProvider' | 'keyStore' | 'storage'>;
+/**
+ * iOS stores a value above 1,024 characters in a file of its own. When a shorter value replaces it, the file is
+ * deleted before the new value is written, so the manifest is padded to stay above that length.
+ */
+const MIN_MANIFEST_LENGTH = 1025;
 
 /**
  * Prepares a storage that holds no data: obtains the key and stores a manifest with no segment, so that an
  * interrupted first save reopens as empty. On iOS a key can outlive an uninstall; it is reused.
  */
-export async function initializeStorage(ports: Ports): Promise<Snapshot> {
+export async function initializeStorage(ports: StoragePorts): Promise<Snapshot> {
   let encryptionKey = await ports.keyStore.getKey();
   if (encryptionKey === null) {
     encryptionKey = await ports.cryptoProvider.generateKey();
     await ports.keyStore.setKey(encryptionKey);
   }
-  return writeManifest(ports, encryptionKey, []);
+  return writeManifest(ports, { encryptionKey, segments: [], vault: EMPTY_VAULT });
 }
 
 /**
- * Writes the segments of `vault` that differ from `snapshot` under new keys, then commits them with one
- * atomic write of the manifest. Leaves every row of `snapshot` intact. Rejects on failure.
+ * Writes the segments of `vault` that differ from `snapshot` under new keys, and returns all segments of `vault`.
+ * Leaves the manifest and every row of `snapshot` intact. Rejects on failure.
  */
-export async function writeVault(ports: Ports, snapshot: Snapshot, vault: Vault): Promise<Snapshot> {
+export async function writeSegments(
+  ports: StoragePorts,
+  snapshot: Snapshot,
+  vault: Vault,
+): Promise<StoredSegment[]> {
   const segments = splitVault(vault);
+  // Android replaces a database that it fails to open with an empty one, also while the app runs.
+  const existingKeys = new Set(await ports.storage.getAllKeys());
   const unchangedSegments = new Map(
     snapshot.segments
       .filter(({ reference, values }) => areValuesIdentical(values, segments.get(reference.name)))
+      .filter(({ reference }) => getRowKeys(reference).every((rowKey) => existingKeys.has(rowKey)))
       .map((segment) => [segment.reference.name, segment]),
   );
 
@@ -47,25 +58,49 @@ export async function writeVault(ports: Ports, snapshot: Snapshot, vault: Vault)
       unchangedSegments.get(name) ?? (await writeSegment(ports, snapshot.encryptionKey, name, values)),
     );
   }
-  return writeManifest(ports, snapshot.encryptionKey, storedSegments);
+  return storedSegments;
+}
+
+/** Commits `content.segments` with one atomic write. Rejects on failure. */
+export async function writeManifest(
+  { cryptoProvider, storage }: StoragePorts,
+  content: Omit<Snapshot, 'manifestText'>,
+): Promise<Snapshot> {
+  const ciphertext = await cryptoProvider.encrypt(
+    JSON.stringify(content.segments.map(({ reference }) => reference)),
+    content.encryptionKey,
+    buildAssociatedData(FORMAT_VERSION, MANIFEST_KEY),
+  );
+  const manifestText = JSON.stringify({ version: FORMAT_VERSION, segments: ciphertext });
+  await storage.setItem(MANIFEST_KEY, manifestText.padEnd(MIN_MANIFEST_LENGTH));
+  return { ...content, manifestText };
 }
 
 /**
  * Makes the storage hold exactly `snapshot`. A manifest write that rejected may still have been applied, so
  * the manifest is restored before any row is removed. Rejects on failure.
  */
-export async function reconcileStorage({ storage }: Ports, snapshot: Snapshot): Promise<void> {
-  if ((await storage.getItem(MANIFEST_KEY)) !== snapshot.manifestText) {
-    await storage.setItem(MANIFEST_KEY, snapshot.manifestText);
+export async function reconcileStorage(
+  { storage }: StoragePorts,
+  { manifestText, segments }: Snapshot,
+): Promise<void> {
+  if (manifestText === null) {
+    await storage.removeItems([MANIFEST_KEY]);
+  } else if ((await storage.getItem(MANIFEST_KEY))?.trimEnd() !== manifestText) {
+    await storage.setItem(MANIFEST_KEY, manifestText.padEnd(MIN_MANIFEST_LENGTH));
   }
-  const referencedKeys = snapshot.segments.flatMap(({ reference }) => getRowKeys(reference));
+  const referencedKeys = segments.flatMap(({ reference }) => getRowKeys(reference));
   await removeKeysExcept(storage, new Set([MANIFEST_KEY, ...referencedKeys]));
 }
 
-/** Deletes the key first, which makes every row useless even if its removal is interrupted. */
-export async function clearStorage({ keyStore, storage }: Ports): Promise<void> {
-  await keyStore.deleteKey();
-  await removeKeysExcept(storage, new Set());
+/** Deletes the key first, which makes every row useless, and the recovery file with its marker last. */
+export async function clearStorage({ keyStore, recoveryFile, storage }: StoragePorts): Promise<void> {
+  try {
+    await keyStore.deleteKey();
+  } finally {
+    await removeKeysExcept(storage, new Set());
+  }
+  await recoveryFile.deleteFile();
 }
 
 function areValuesIdentical(stored: readonly unknown[], current: readonly unknown[] | undefined): boolean {
@@ -73,7 +108,7 @@ function areValuesIdentical(stored: readonly unknown[], current: readonly unknow
 }
 
 async function writeSegment(
-  { cryptoProvider, storage }: Ports,
+  { cryptoProvider, storage }: StoragePorts,
   encryptionKey: string,
   name: string,
   values: readonly unknown[],
@@ -82,7 +117,7 @@ async function writeSegment(
   const ciphertext = await cryptoProvider.encrypt(
     JSON.stringify(values),
     encryptionKey,
-    buildAssociatedData(storageKey),
+    buildAssociatedData(FORMAT_VERSION, storageKey),
   );
   const reference = { name, storageKey, rowCount: Math.ceil(ciphertext.length / MAX_ROW_LENGTH) };
   await storage.setItems(
@@ -94,23 +129,10 @@ async function writeSegment(
   return { reference, values };
 }
 
-async function writeManifest(
-  { cryptoProvider, storage }: Ports,
-  encryptionKey: string,
-  segments: readonly StoredSegment[],
-): Promise<Snapshot> {
-  const segmentListText = JSON.stringify(segments.map(({ reference }) => reference));
-  const ciphertext = await cryptoProvider.encrypt(
-    segmentListText,
-    encryptionKey,
-    buildAssociatedData(MANIFEST_KEY),
-  );
-  const manifestText = JSON.stringify({ version: FORMAT_VERSION, segments: ciphertext });
-  await storage.setItem(MANIFEST_KEY, manifestText);
-  return { encryptionKey, manifestText, segments };
-}
-
-async function removeKeysExcept(storage: Ports['storage'], retainedKeys: ReadonlySet<string>): Promise<void> {
+async function removeKeysExcept(
+  storage: StoragePorts['storage'],
+  retainedKeys: ReadonlySet<string>,
+): Promise<void> {
   const removedKeys = (await storage.getAllKeys()).filter((key) => isVaultKey(key) && !retainedKeys.has(key));
   if (removedKeys.length > 0) await storage.removeItems(removedKeys);
 }
