@@ -15,16 +15,6 @@ body {
   min-height: 0;
 }
 
-/* React Native for Web ignores `ellipsizeMode="head"`. The left-to-right marks retain the order of the labels. */
-[data-testid='host-name'] {
-  direction: rtl;
-}
-
-[data-testid='host-name']::before,
-[data-testid='host-name']::after {
-  content: '\200e';
-}
-
 #preview-panel {
   max-height: 60%;
   overflow: auto;

@@ -179,7 +179,7 @@ const SUGGESTION_SCENARIOS: Record<string, Scenario> = {
     }),
     expectedText: 'Delete the exported file',
   },
-  'queue-check-overdue': { buildVault: buildOverdueVault, expectedText: 'Last checked 45 days ago' },
+  'queue-check-overdue': { buildVault: buildOverdueVault, expectedText: 'Checked 45 days ago' },
   'queue-keep-strong': { buildVault: getSampleVault, expectedText: /^Keep \d+ strong passwords/ },
 };
 

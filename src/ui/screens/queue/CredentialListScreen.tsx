@@ -11,13 +11,13 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { StackHeader } from '../../features/Headers';
 import { Screen } from '../../features/Screen';
+import { shortenName } from '../../features/shortNames';
 import { formatCount } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { describeList } from './listDescriptions';
 import { QueueList } from './QueueList';
-import { getShortName } from './rowLabels';
 import { listCredentialIds, useItemActions } from './useItemActions';
 
 interface MainAction {
@@ -33,7 +33,7 @@ function useMainAction(kind: CredentialListParams['kind'], items: readonly Queue
   function createRefreshAction(verb: string, item: QueueItem | undefined): MainAction | null {
     if (!item) return null;
     return {
-      label: `${verb} with ${getShortName(item)}`,
+      label: `${verb} with ${shortenName(item)}`,
       onPress: () =>
         navigation.navigate('Refresh', {
           credentialId: item.credential.id,

@@ -33,7 +33,7 @@ function Queue(): ReactElement {
   const { importStore } = useStores();
   // Deferred, so that the screen above this one renders a change before the rows do.
   const queue = useDeferredValue(useVaultState((state) => state.queue));
-  const { query, setQuery, filter, setFilter, isSearching, matchesByFilter, resetSearch } =
+  const { query, setQuery, filter, setFilter, isSearching, matchesByFilter, listMatches, resetSearch } =
     useQueueSearch(queue);
   const { selectedIds, selectIds, toggleId, exitSelectMode } = useSelection();
   const list = useRef<FlatList<QueueItem>>(null);
@@ -66,7 +66,7 @@ function Queue(): ReactElement {
     <SelectionHeader
       selectedCount={selectedItems.length}
       isAllSelected={items.length > 0 && shownSelectedItems.length === items.length}
-      onSelectAll={() => selectIds(listCredentialIds(selectedItems.concat(items)))}
+      onSelectAll={() => selectIds(listCredentialIds(selectedItems.concat(listMatches())))}
       onSelectNone={() => selectIds([])}
       onCancel={exitSelectMode}
     />

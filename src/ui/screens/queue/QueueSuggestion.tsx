@@ -11,11 +11,11 @@ import {
 } from '../../../domain/queue/suggestions';
 import { Button } from '../../components/Button';
 import { BreachCheckBanner } from '../../features/BreachCheckBanner';
+import { shortenName } from '../../features/shortNames';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useAuditResult } from '../../hooks/useAuditResult';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useToday } from '../../hooks/useToday';
-import { getShortName } from './rowLabels';
 import { SuggestionCard } from './SuggestionCard';
 import { useItemActions } from './useItemActions';
 
@@ -26,7 +26,7 @@ function UnfinishedCard({ firstItem, count }: Extract<Suggestion, { kind: 'unfin
     <SuggestionCard
       icon={isWaiting ? 'mail' : 'resume'}
       tone="warning"
-      title={`Continue with ${getShortName(firstItem)}`}
+      title={`Continue with ${shortenName(firstItem)}`}
       message={isWaiting ? 'Has the reset email arrived?' : 'Did the site accept the new password?'}
       onPress={() => navigation.navigate('Refresh', { credentialId: firstItem.credential.id })}
     >
@@ -99,13 +99,13 @@ function DismissibleCard({
         <SuggestionCard
           icon="scan"
           tone="accent"
-          title={`Last checked ${formatCount(differenceInCalendarDays(clock.getTime(), suggestion.oldestCheckedAt), 'day')} ago`}
-          message="There may be new leaks, and new logins in your browser"
+          title={`Checked ${formatCount(differenceInCalendarDays(clock.getTime(), suggestion.oldestCheckedAt), 'day')} ago`}
+          message="There may be new leaks"
           dismissal={offerDismissal}
         >
           <Button label="Check again" variant="tonal" isFlexible onPress={rerunAudit} />
           <Button
-            label="Import a new export"
+            label="Import new file"
             variant="neutral"
             isFlexible
             onPress={() => navigation.navigate('Import')}

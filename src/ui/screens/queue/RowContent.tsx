@@ -1,12 +1,11 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getDomain } from 'tldts';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
-import { DisplayName, isHostName } from '../../features/DisplayName';
+import { DisplayName } from '../../features/DisplayName';
 import { listBadges } from '../../features/findingAppearance';
 import { SITE_ICON_SIZE } from '../../features/SiteIcon';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
@@ -20,15 +19,23 @@ const NAME_CHARACTER_WIDTH = 8.8;
 const BADGE_CHARACTER_WIDTH = 6.5;
 const BADGE_SPACING = 3 * SPACING.sm;
 
-/** With less room than this, the text beside a badge or a status gets its own line. */
-const MIN_TEXT_WIDTH = 85;
+/** With less room than this for a line's text, its badge or status wraps below it. */
+const MIN_TEXT_WIDTH = 80;
+const MIN_WIDTH_WITH_ADDRESS_COUNT = 150;
 
-/** True when the badge leaves room for the name, or for a host's registrable domain and an ellipsis. */
-function fitsBesideName(displayName: string, badgeLabel: string, lineWidth: number): boolean {
-  const domain = isHostName(displayName) ? getDomain(displayName, { allowPrivateDomains: true }) : null;
-  const nameLength = Math.min(displayName.length, domain === null ? Infinity : domain.length + 2);
-  const badgeWidth = badgeLabel.length * BADGE_CHARACTER_WIDTH + BADGE_SPACING;
-  return nameLength * NAME_CHARACTER_WIDTH + badgeWidth <= lineWidth;
+interface LineProps {
+  trailing: ReactNode;
+  minWidth?: number;
+}
+
+function Line({ trailing, minWidth = MIN_TEXT_WIDTH, children }: PropsWithChildren<LineProps>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row isWrapping style={styles.line}>
+      <View style={[styles.lineText, { flexBasis: minWidth * fontScale }]}>{children}</View>
+      {trailing}
+    </Row>
+  );
 }
 
 function FindingText({ findings }: { findings: readonly BadgeProps[] }): ReactElement {
@@ -36,58 +43,60 @@ function FindingText({ findings }: { findings: readonly BadgeProps[] }): ReactEl
     <Text variant="footnote" color="textMuted">
       {findings.map(({ label, tone }, index) => (
         <Fragment key={label}>
-          {index > 0 && ' · '}
-          {tone === 'warning' ? (
-            <Text variant="footnoteStrong" color="warning">
-              {label}
-            </Text>
-          ) : (
-            label
-          )}
+          {index > 0 && '\u00a0· '}
+          <Text
+            variant={tone === 'warning' ? 'footnoteStrong' : 'footnote'}
+            color={tone === 'warning' ? 'warning' : 'textMuted'}
+          >
+            {label.replaceAll(' ', '\u00a0')}
+          </Text>
         </Fragment>
       ))}
     </Text>
   );
 }
 
-/** The name with the most severe finding as a badge, the username with the status, then the other findings. */
+/**
+ * Three lines: the name, the username and the findings. The most severe finding is a badge beside the name,
+ * with the status below it. When the name needs its whole line, both move down one line.
+ */
 export function RowContent({ item }: { item: QueueItem }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const [badge, ...otherFindings] = listBadges(item);
+  const [badgeProps, ...otherFindings] = listBadges(item);
   const lineWidth = (Math.min(width, MAX_CONTENT_WIDTH) - RESERVED_WIDTH) / fontScale;
-  const isBadgeBesideName = fitsBesideName(item.displayName, badge?.label ?? '', lineWidth);
+  const badgeWidth = (badgeProps?.label.length ?? 0) * BADGE_CHARACTER_WIDTH + BADGE_SPACING;
+  const isBadgeBesideName = item.displayName.length * NAME_CHARACTER_WIDTH + badgeWidth <= lineWidth;
   const addressCountLabel = getAddressCountLabel(item);
   const note = getRowNote(item);
-  const flexibleText = [styles.flexibleText, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
+
+  const badge = badgeProps && <Badge {...badgeProps} />;
+  const status = (
+    <Text variant="footnote" color={item.status === 'done' ? 'accent' : 'textMuted'}>
+      {getStatusLabel(item)}
+    </Text>
+  );
   return (
     <Column isFlexible style={styles.content}>
       <Row isSpread>
-        <DisplayName item={item} />
-        {badge && isBadgeBesideName && <Badge {...badge} />}
+        <DisplayName item={item} lineLength={Math.floor(lineWidth / NAME_CHARACTER_WIDTH)} />
+        {isBadgeBesideName && badge}
       </Row>
-      <Row isWrapping style={styles.line}>
-        <View style={[styles.account, flexibleText]}>
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {getUsernameLabel(item.login)}
-          </Text>
-          {addressCountLabel !== null && (
-            <Text variant="footnote" color="textMuted" style={styles.addressCount}>
-              {` · ${addressCountLabel}`}
-            </Text>
-          )}
-        </View>
-        <Text variant="footnote" color={item.status === 'done' ? 'accent' : 'textMuted'}>
-          {getStatusLabel(item)}
+      <Line
+        trailing={isBadgeBesideName ? status : badge}
+        minWidth={addressCountLabel === null ? MIN_TEXT_WIDTH : MIN_WIDTH_WITH_ADDRESS_COUNT}
+      >
+        <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          {getUsernameLabel(item.login)}
         </Text>
-      </Row>
-      {(otherFindings.length > 0 || !isBadgeBesideName) && (
-        <Row isWrapping style={styles.line}>
-          {badge && !isBadgeBesideName && <Badge {...badge} />}
-          <View style={flexibleText}>
-            <FindingText findings={otherFindings} />
-          </View>
-        </Row>
-      )}
+        {addressCountLabel !== null && (
+          <Text variant="footnote" color="textMuted" style={styles.addressCount}>
+            {`\u00a0· ${addressCountLabel}`}
+          </Text>
+        )}
+      </Line>
+      <Line trailing={!isBadgeBesideName && status}>
+        {otherFindings.length > 0 && <FindingText findings={otherFindings} />}
+      </Line>
       {note !== null && <Text variant="footnoteStrong">{note}</Text>}
     </Column>
   );
@@ -96,7 +105,6 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: 1 },
   line: { rowGap: 0 },
-  flexibleText: { flexGrow: 1, flexShrink: 1 },
-  account: { flexDirection: 'row' },
-  addressCount: { flexShrink: 0 },
+  lineText: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
+  addressCount: { flexShrink: 0, maxWidth: '100%' },
 });

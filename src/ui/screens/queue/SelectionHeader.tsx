@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MAX_HEADER_FONT_SCALE } from '../../features/Headers';
 import { formatNumber } from '../../formatCount';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../theme/tokens';
 
 interface Props {
@@ -33,12 +34,13 @@ export function SelectionHeader({
   onSelectNone,
   onCancel,
 }: Props): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row isSpread style={styles.header}>
       <Text
         role="heading"
         aria-live="polite"
-        variant="title"
+        variant={isNarrowLayout ? 'headline' : 'title'}
         isCounter
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >

@@ -10,11 +10,11 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { STAGE_LABELS } from '../../features/credentialLabels';
 import { SiteIconRow } from '../../features/SiteIconRow';
+import { shortenName } from '../../features/shortNames';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';
 import { PlanEndCard } from './PlanEndCard';
-import { getShortName } from './rowLabels';
 
 function CurrentStageCard({ phase }: { phase: StagePhase }): ReactElement {
   const navigation = useNavigation();
@@ -40,7 +40,7 @@ function CurrentStageCard({ phase }: { phase: StagePhase }): ReactElement {
         <SiteIconRow items={items} maxCount={5} size={40} />
       </Touchable>
       <Button
-        label={`Start with ${getShortName(startItem)}`}
+        label={`Start with ${shortenName(startItem)}`}
         variant="hero"
         isLarge
         onPress={() => navigation.navigate('Refresh', { credentialId: startItem.credential.id })}

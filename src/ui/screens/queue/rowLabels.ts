@@ -2,11 +2,8 @@ import { isRefreshUnfinished } from '../../../domain/credential/passwords';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { isAwaitingEmail } from '../../../domain/queue/credentialLists';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
-import { isHostName } from '../../features/DisplayName';
 import { listBadges } from '../../features/findingAppearance';
 import { formatNumber } from '../../formatCount';
-
-const MAX_SHORT_NAME_LENGTH = 32;
 
 /** Returns null for a credential with one saved login. */
 export function getAddressCountLabel({ credential: { savedLogins } }: QueueItem): string | null {
@@ -32,13 +29,4 @@ export function getRowAccessibilityLabel(item: QueueItem): string {
   ]
     .filter((label) => label !== null)
     .join(', ');
-}
-
-/** Returns the display name for use in a button or a sentence. A long host loses its start, a title its end. */
-export function getShortName({ displayName }: QueueItem): string {
-  if (displayName.length <= MAX_SHORT_NAME_LENGTH) return displayName;
-  const characters = [...displayName];
-  return isHostName(displayName)
-    ? `…${characters.slice(-MAX_SHORT_NAME_LENGTH).join('')}`
-    : `${characters.slice(0, MAX_SHORT_NAME_LENGTH).join('').trimEnd()}…`;
 }

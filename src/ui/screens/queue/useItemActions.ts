@@ -46,7 +46,7 @@ export function useItemActions(): ItemActions {
       keepStrongItems: (strongCount) =>
         offerUndo(
           credentialActions.keepStrongCredentials(),
-          `${formatCount(strongCount, 'strong password')} kept`,
+          `Kept ${formatCount(strongCount, 'strong password')}`,
         ),
     }),
     [credentialActions, offerUndo],

@@ -11,6 +11,8 @@ interface QueueSearch {
   /** Whether `matchesByFilter` is the result of a search. It lags behind `query` by a render. */
   isSearching: boolean;
   matchesByFilter: Record<QueueFilter, readonly QueueItem[]>;
+  /** Returns the items of the current `query` and `filter`, also while `matchesByFilter` lags. */
+  listMatches: () => readonly QueueItem[];
   /** Clears the query and the filter. */
   resetSearch: () => void;
 }
@@ -35,6 +37,7 @@ export function useQueueSearch(queue: readonly QueueItem[]): QueueSearch {
     setFilter,
     isSearching: appliedQuery.trim() !== '',
     matchesByFilter,
+    listMatches: () => groupByFilter(searchQueue(queue, query))[filter],
     resetSearch,
   };
 }
