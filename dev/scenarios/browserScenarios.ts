@@ -151,7 +151,7 @@ export const BROWSER_SCENARIOS: Record<string, Scenario> = {
       ['button', 'Delete it now'],
       ['button', 'Delete the file'],
     ],
-    'This app isn’t allowed to delete it. Follow the steps below.',
+    'This app couldn’t delete it. Follow the steps below.',
   ),
   'delete-export-finished': buildScenario(
     (vault) => buildTickedVault(vault, [SAVED_FILE]),

@@ -10,11 +10,21 @@ import { containsFormula } from './spreadsheetFormula';
  * `alreadyInTarget`: only another browser is out of date.
  * `conflict`: the target would take the row for a login of another credential.
  * `fileFull`: the row is beyond the target's limit for one file.
+ * `secondRealm`: an earlier row has its origin and username, and Firefox reads only the first such row.
  */
 export type RowOmission =
-  'alreadyInTarget' | 'conflict' | 'fileFull' | 'formula' | 'restored' | 'tooLong' | 'unusableUrl';
+  | 'alreadyInTarget'
+  | 'conflict'
+  | 'fileFull'
+  | 'formula'
+  | 'restored'
+  | 'secondRealm'
+  | 'tooLong'
+  | 'unusableUrl';
 
 export type NoteOmission = 'noteHasFormula' | 'noteHasLogins' | 'noteTooLong' | 'noteUnsupported';
+
+type LoginIdentity = Omit<FileRow, 'password' | 'note'>;
 
 export interface PlannedRow {
   savedLogin: SavedLogin;
@@ -26,14 +36,15 @@ export function countBytes(text: string): number {
   return utf8fromStringLoose(text).length;
 }
 
-/** Equal for the rows that a browser takes for one login: it ignores the path, but not `www.` or the scheme. */
-export function getBrowserLoginKey(
-  { name, url, username, httpRealm }: Omit<FileRow, 'password' | 'note'>,
-  { columns }: TargetDescription,
-): string {
+/** A browser ignores the path of a URL, but not `www.`, the scheme or the case of the username. */
+export function getAddressKey({ name, url, username }: LoginIdentity): string {
   // The well-known URL stands for the normalized origin.
-  const address = getChangePasswordUrl(url) ?? (url || ` ${name}`);
-  return `${address}\0${columns.includes('httpRealm') ? httpRealm : ''}\0${username}`;
+  return `${getChangePasswordUrl(url) ?? (url || ` ${name}`)}\0${username}`;
+}
+
+/** Equal for the rows that the target takes for one login. */
+export function getBrowserLoginKey(login: LoginIdentity, { columns }: TargetDescription): string {
+  return `${getAddressKey(login)}\0${columns.includes('httpRealm') ? login.httpRealm : ''}`;
 }
 
 function findNoteOmission(note: string, maxByteCount: number): NoteOmission | null {

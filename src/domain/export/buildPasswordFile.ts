@@ -6,6 +6,7 @@ import { OWN_FILE_COLUMN } from '../import/exportFormats';
 import {
   buildFileRows,
   countBytes,
+  getAddressKey,
   getBrowserLoginKey,
   type NoteOmission,
   type PlannedRow,
@@ -25,19 +26,37 @@ export interface PasswordFile {
   omissions: Map<string, Omission[]>;
 }
 
+interface KeyedRow extends PlannedRow {
+  /** From `getBrowserLoginKey`. */
+  key: string;
+  /** As written, with its line ending. */
+  line: string;
+}
+
 interface CredentialRows {
-  credential: Credential;
-  rows: (PlannedRow & { key: string })[];
+  credentialId: string;
+  rows: KeyedRow[];
   omissions: RowOmission[];
 }
 
-function planCredentialRows(credential: Credential, description: TargetDescription): CredentialRows {
+function planCredentialRows(
+  credential: Credential,
+  description: TargetDescription,
+  savedAt: number,
+): CredentialRows {
   const results = buildFileRows(credential, description);
+  const rows = results
+    .filter((result) => typeof result !== 'string')
+    .map((planned) => ({
+      ...planned,
+      key: getBrowserLoginKey(planned.row, description),
+      line:
+        Papa.unparse([[...description.listCells(planned.row, savedAt), 'true']], { quotes: true }) +
+        LINE_ENDING,
+    }));
   return {
-    credential,
-    rows: results
-      .filter((result) => typeof result !== 'string')
-      .map((planned) => ({ ...planned, key: getBrowserLoginKey(planned.row, description) })),
+    credentialId: credential.id,
+    rows,
     omissions: results.filter((result) => typeof result === 'string'),
   };
 }
@@ -65,11 +84,50 @@ function findConflictingKeys(
   return conflictingKeys;
 }
 
+/** Returns `plan` without the rows that satisfy `isOmitted`, and with `omission` when there is one. */
+function omitRows(
+  plan: CredentialRows,
+  omission: RowOmission,
+  isOmitted: (row: KeyedRow) => boolean,
+): CredentialRows {
+  const rows = plan.rows.filter((row) => !isOmitted(row));
+  return rows.length === plan.rows.length
+    ? plan
+    : { ...plan, rows, omissions: [...plan.omissions, omission] };
+}
+
+function omitSecondRealms(plans: CredentialRows[]): CredentialRows[] {
+  const rowsByAddress = groupByKey(
+    plans.flatMap(({ rows }) => rows),
+    ({ row }) => getAddressKey(row),
+  );
+  return plans.map((plan) =>
+    omitRows(plan, 'secondRealm', ({ key, row }) => key !== rowsByAddress.get(getAddressKey(row))?.[0]?.key),
+  );
+}
+
 /** Returns one of `rows` for each browser login. Two browsers can hold the same one; a note is preferred. */
-function removeRepeatedRows(rows: CredentialRows['rows']): CredentialRows['rows'] {
+function removeRepeatedRows(rows: KeyedRow[]): KeyedRow[] {
   return [...groupByKey(rows, ({ key }) => key).values()].flatMap(
     (sameRows) => sameRows.find(({ row }) => row.note !== '') ?? sameRows.slice(0, 1),
   );
+}
+
+/** Omits the first credential whose rows do not all fit in one file, and all later ones. */
+function omitOverflow(
+  plans: CredentialRows[],
+  { maxRowCount, maxFileByteCount }: TargetDescription,
+  headerByteCount: number,
+): CredentialRows[] {
+  let rowCount = 0;
+  let byteCount = headerByteCount;
+  return plans.map((plan) => {
+    for (const { line } of removeRepeatedRows(plan.rows)) {
+      rowCount += 1;
+      byteCount += countBytes(line);
+    }
+    return omitRows(plan, 'fileFull', () => rowCount > maxRowCount || byteCount > maxFileByteCount);
+  });
 }
 
 /**
@@ -82,47 +140,27 @@ export function buildPasswordFile(
   savedAt: number,
 ): PasswordFile {
   const description = TARGET_DESCRIPTIONS[target];
-  const plans = credentials
+  const header = [...description.columns, OWN_FILE_COLUMN].join(',') + LINE_ENDING;
+  const initialPlans = credentials
     .filter(isOutOfDateInBrowser)
-    .map((credential) => planCredentialRows(credential, description));
-  const conflictingKeys = findConflictingKeys(plans, credentials, description);
-  const formatLine = ({ row }: PlannedRow): string =>
-    Papa.unparse([[...description.listCells(row, savedAt), 'true']], { quotes: true }) + LINE_ENDING;
+    .map((credential) => planCredentialRows(credential, description, savedAt));
+  const conflictingKeys = findConflictingKeys(initialPlans, credentials, description);
+  const consistentPlans = initialPlans.map((plan) =>
+    omitRows(plan, 'conflict', ({ key }) => conflictingKeys.has(key)),
+  );
+  const plans = omitOverflow(omitSecondRealms(consistentPlans), description, header.length);
 
   const includedLogins: PasswordFile['includedLogins'] = new Map();
   const omissions: PasswordFile['omissions'] = new Map();
-  const lines: string[] = [];
-  const header = [...description.columns, OWN_FILE_COLUMN].join(',') + LINE_ENDING;
-  const writtenKeys = new Set<string>();
-  let byteCount = header.length;
-
-  /** Adds the rows of one credential, all or none. Returns what was omitted. */
-  function addRows({ id }: Credential, rows: CredentialRows['rows']): Omission[] {
-    const newLines = removeRepeatedRows(rows)
-      .filter(({ key }) => !writtenKeys.has(key))
-      .map(formatLine);
-    const newByteCount = byteCount + countBytes(newLines.join(''));
-    const rowCount = lines.length + newLines.length;
-    if (rowCount > description.maxRowCount || newByteCount > description.maxFileByteCount)
-      return ['fileFull'];
-    byteCount = newByteCount;
-    lines.push(...newLines);
-    for (const { key } of rows) writtenKeys.add(key);
-    includedLogins.set(
-      id,
-      rows.map(({ savedLogin }) => savedLogin),
-    );
-    return rows.flatMap(({ noteOmission }) => noteOmission ?? []);
-  }
-
   for (const plan of plans) {
-    const rows = plan.rows.filter(({ key }) => !conflictingKeys.has(key));
-    const reasons = new Set<Omission>([
+    const reasons = new Set([
       ...plan.omissions,
-      ...(rows.length < plan.rows.length ? (['conflict'] as const) : []),
-      ...(rows.length > 0 ? addRows(plan.credential, rows) : []),
+      ...plan.rows.flatMap(({ noteOmission }) => noteOmission ?? []),
     ]);
-    if (reasons.size > 0) omissions.set(plan.credential.id, [...reasons]);
+    const savedLogins = plan.rows.map(({ savedLogin }) => savedLogin);
+    if (savedLogins.length > 0) includedLogins.set(plan.credentialId, savedLogins);
+    if (reasons.size > 0) omissions.set(plan.credentialId, [...reasons]);
   }
+  const lines = removeRepeatedRows(plans.flatMap(({ rows }) => rows)).map(({ line }) => line);
   return { csvText: header + lines.join(''), includedLogins, omissions };
 }

@@ -12,7 +12,8 @@ import { TARGET_LABELS } from './browserMessages';
 import { SaveFileSheet } from './SaveFileSheet';
 
 const CHECK_ADVICE: Partial<Record<ExportTarget, string>> = {
-  chrome: 'Chrome reports success even when it kept the old passwords. Go on only if you chose Replace.',
+  chrome:
+    'Chrome reports success even when it kept old passwords. Go on once importing the file again lists no existing ones.',
   firefox: 'Go on if Firefox’s summary counted them as updated or added, with no errors.',
 };
 

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { useUndoOffer } from '../../hooks/useUndoOffer';
 
-const FAILURE_MESSAGE = 'This app isn’t allowed to delete it. Follow the steps below.';
+const FAILURE_MESSAGE = 'This app couldn’t delete it. Follow the steps below.';
 
 const KIND_TEXTS: Record<PlaintextFile['kind'], { subtitle: string; consequence: string }> = {
   imported: {

@@ -57,9 +57,9 @@ function describeContents(target: ExportTarget, passwordCount: number): string {
   if (passwordCount === 0)
     return 'None of these passwords can go in a file. Copy them from the list instead.';
   const contents = `It holds ${formatCount(passwordCount, 'password')} from this list, and none that you ticked off.`;
-  return isUpdatedByFile(target)
-    ? `${contents} ${TARGET_LABELS[target]} keeps what the file leaves out.`
-    : `${contents} This app can import it on a new phone. It won’t update your password manager.`;
+  if (target === 'chrome') return `${contents} Notes that you have in Chrome stay as they are.`;
+  if (target === 'firefox') return contents;
+  return `${contents} This app can import it on a new phone. It won’t update your password manager.`;
 }
 
 export function SaveFileSheet({ target, file, onClose }: Props): ReactElement {
@@ -73,7 +73,7 @@ export function SaveFileSheet({ target, file, onClose }: Props): ReactElement {
     const result = await exportActions.savePasswordFile(target);
     setSaveState(result.kind === 'failed' ? 'failed' : 'idle');
     if (result.kind !== 'saved') return;
-    noticeStore.getState().showNotice({ kind: 'confirmation', message: `Saved ${result.name}` });
+    noticeStore.getState().showNotice({ kind: 'confirmation', message: 'File saved' });
     onClose();
   }
 

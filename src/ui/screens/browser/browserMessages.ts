@@ -23,8 +23,9 @@ export const TARGET_STEPS: Record<ExportTarget, { steps: string[]; footnote?: st
   chrome: {
     steps: [
       TRANSFER_STEP,
-      'In *Google Password Manager › Settings*, next to *Import passwords*, select the file.',
-      '*Tick every login* that Chrome lists and choose *Replace*. Skip keeps the old passwords.',
+      'Select it in *Google Password Manager › Settings › Import passwords*.',
+      '*Tick every login* that Chrome lists and choose *Replace*, not Skip.',
+      '*Import it again* until none is listed: Chrome replaces one address of a site at a time.',
       FINISH_STEP,
     ],
     footnote: 'No computer? Copy each password below, and edit that login in Chrome on this phone.',
@@ -50,6 +51,7 @@ export const OMISSION_LABELS: Record<Omission, string> = {
   fileFull: 'Not in the file: it’s full. Tick off the others, then save another',
   formula: 'Not in the file: a spreadsheet could run it as a formula',
   restored: 'Not in the file: it’s an earlier password that you restored',
+  secondRealm: 'Not in the file: Firefox imports only one login for a site and username',
   tooLong: 'Not in the file: too long for this browser’s import',
   unusableUrl: 'Not in the file: no web address that this browser accepts',
   noteHasFormula: 'Note left out: a spreadsheet could run it as a formula',
