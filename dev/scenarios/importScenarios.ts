@@ -128,7 +128,7 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
   }, /has never seen/),
   'import-out-of-date-rows': buildReimportScenario(async (driver) => {
     await driver.pressButton('2 out of date');
-    await driver.pressControl('radio', 'Use the file’s');
+    await driver.pressControl('radio', 'Use the one in the file');
   }, /from this login’s history/),
   'import-duplicate-rows': buildReimportScenario(
     (driver) => driver.pressButton('23 duplicates'),

@@ -11,13 +11,15 @@ import { SPACING } from '../theme/tokens';
 interface Props {
   label: string;
   actions?: ReactNode;
+  /** Holds the actions beside the label, for a value of many lines. */
+  isTopAligned?: boolean;
   children: ReactNode;
 }
 
 /** A labelled value with icon buttons at its end. */
-export function FieldRow({ label, actions, children }: Props): ReactElement {
+export function FieldRow({ label, actions, isTopAligned, children }: Props): ReactElement {
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row gap="xs" style={[styles.row, isTopAligned && styles.topAligned]}>
       <Column isFlexible>
         <Text variant="footnote" color="textMuted">
           {label}
@@ -65,5 +67,8 @@ export function PasswordRow({ label, password }: { label: string; password: stri
   );
 }
 
-// The negative margin aligns the last icon, not its touch area, with the card's padding.
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md, marginRight: -SPACING.md } });
+const styles = StyleSheet.create({
+  // The negative margin aligns the last icon, not its touch area, with the card's padding.
+  row: { paddingVertical: SPACING.md, marginRight: -SPACING.md },
+  topAligned: { alignItems: 'flex-start' },
+});

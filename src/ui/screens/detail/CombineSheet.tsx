@@ -76,7 +76,12 @@ export function CombineSheet({ item, combinableItems, suggestedItems, onClose }:
       onCancel={onClose}
     >
       {combinableItems.length > listedCount && (
-        <TextField label="Find a login" value={query} onChangeText={setQuery} />
+        <TextField
+          label="Find a login"
+          placeholder="Site or username"
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       <View>
         {listedItems.map((other) => (

@@ -47,7 +47,7 @@ describe('list', () => {
 
   it.each([
     ['previous', 'Earlier password'],
-    ['candidate', 'Copied or entered, so the site may have it'],
+    ['candidate', 'Tried, and the site may have it'],
     ['shown', 'Shown, but never copied'],
     ['discarded', 'Offered in a refresh, but not chosen'],
     ['conflicting', 'From an import, but not chosen'],

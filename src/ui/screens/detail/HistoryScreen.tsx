@@ -26,7 +26,7 @@ import { MissingCredentialScreen } from './MissingCredentialScreen';
 /** `recordedAt` is when a password entered the history, not when it was shown or copied. */
 const KIND_LABELS: Record<HistoryEntry['kind'], { label: string; timePrefix: string }> = {
   previous: { label: 'Earlier password', timePrefix: 'Replaced' },
-  candidate: { label: 'Copied or entered, so the site may have it', timePrefix: 'Moved here' },
+  candidate: { label: 'Tried, and the site may have it', timePrefix: 'Moved here' },
   shown: { label: 'Shown, but never copied', timePrefix: 'Moved here' },
   discarded: { label: 'Offered in a refresh, but not chosen', timePrefix: 'Moved here' },
   conflicting: { label: 'From an import, but not chosen', timePrefix: 'Imported' },
@@ -111,7 +111,7 @@ export function HistoryScreen({ route }: StackScreenProps<'History'>): ReactElem
       {entryToRestore && (
         <ConfirmationSheet
           title="Restore this password?"
-          message={`It becomes the current password in this app, and the login goes to To do. Nothing changes on the site. ${pendingPassword ? 'The current and the new password stay' : 'The current password stays'} in the history.`}
+          message={`It becomes the current password in this app, and the login goes to To do. Nothing changes on the site. ${pendingPassword ? 'The one it replaces and the unfinished new one stay' : 'The one it replaces stays'} in the history.`}
           confirmLabel="Restore password"
           onConfirm={() => restoreEntry(entryToRestore)}
           onCancel={() => setEntryToRestore(null)}

@@ -23,7 +23,7 @@ export function NoteRow({ note }: { note: string }): ReactElement {
   const shownText = isRevealed ? note.slice(0, MAX_DISPLAYED_LENGTH) : excerpt;
   const isCut = shownText.length < note.length;
   return (
-    <FieldRow label="Note" actions={<CopyButton text={note} subject="Note" />}>
+    <FieldRow label="Note" isTopAligned actions={<CopyButton text={note} subject="Note" />}>
       {shownText === '' ? (
         <Text color="textMuted">Hidden, as it seems to hold other passwords.</Text>
       ) : (

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, runAndSettle } from '../../../../test/app/renderApp';
 import { buildLogin } from '../../../../test/app/sampleLogins';
 import { getButton, getHeading, listQueueNames } from '../../../../test/app/screenQueries';
-import { enterText, openDetail, pressButton } from '../../../../test/app/userSteps';
+import { enterText, openDetail, pressButton, selectOption } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
-import { buildRefreshedCredential } from '../../../../test/fixtures/buildCredential';
+import { buildRefreshedCredential, SKIPPED_STATUS } from '../../../../test/fixtures/buildCredential';
 import { reopenVault } from '../../../../test/fixtures/storedDataSetup';
 import type { Credential } from '../../../domain/credential/credential';
 
@@ -46,6 +46,18 @@ describe('a row', () => {
     expect(getHeading('Forum')).toBeOnTheScreen();
     expect(getButton('Copy & Open site')).toBeOnTheScreen();
   });
+});
+
+it('does not continue the list of an earlier refresh from the Detail of another credential', async () => {
+  await launchApp([{ ...SHOP, status: SKIPPED_STATUS }, FORUM, buildLogin('News', { password: 'zq4kd' })]);
+  await selectOption(/^Skipped/);
+  await openDetail('Shop');
+  await pressButton(/forum\.example/);
+  await pressButton('Refresh this password');
+
+  await pressButton('Skip for now');
+
+  expect(getHeading('News')).toBeOnTheScreen();
 });
 
 describe('combining', () => {

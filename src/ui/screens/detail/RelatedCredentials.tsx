@@ -73,7 +73,7 @@ export function RelatedCredentials({ item }: { item: QueueItem }): ReactElement 
       subtitle={
         unlistedCount > 0
           ? `With these and ${formatNumber(unlistedCount)} more`
-          : 'If one sign-in works for more than one of them'
+          : 'If another login is this same account'
       }
       titleColor="accent"
       onPress={() => setIsCombining(true)}
@@ -116,5 +116,5 @@ export function RelatedCredentials({ item }: { item: QueueItem }): ReactElement 
 /** Returns the username, with the address unless the display name is the address. */
 function describeRelatedItem({ displayName, login }: QueueItem): string {
   const address = getAddressLabel(login);
-  return address === displayName ? getUsernameLabel(login) : `${getUsernameLabel(login)} · ${address}`;
+  return address === displayName ? getUsernameLabel(login) : `${address}\n${getUsernameLabel(login)}`;
 }

@@ -92,12 +92,25 @@ export function ImportSummary({ preview, lists }: Props): ReactElement {
         {renderCount('noteLogins')}
         {lists.noteLogins.length > 0 && (
           <SwitchRow
+            icon="add"
             title={lists.noteLogins.length === 1 ? 'Import it too' : 'Import them too'}
             isChecked={choices.importsNoteLogins}
             onPress={() => changeChoices({ importsNoteLogins: !choices.importsNoteLogins })}
           />
         )}
       </ListCard>
+      {lists.missing.length > 0 && (
+        <ListCard>
+          {renderCount('missing')}
+          <SwitchRow
+            icon="setAside"
+            title={lists.missing.length === 1 ? 'Set it aside' : 'Set them aside'}
+            subtitle="Counts as done, as an account that’s gone. Nothing is deleted."
+            isChecked={choices.setsMissingAside}
+            onPress={() => changeChoices({ setsMissingAside: !choices.setsMissingAside })}
+          />
+        </ListCard>
+      )}
       {storedCount > 0 && (
         <SegmentedControl
           label="What about the logins already here?"
@@ -114,17 +127,6 @@ export function ImportSummary({ preview, lists }: Props): ReactElement {
             {renderCount('retained')}
           </ListCard>
         </>
-      )}
-      {lists.missing.length > 0 && (
-        <ListCard>
-          {renderCount('missing')}
-          <SwitchRow
-            title={lists.missing.length === 1 ? 'Set it aside' : 'Set them aside'}
-            subtitle="Counts as done, as an account that’s gone. Nothing is deleted."
-            isChecked={choices.setsMissingAside}
-            onPress={() => changeChoices({ setsMissingAside: !choices.setsMissingAside })}
-          />
-        </ListCard>
       )}
       {parsedExport.isOwnFile && (
         <Callout

@@ -157,7 +157,7 @@ describe('a row that conflicts with a refresh', () => {
 
   it('replaces the refreshed password once chosen', async () => {
     await pressButton(/^1 differs/);
-    await selectOption(/^Use the file’s/);
+    await selectOption(/^Use the one in the file/);
     await pressButton('Back');
 
     await pressButton('Import and check');

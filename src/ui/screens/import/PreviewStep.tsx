@@ -74,13 +74,11 @@ export function PreviewStep({ preview, onImported, onUndone, onCancel }: Props):
     <Screen header={<StackHeader title="Import" />} footer={footer}>
       <ScrollContent>
         <ImportSummary preview={preview} lists={lists} />
-        {simulation.storedCredentials.length === 0 && (
-          <Callout
-            tone="warning"
-            icon="idea"
-            message="Delete the exported file afterwards. Anyone who opens it can read your passwords."
-          />
-        )}
+        <Callout
+          tone="warning"
+          icon="idea"
+          message="Delete the exported file afterwards. Anyone who opens it can read your passwords."
+        />
       </ScrollContent>
       {isConfirmingReplace && (
         <ReplaceAllSheet

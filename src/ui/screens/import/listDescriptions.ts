@@ -141,9 +141,9 @@ export function describeList(
         icon: 'delete',
         tone: 'danger',
         title: `${number} removed`,
-        subtitle: 'Any that the file also has start again',
+        subtitle: 'Those in the file come back as To do',
         explanation:
-          'These leave this app, with their progress, edits and password history. Any that the file also has start again in To do.',
+          'These leave this app, with their progress, edits and password history. Those in the file come back as To do.',
       };
     case 'retained':
       return {
@@ -159,7 +159,7 @@ export function describeList(
         icon: 'file',
         tone: 'warning',
         title: `${formatCount(count, 'login')} found inside a note`,
-        subtitle: 'A stray quotation mark can hide rows there',
+        subtitle: 'A stray quotation mark can cause this',
         explanation:
           'These lines of a note look like rows of the file. If you import them, they become logins and leave the note. Otherwise they stay in the note, unchecked.',
       };

@@ -37,7 +37,7 @@ export function CredentialListRow({ credential }: { credential: Credential }): R
     <ListRow
       leading={<SiteIcon item={analysis} />}
       title={analysis.displayName}
-      subtitle={`${getUsernameLabel(analysis.login)} · ${getAddressLabel(analysis.login)}`}
+      subtitle={`${getAddressLabel(analysis.login)}\n${getUsernameLabel(analysis.login)}`}
     />
   );
 }
@@ -104,8 +104,8 @@ export function PasswordChoiceRow({ outcome, isFileChosen, onChoose }: ChoicePro
     <>
       <OutcomeListRow outcome={outcome} trailing={revealButton} />
       <View role="radiogroup" aria-label={`Password for ${displayName}`} style={styles.options}>
-        {renderOption('Keep this app’s', outcome.credential.password, false)}
-        {renderOption('Use the file’s', outcome.row.password, true)}
+        {renderOption('Keep the one in this app', outcome.credential.password, false)}
+        {renderOption('Use the one in the file', outcome.row.password, true)}
       </View>
     </>
   );
