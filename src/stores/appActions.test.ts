@@ -7,7 +7,6 @@ import {
   copyNewPassword,
   formatLogins,
   getCredential,
-  getUndo,
   getVault,
   importLogins,
   launchApp,
@@ -16,6 +15,7 @@ import {
   restartApp,
   setUpApp,
   showNewPassword,
+  undoChange,
   waitForMicrotasks,
   type TestApp,
 } from '../../test/stores/testApp';
@@ -29,20 +29,24 @@ const NO_DATA = {
   temporaryFiles: [],
   clipboardText: '',
   vault: EMPTY_VAULT,
-  undo: undefined,
+  recoveryFileText: null,
+  notices: [],
 };
 
 function getRemainingData(app: TestApp) {
-  const { clipboard, filePicker, keyStore, storage } = app.adapters;
+  const { clipboard, filePicker, keyStore, recoveryFile, storage } = app.adapters;
   return {
     key: keyStore.getStoredKey(),
     storedEntries: storage.getEntries(),
     temporaryFiles: filePicker.getTemporaryFileNames(),
     clipboardText: clipboard.getText(),
     vault: getVault(app),
-    undo: app.noticeStore.getState().notice?.undo,
+    recoveryFileText: recoveryFile.getText(),
+    notices: app.noticeStore.getState().notices,
   };
 }
+
+const deleteShop = (app: TestApp) => app.credentialActions.deleteCredentials([getCredential(app, 'Shop').id]);
 
 /** Each function prepares an operation and returns the function that starts it. */
 const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown>>> = {
@@ -50,10 +54,10 @@ const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown
   'a file read': async (app) => () => chooseCsv(app, formatLogins(LOGINS)),
   'a generator copy': async (app) => () => app.generatorStore.getState().copyPassword(),
   'a settings change': async (app) => () => app.generatorStore.getState().updateSettings({ length: 24 }),
-  'a delete': async (app) => () => app.credentialActions.deleteCredential(getCredential(app, 'Shop')),
+  'a delete': async (app) => () => deleteShop(app),
   async 'an import with its pattern check'(app) {
     await chooseCsv(app, formatLogins([buildLogin('Mail', 'Password123!')]));
-    return () => app.importStore.getState().confirmImport('merge');
+    return () => app.importStore.getState().confirmImport();
   },
   async 'a copy'(app) {
     const shownPassword = await showNewPassword(app, 'Shop');
@@ -61,11 +65,11 @@ const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown
   },
   async 'a mark'(app) {
     const shownPassword = await copyNewPassword(app, 'Shop');
-    return () => app.refreshActions.markAsUpdated(getCredential(app, 'Shop'), shownPassword);
+    return () => app.refreshActions.markAsUpdated(getCredential(app, 'Shop').id, shownPassword.value);
   },
   async 'an undo'(app) {
-    await app.credentialActions.deleteCredential(getCredential(app, 'Shop'));
-    return getUndo(app);
+    const result = await deleteShop(app);
+    return () => undoChange(result);
   },
 };
 
@@ -77,7 +81,10 @@ describe.each(PLATFORMS)('the stored bytes on %s', (platform) => {
     await app.generatorStore.getState().copyPassword();
     const secrets = [...Object.values(BANK), newPassword, generatedPassword];
 
-    const entries = app.adapters.storage.getEntries();
+    const entries = {
+      ...app.adapters.storage.getEntries(),
+      file: JSON.parse(app.adapters.recoveryFile.getText()).data,
+    };
     const decodedRows = Object.values(entries).map((row) => Buffer.from(row, 'base64').toString('latin1'));
     const storedText = JSON.stringify(entries) + decodedRows.join();
 
@@ -156,6 +163,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   it.each<[string, (app: TestApp) => void]>([
     ['the key', ({ adapters }) => adapters.keyStore.failWrites()],
     ['the stored rows', ({ adapters }) => adapters.storage.failWrites()],
+    ['the recovery file', ({ adapters }) => adapters.recoveryFile.failWrites()],
     ['the copied password', ({ adapters }) => adapters.clipboard.failWrites()],
     ['a temporary file', ({ adapters }) => adapters.filePicker.failDeletion()],
   ])('fails when it cannot delete %s', async (_description, injectFailure) => {
@@ -177,16 +185,21 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
     expect(app.lockStore.getState().lockStatus).toBe('unlocked');
   });
 
-  it('locks the app when a failed erase finds the data readable again', async () => {
-    const { adapters } = await setUpApp(LOGINS, platform);
-    adapters.restart();
-    adapters.storage.failReads();
-    const app = await launchApp(adapters);
-    adapters.storage.restore();
-    adapters.keyStore.failWrites();
+  it('publishes unfinishedErase and no data when the rows cannot be removed', async () => {
+    const app = await setUpApp(LOGINS, platform);
+    app.adapters.storage.failWrites();
 
     await app.appActions.deleteAllData();
 
-    expect(app.lockStore.getState().lockStatus).toBe('locked');
+    expect(app.vaultStore.getState()).toMatchObject({ loadState: 'unfinishedErase', vault: EMPTY_VAULT });
+  });
+
+  it('is finished by the next launch after it failed', async () => {
+    const app = await setUpApp(LOGINS, platform);
+    await refreshPassword(app, 'Shop');
+    app.adapters.storage.failWrites();
+    await app.appActions.deleteAllData();
+
+    expect(getRemainingData(await restartApp(app))).toEqual(NO_DATA);
   });
 });

@@ -5,6 +5,7 @@ import {
   listRowKeys,
   openRepository,
   reopenVault,
+  SETTING_COUNT,
   sortCredentials,
   type StoragePorts,
   storeVault,
@@ -95,7 +96,7 @@ describe.each<[FakePlatform, string, Vault | null]>([
 
     await Promise.all(saves.map(async ({ ports }) => (await openRepository(ports)).saveVault(EMPTY_VAULT)));
 
-    expect(saves.map(({ ports }) => listRowKeys(ports).length)).toEqual(saves.map(() => 1));
+    expect(saves.map(({ ports }) => listRowKeys(ports).length)).toEqual(saves.map(() => SETTING_COUNT));
   });
 });
 
@@ -159,6 +160,6 @@ describe('a failing clean-up', () => {
 
     await repository.saveVault(EMPTY_VAULT);
 
-    expect(listRowKeys(ports)).toHaveLength(1);
+    expect(listRowKeys(ports)).toHaveLength(SETTING_COUNT);
   });
 });

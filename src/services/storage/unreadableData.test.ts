@@ -1,12 +1,13 @@
 import {
   buildVault,
   listRowKeys,
+  readDeviceState,
   reopenVault,
   type StoragePorts,
   storeVault,
 } from '../../../test/fixtures/storedDataSetup';
 import { EMPTY_VAULT } from '../../domain/vault/vault';
-import { buildAssociatedData, MANIFEST_KEY } from './storedFormat';
+import { buildAssociatedData, FORMAT_VERSION, MANIFEST_KEY } from './storedFormat';
 import { createVaultRepository, type UnreadableReason } from './vaultRepository';
 
 type CauseFault = (ports: StoragePorts) => Promise<void> | void;
@@ -35,11 +36,16 @@ async function swapRows(ports: StoragePorts): Promise<void> {
 
 async function storeInvalidCredential(ports: StoragePorts): Promise<void> {
   const { key } = getRow(ports, -1);
-  const associatedData = buildAssociatedData(key.replace(/\.0$/, ''));
+  const associatedData = buildAssociatedData(FORMAT_VERSION, key.replace(/\.0$/, ''));
   await ports.storage.setItem(
     key,
     await ports.cryptoProvider.encrypt('[{"id":"1"}]', ports.keyStore.getStoredKey()!, associatedData),
   );
+}
+
+async function loseManifestAndRecoveryFile({ recoveryFile, storage }: StoragePorts): Promise<void> {
+  await storage.removeItems([MANIFEST_KEY]);
+  await recoveryFile.deleteFile();
 }
 
 async function createFaultyPorts(causeFault: CauseFault): Promise<StoragePorts> {
@@ -48,16 +54,11 @@ async function createFaultyPorts(causeFault: CauseFault): Promise<StoragePorts> 
   return ports;
 }
 
-function readDeviceState({ storage, keyStore }: StoragePorts): object {
-  return { entries: storage.getEntries(), writeCount: storage.getWriteCount(), key: keyStore.getStoredKey() };
-}
-
 describe.each<[string, UnreadableReason, CauseFault]>([
   ['a changed byte in a row', 'corrupted', (ports) => changeByte(ports, getRow(ports, -1).key)],
   ['a changed byte in the manifest', 'corrupted', (ports) => changeByte(ports, MANIFEST_KEY)],
   ['swapped rows', 'corrupted', swapRows],
-  ['a lost row', 'corrupted', (ports) => ports.storage.removeItems([getRow(ports, -1).key])],
-  ['a lost manifest', 'corrupted', ({ storage }) => storage.removeItems([MANIFEST_KEY])],
+  ['a lost manifest and no recovery file', 'corrupted', loseManifestAndRecoveryFile],
   ['a manifest that is not JSON', 'corrupted', ({ storage }) => storage.setItem(MANIFEST_KEY, '{"vers')],
   ['an authentic row with an invalid credential', 'corrupted', storeInvalidCredential],
   [
@@ -66,7 +67,7 @@ describe.each<[string, UnreadableReason, CauseFault]>([
     async (ports) => ports.keyStore.setKey(await ports.cryptoProvider.generateKey()),
   ],
   ['a lost key', 'missingKey', ({ keyStore }) => keyStore.deleteKey()],
-  ['a newer format', 'newerFormat', ({ storage }) => storage.setItem(MANIFEST_KEY, '{"version":2}')],
+  ['a newer format', 'newerFormat', ({ storage }) => storage.setItem(MANIFEST_KEY, '{"version":3}')],
   ['a keystore exception', 'deviceError', ({ keyStore }) => keyStore.failReads()],
   ['a storage exception', 'deviceError', ({ storage }) => storage.failReads()],
 ])('a storage with %s', (_description, reason, causeFault) => {
@@ -97,6 +98,26 @@ describe('recovery from unreadable data', () => {
     ports.keyStore.restore();
 
     expect(await repository.loadVault()).toEqual({ kind: 'loaded', vault });
+  });
+
+  it.each([
+    ['a row', (ports) => getRow(ports, -1).key],
+    ['the manifest', () => MANIFEST_KEY],
+  ])('salvages a local password after a changed byte in %s', async (_description, getKey) => {
+    const vault = buildVault(1, { passwordOrigin: 'local' });
+    const { ports, repository } = await storeVault(vault);
+    await changeByte(ports, getKey(ports));
+
+    expect(await repository.loadVault('salvage')).toMatchObject({
+      vault: { credentials: vault.credentials, dataLoss: { hasRecoveryData: true } },
+    });
+  });
+
+  it('salvages nothing with another key', async () => {
+    const { ports, repository } = await storeVault(buildVault(1));
+    await ports.keyStore.setKey(await ports.cryptoProvider.generateKey());
+
+    expect(await repository.loadVault('salvage')).toEqual({ kind: 'unreadable', reason: 'corrupted' });
   });
 
   it('accepts saves after an erase', async () => {
