@@ -1,4 +1,7 @@
-import { computePercent, getMotivation } from './progress';
+import { buildCredential, KEPT_STATUS } from '../../../test/fixtures/buildCredential';
+import { buildPlan } from '../plan/buildPlan';
+import { buildQueue } from '../queue/buildQueue';
+import { computePercent, countUndecided } from './progress';
 
 describe('computePercent', () => {
   it.each([
@@ -14,19 +17,17 @@ describe('computePercent', () => {
   });
 });
 
-describe('getMotivation', () => {
+describe('countUndecided', () => {
   it.each([
-    [0, 'Start with one'],
-    [1, 'A good start'],
-    [24, 'A good start'],
-    [25, 'Making headway'],
-    [49, 'Making headway'],
-    [50, 'Well on your way'],
-    [74, 'Well on your way'],
-    [75, 'Nearly there'],
-    [99, 'Nearly there'],
-    [100, 'All done'],
-  ])('at %i percent has the title "%s"', (percent, expectedTitle) => {
-    expect(getMotivation(percent).title).toBe(expectedTitle);
+    ['an unchecked key account with no finding', { breachState: 'pending' }, 1],
+    ['one whose pattern check is pending', { patternResult: 'pending' }, 1],
+    ['a checked one', {}, 0],
+    ['one that is already a step', { breachState: 'pending', password: 'zq4kd' }, 0],
+    ['a done one', { breachState: 'pending', status: KEPT_STATUS }, 0],
+    ['one of another stage', { breachState: 'pending', importanceOverride: 'notKey' }, 0],
+  ])('handles %s', (_description, overrides, expectedCount) => {
+    const queue = buildQueue([buildCredential({ importanceOverride: 'key', ...overrides })]);
+
+    expect(countUndecided(queue, buildPlan(queue), 'key')).toBe(expectedCount);
   });
 });

@@ -34,7 +34,7 @@ function Piece({ index, spread }: { index: number; spread: SharedValue<number> }
 export function Confetti(): ReactElement {
   const spread = useAnimatedNumber(1, 0);
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.origin]}>
+    <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.origin]}>
       {Array.from({ length: PIECE_COUNT }, (_, index) => (
         <Piece key={index} index={index} spread={spread} />
       ))}
