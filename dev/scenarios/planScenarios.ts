@@ -5,7 +5,7 @@ import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
 import { closeCredential } from '../../src/domain/refresh/transitions';
 import type { Vault } from '../../src/domain/vault/vault';
 import { CHROME_HEADER } from '../../test/fixtures/exportFiles';
-import { openCredential, openTab } from './commonSteps';
+import { copyNewPassword, openCredential, openTab } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
 import {
   buildFinishedVault,
@@ -76,21 +76,30 @@ function refreshAllButLastStep(vault: Vault): Vault {
 }
 
 async function refreshLastStep(driver: Driver, stage: Stage): Promise<void> {
-  await openCredential(driver, LAST_STEP_NAMES[stage]);
-  await driver.pressButton('Copy & Open site');
+  await copyNewPassword(driver, LAST_STEP_NAMES[stage]);
   await driver.pressButton('Mark as Updated');
 }
 
 /** Imports `rows`, or else the sample export. */
+async function importRows(driver: Driver, rows?: readonly string[]): Promise<void> {
+  await driver.selectFile({ name: SAMPLE_FILE_NAME, content: rows && [CHROME_HEADER, ...rows].join('\n') });
+  await driver.pressButton('Import CSV');
+  await driver.pressButton('Import and check');
+}
+
 function buildSummaryScenario(expectedText: Scenario['expectedText'], rows?: readonly string[]): Scenario {
+  return { runSteps: (driver) => importRows(driver, rows), expectedText };
+}
+
+function buildOfflineSummaryScenario(
+  expectedText: Scenario['expectedText'],
+  rows?: readonly string[],
+): Scenario {
   return {
+    configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
     async runSteps(driver) {
-      await driver.selectFile({
-        name: SAMPLE_FILE_NAME,
-        content: rows && [CHROME_HEADER, ...rows].join('\n'),
-      });
-      await driver.pressButton('Import CSV');
-      await driver.pressButton('Import and check');
+      await importRows(driver, rows);
+      await driver.pressButton('See your plan so far');
     },
     expectedText,
   };
@@ -139,14 +148,8 @@ export const PLAN_SCENARIOS: Record<string, Scenario> = {
   'audit-plan-summary': buildSummaryScenario(/^Start with \d+ key accounts$/),
   'audit-no-key-account': buildSummaryScenario('3 passwords to change', [...WEAK_ROWS, ...STRONG_ROWS]),
   'audit-nothing-to-change': buildSummaryScenario('Nothing to change', STRONG_ROWS),
-  'audit-plan-summary-offline': {
-    ...buildSummaryScenario(/^Start with \d+ key accounts$/),
-    configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
-  },
-  'audit-nothing-found-offline': {
-    ...buildSummaryScenario('The check isn’t finished', STRONG_ROWS),
-    configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
-  },
+  'audit-plan-summary-offline': buildOfflineSummaryScenario(/^Start with \d+ key accounts$/),
+  'audit-nothing-found-offline': buildOfflineSummaryScenario('The check isn’t finished', STRONG_ROWS),
 
   'plan-key': buildProgressScenario(getSampleVault, 'Email and sign-in', 'Key accounts'),
   'plan-key-part-way': buildProgressScenario(

@@ -33,7 +33,7 @@ describe('PlanScreen', () => {
     await openPlan(CREDENTIALS);
 
     expect(listRowLabels()).toEqual([
-      'Apple Account, Skipped, Breached',
+      'Apple Account, sam.k, Skipped',
       expect.stringMatching(/^Google, Refreshed today at .*, Done$/),
       'Verizon, Receives your sign-in codes, Breached',
     ]);

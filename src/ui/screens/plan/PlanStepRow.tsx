@@ -1,52 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { listFindingKinds } from '../../../domain/audit/findings';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { Badge } from '../../components/Badge';
+import { Badge, type BadgeProps } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { DisplayName } from '../../features/DisplayName';
+import { DisplayName, isHostName } from '../../features/DisplayName';
 import { FINDING_APPEARANCE } from '../../features/findingAppearance';
 import { SiteIcon } from '../../features/SiteIcon';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../theme/tokens';
 
 const ICON_SIZE = 40;
 
-/** From this text size on, the badge has a line of its own. */
-const STACKED_FONT_SCALE = 1.3;
+/** Returns the status of a skipped `item`, the most severe finding of a to-do one, and nothing for a done one. */
+function getBadge({ status, findings }: QueueItem): BadgeProps | undefined {
+  if (status === 'skipped') return { label: 'Skipped', tone: 'neutral' };
+  const [kind] = status === 'todo' ? listFindingKinds(findings) : [];
+  return kind && { label: FINDING_APPEARANCE[kind].label, tone: FINDING_APPEARANCE[kind].tone };
+}
 
 /** A done row opens Detail, and any other row Refresh. */
 export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLines: string[] }): ReactElement {
   const navigation = useNavigation();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  // A badge beside a host would cut off the label that names the site.
+  const isBadgeBelowName = useIsNarrowLayout() || isHostName(item.displayName);
   const credentialId = item.credential.id;
   const isDone = item.status === 'done';
-  const [worstFinding] = isDone ? [] : listFindingKinds(item.findings);
-  const finding = worstFinding && FINDING_APPEARANCE[worstFinding];
-  const badge = finding && <Badge label={finding.label} tone={finding.tone} />;
+  const badge = getBadge(item);
   return (
     <Touchable
       testID="plan-row"
-      aria-label={[item.displayName, ...detailLines, finding?.label ?? 'Done'].join(', ')}
+      aria-label={[item.displayName, ...detailLines, badge?.label ?? 'Done'].join(', ')}
       onPress={() => navigation.navigate(isDone ? 'Detail' : 'Refresh', { credentialId })}
       style={styles.row}
     >
       <SiteIcon item={item} size={ICON_SIZE} />
       <Column isFlexible>
-        <DisplayName item={item} />
-        {detailLines.map((line) => (
-          <Text key={line} variant="footnote" color="textMuted" numberOfLines={3}>
-            {line}
+        <Row>
+          <DisplayName item={item} />
+        </Row>
+        <Row gap="xs" isWrapping isSpread>
+          <Text variant="footnote" color="textMuted" numberOfLines={4}>
+            {detailLines.join('\n')}
           </Text>
-        ))}
-        {isStacked && <Row>{badge}</Row>}
+          {badge && isBadgeBelowName && <Badge {...badge} />}
+        </Row>
       </Column>
-      {!isStacked && badge}
-      {item.status === 'skipped' && <Icon name="skip" color="textMuted" />}
+      {badge && !isBadgeBelowName && <Badge {...badge} />}
       {isDone && (
         <Icon name="done" color={item.findings.breachCount > 0 ? 'textMuted' : 'accent'} size={24} />
       )}

@@ -65,21 +65,27 @@ describe('after a complete audit', () => {
 });
 
 describe('after an offline audit', () => {
+  async function openProvisionalSummary() {
+    const adapters = await runFirstAudit(ROWS, { isOnline: false });
+    await pressButton('See your plan so far');
+    return adapters;
+  }
+
   it('calls no password strong', async () => {
-    await runFirstAudit(ROWS, { isOnline: false });
+    await openProvisionalSummary();
 
     expect(getHeading('Start with 1 key account')).toBeOnTheScreen();
     expect(screen.queryByText(/strong/)).toBeNull();
   });
 
   it('shows the breached count as unknown', async () => {
-    await runFirstAudit(ROWS, { isOnline: false });
+    await openProvisionalSummary();
 
     expect(getButton('Breached: ?')).toBeOnTheScreen();
   });
 
   it('shows the results of a retry', async () => {
-    const { networkMonitor } = await runFirstAudit(ROWS, { isOnline: false });
+    const { networkMonitor } = await openProvisionalSummary();
     await runAndSettle(() => networkMonitor.setOnline(true));
 
     await pressButton('Retry breach check');

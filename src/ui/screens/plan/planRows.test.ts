@@ -57,12 +57,8 @@ describe('listDetailLines', () => {
     ['Kept', 'chase.com', { breachCount: 0, password: '4071', status: KEPT_STATUS }],
     ['Kept, and still breached', 'chase.com', KEPT_BREACHED],
     ['Set aside: gone or unused', 'chase.com', { status: SET_ASIDE_STATUS }],
-    ['Skipped', 'chase.com', { status: SKIPPED_STATUS }],
-    [
-      'Skipped: waiting for a reset email',
-      'chase.com',
-      { status: { kind: 'skipped', reason: 'awaitingEmail' } },
-    ],
+    ['sam.k', 'chase.com', { status: SKIPPED_STATUS }],
+    ['Waiting for a reset email', 'chase.com', { status: { kind: 'skipped', reason: 'awaitingEmail' } }],
   ])('returns "%s" for %s with %j', (expectedLine, host, overrides) => {
     expect(listFirstRowLines([buildStepCredential(host, overrides)])).toEqual([expectedLine]);
   });

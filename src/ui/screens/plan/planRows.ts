@@ -70,8 +70,8 @@ function getStepNote(step: PlanStep, formatTime: (isoTime: string) => string): s
     if (outcome === 'kept') return findings.breachCount > 0 ? 'Kept, and still breached' : 'Kept';
     return SET_ASIDE_LABELS[outcome];
   }
-  if (credential.status.kind === 'skipped') {
-    return credential.status.reason === 'awaitingEmail' ? 'Skipped: waiting for a reset email' : 'Skipped';
+  if (credential.status.kind === 'skipped' && credential.status.reason === 'awaitingEmail') {
+    return 'Waiting for a reset email';
   }
   if (step.resettableCount > 0) return `Can reset ${formatNumber(step.resettableCount)} of your logins`;
   return step.category === 'phone' ? 'Receives your sign-in codes' : null;

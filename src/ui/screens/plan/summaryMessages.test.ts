@@ -9,8 +9,8 @@ const SHOP = buildStepCredential('etsy.com');
 
 describe('describePlan', () => {
   it.each([
-    ['a key step and a later one', [BANK, SHOP], true, 'Start with 1 key account', /The rest can wait/],
-    ['only a key step', [BANK], true, 'Start with 1 key account', /matter most\.$/],
+    ['a key step and a later one', [BANK, SHOP], true, 'Start with 1 key\u00a0account', /The rest can wait/],
+    ['only a key step', [BANK], true, 'Start with 1 key\u00a0account', /matter most\.$/],
     ['no key account', [SHOP], true, '1 password to change', /mark any login as key/],
     ['a strong key account', [STRONG_BANK, SHOP], true, '1 password to change', /^No key account/],
     [

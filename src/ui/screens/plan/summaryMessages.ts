@@ -17,7 +17,8 @@ export function describePlan(plan: Plan, isChecked: boolean): { title: string; m
   if (keyCount > 0) {
     const hasLaterSteps = plan.steps.length > keyCount;
     return {
-      title: `Start with ${formatCount(keyCount, 'key account')}`,
+      // The no-break space makes the title wrap after the count.
+      title: `Start with ${formatCount(keyCount, 'key\u00a0account')}`,
       message: `Your email, money and ID matter most.${hasLaterSteps ? ' The rest can wait for another day.' : ''}`,
     };
   }
@@ -37,5 +38,5 @@ export function describeOpenCount(stage: Stage, openCount: number, isChecked: bo
   const count = formatNumber(openCount);
   if (stage === 'key') return `${count} to change`;
   if (stage === 'everyday') return `${count} to change: shopping, social and more`;
-  return `${count} to change. Set aside any you no longer use.`;
+  return `${count} to change, or set aside if unused`;
 }
