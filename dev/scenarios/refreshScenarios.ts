@@ -166,14 +166,15 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-refused': buildInboxScenario(copyNewPassword, ['It refused the new one'], /^A simpler one to try/),
   'refresh-tried-passwords': buildInboxScenario(
     copyNewPassword,
-    [
-      'It refused the new one',
-      'Copy & Open site',
-      'It refused the new one',
-      'Copy & Open site',
-      'It took an earlier one',
-    ],
+    ['It refused the new one'],
     'Which one did it take?',
+    async (driver) => {
+      await driver.waitForText(/for symbols\.$/);
+      await driver.pressButton('Copy & Open site');
+      await driver.pressButton('It refused the new one');
+      await driver.waitForText(/with no symbols\.$/);
+      await driver.pressButton('It took an earlier one');
+    },
   ),
   'refresh-cannot-change': buildInboxScenario(copyNewPassword, ['I can’t change it'], 'What’s in the way?'),
   'refresh-awaiting-email': buildOpenedScenario(INBOX_NAME, /^You were waiting/, (vault) =>

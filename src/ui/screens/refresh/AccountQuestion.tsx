@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { compareText } from '../../../domain/compareText';
 import { selectPasswordSource } from '../../../domain/credential/accounts';
 import type { Credential } from '../../../domain/credential/credential';
+import { getLoginFields, getPrimaryLogin } from '../../../domain/credential/savedLogins';
 import { findQueueItem } from '../../../domain/queue/buildQueue';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -27,6 +29,13 @@ const getId = ({ id }: Credential): string => id;
 const formatAddresses = (credential: Credential): string =>
   listAddresses(credential).map(shortenHost).join(', ');
 
+/** By address, after those that already have a new password. */
+function compareMatches(left: Credential, right: Credential): number {
+  const getSortKey = (match: Credential): string =>
+    `${match.passwordOrigin === 'local' ? 0 : 1}${getLoginFields(getPrimaryLogin(match)).host}`;
+  return compareText(getSortKey(left), getSortKey(right));
+}
+
 function describeMatch(match: Credential, credential: Credential): { title: string; subtitle: string } {
   const [title = '', ...otherAddresses] = listAddresses(match).map(shortenHost);
   const lines = otherAddresses.length > 0 ? [`Also ${otherAddresses.join(', ')}`] : [];
@@ -47,6 +56,8 @@ export function AccountQuestion({ flow, matches }: Props): ReactElement {
   const source = selectPasswordSource(credential, tickedMatches);
   const isAdopting = source.password !== credential.password;
   const memberCount = formatNumber(tickedMatches.length + 1);
+  const combineLabel =
+    tickedMatches.length > 0 ? `Change these ${memberCount} together` : 'Change them together';
   const sharedFields = matches.every(({ password }) => password === credential.password)
     ? 'username and password are'
     : 'username is';
@@ -75,20 +86,14 @@ export function AccountQuestion({ flow, matches }: Props): ReactElement {
   const footer = (
     <>
       <Button
-        label={
-          isAdopting
-            ? 'Use that new password'
-            : tickedMatches.length > 0
-              ? `Change these ${memberCount} together`
-              : 'Change them together'
-        }
+        label={isAdopting ? 'Use that new password' : combineLabel}
         isLarge
         isDisabled={tickedMatches.length === 0}
         onPress={combineTickedMatches}
       />
       <Row gap="xs" isWrapping>
-        <Button label="They’re all separate" variant="text" isFlexible onPress={separateAllMatches} />
         <SkipButton flow={flow} />
+        <Button label="They’re all separate" variant="text" isFlexible onPress={separateAllMatches} />
       </Row>
     </>
   );
@@ -122,8 +127,7 @@ export function AccountQuestion({ flow, matches }: Props): ReactElement {
     <RefreshFrame flow={flow} footer={footer}>
       <FlatList
         {...SCROLL_PROPS}
-        data={matches}
-        extraData={untickedIds}
+        data={[...matches].sort(compareMatches)}
         keyExtractor={getId}
         ListHeaderComponent={listHeader}
         ListFooterComponent={isAdopting ? adoptionNote : undefined}

@@ -21,7 +21,7 @@ function describeSite(site: Site, item: QueueItem): string {
     case 'web':
       return `Change it on ${getShortName(item, 'the site')}`;
     case 'app':
-      return `Change it in the ${getShortName(item, 'login’s')} app`;
+      return `Change it in the ${getShortName(item, 'Android')} app`;
     case 'other':
       return 'No website saved';
   }
@@ -58,6 +58,8 @@ export function ChangeOnSiteStep({
   const navigation = useNavigation();
   const { refreshActions } = useStores();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  // A copy is stored before it is made, and the clipboard's status is out of date in between.
+  const [isCopying, setIsCopying] = useState(false);
   const credentialId = item.credential.id;
   const site = findChangeSite(item.credential);
   const { isCopied, value } = newPassword;
@@ -65,7 +67,11 @@ export function ChangeOnSiteStep({
   const isOnClipboard = isCopied && copyStatus === 'onClipboard';
 
   async function copyNewPassword(openUrl?: string): Promise<void> {
-    if (!(await refreshActions.copyNewPassword(credentialId, newPassword))) return;
+    setIsCopying(true);
+    const isWritten = await refreshActions
+      .copyNewPassword(credentialId, newPassword)
+      .finally(() => setIsCopying(false));
+    if (!isWritten) return;
     AccessibilityInfo.announceForAccessibility('New password copied');
     if (openUrl) await refreshActions.openSite(openUrl);
   }
@@ -109,7 +115,7 @@ export function ChangeOnSiteStep({
       state={isCopied && copyStatus !== 'failed' ? 'complete' : 'active'}
       title={isCopied ? copiedTitle : describeSite(site, item)}
       subtitle={site.kind === 'web' ? shortenHost(site.host) : undefined}
-      trailing={isCopied && <ClipboardCountdown password={value} />}
+      trailing={isCopied && (isOnClipboard || !isCopying) && <ClipboardCountdown password={value} />}
     >
       {!isCopied && <Instructions site={site} />}
       {isOnClipboard && <ClipboardLimitNote />}
