@@ -17,6 +17,7 @@ import {
 } from './vaultVariants';
 
 const INBOX_NAME = 'Fastpost Mail';
+const LONG_HOST = 'secure.customer-self-service.eu-west.northbank.example';
 const SHOP_NAME = 'Riverside';
 const SHOP_URLS = [
   'https://login.riverside.example/',
@@ -214,10 +215,13 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
     runSteps: (driver) => driver.pressButton('The Amalgamated'),
     expectedText: 'Copy & Open site',
   },
-  'refresh-long-host': buildOpenedScenario('Northbank', /^….*\.northbank\.example$/, (vault) =>
-    changeSavedLogin(vault, 'Northbank', {
-      url: 'https://secure.customer-self-service.eu-west.northbank.example/',
-    }),
+  'refresh-long-host': buildOpenedScenario(LONG_HOST, /^….*\.northbank\.example$/, (vault) =>
+    changeSavedLogin(vault, 'Northbank', { name: LONG_HOST, url: `https://${LONG_HOST}/` }),
+  ),
+  'refresh-done-meanwhile': buildInboxScenario(
+    openCredential,
+    ['Details', 'Keep', 'Back'],
+    'This one is done',
   ),
   'refresh-save-failed': {
     ...buildOpenedScenario(INBOX_NAME, 'Couldn’t save a new password'),

@@ -4,6 +4,8 @@ import type { QueueItem } from '../../domain/queue/buildQueue';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { SPACING } from '../theme/tokens';
+import { isHostName } from './DisplayName';
+import { shortenHost } from './shortenHost';
 import { SiteIcon } from './SiteIcon';
 
 interface Props {
@@ -14,6 +16,8 @@ interface Props {
 }
 
 export function CredentialHeading({ item, overline, subtitle }: Props): ReactElement {
+  // A line limit would cut the end of a host, which identifies the site.
+  const isHost = isHostName(item.displayName);
   return (
     <Row gap="md" style={styles.heading}>
       <SiteIcon item={item} size={56} />
@@ -23,8 +27,8 @@ export function CredentialHeading({ item, overline, subtitle }: Props): ReactEle
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={3}>
-          {item.displayName}
+        <Text role="heading" variant="title" numberOfLines={isHost ? undefined : 3}>
+          {isHost ? shortenHost(item.displayName) : item.displayName}
         </Text>
         <Text variant="footnote" color="textMuted" numberOfLines={3}>
           {subtitle}

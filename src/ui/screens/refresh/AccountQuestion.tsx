@@ -12,11 +12,12 @@ import { CheckboxRow } from '../../components/ChoiceRows';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SCROLL_PROPS } from '../../features/Screen';
+import { shortenHost } from '../../features/shortenHost';
 import { formatNumber } from '../../formatCount';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';
 import { RefreshFrame, ScrollingHeading, SkipButton } from './RefreshFrame';
-import { listAddresses, shortenHost } from './refreshMessages';
+import { listAddresses } from './refreshMessages';
 import type { RefreshFlow } from './useRefreshFlow';
 
 interface Props {

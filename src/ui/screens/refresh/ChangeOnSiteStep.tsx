@@ -9,10 +9,11 @@ import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ClipboardCountdown, ClipboardLimitNote } from '../../features/ClipboardCountdown';
+import { shortenHost } from '../../features/shortenHost';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';
-import { getShortName, shortenHost } from './refreshMessages';
+import { getShortName } from './refreshMessages';
 import { SignInHelpSheet } from './SignInHelpSheet';
 import { StepCard } from './StepCard';
 

@@ -6,10 +6,10 @@ import { getChangePasswordUrl } from '../../../domain/site/site';
 import { Badge } from '../../components/Badge';
 import { Callout } from '../../components/Callout';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Sheet } from '../../features/Sheet';
+import { shortenHost } from '../../features/shortenHost';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
-import { Sheet } from '../../features/Sheet';
-import { shortenHost } from './refreshMessages';
 import { SheetButtons, SheetRows } from './SheetParts';
 
 /** Shows the result in the row, because the sheet covers the notice bar. */

@@ -8,7 +8,7 @@ import {
 import type { Credential } from '../../../domain/credential/credential';
 import { buildPlan } from '../../../domain/plan/buildPlan';
 import { buildQueue, findQueueItem } from '../../../domain/queue/buildQueue';
-import { describePosition, describeReason, findPlanStep, shortenHost } from './refreshMessages';
+import { describePosition, describeReason, findPlanStep } from './refreshMessages';
 
 const SHOP_URL = 'https://shop.example/';
 
@@ -77,20 +77,5 @@ describe('describePosition', () => {
 
   it('is undefined outside the plan', () => {
     expect(describePosition(healthy.id, plan, undefined)).toBeUndefined();
-  });
-});
-
-describe('shortenHost', () => {
-  it.each([
-    ['login.shop.example', 'login.shop.example'],
-    ['paypal.com.secure-account-verification.shop.co.uk', '…shop.co.uk'],
-    ['secure.customer-self-service.eu-west.shop.example:8443', '…eu-west.shop.example:8443'],
-    [
-      'my.amalgamated-society-of-allotment-holders.example',
-      '…amalgamated-society-of-allotment-holders.example',
-    ],
-    ['amalgamated-society-of-allotment-holders.example', 'amalgamated-society-of-allotment-holders.example'],
-  ])('turns %s into %s', (host, expectedText) => {
-    expect(shortenHost(host)).toBe(expectedText);
   });
 });

@@ -1,4 +1,3 @@
-import { getDomain } from 'tldts';
 import type { PasswordPolicy } from '../../../domain/credential/credential';
 import { getLoginFields } from '../../../domain/credential/savedLogins';
 import type { Plan, PlanStep } from '../../../domain/plan/buildPlan';
@@ -10,8 +9,6 @@ import { formatCount, formatNumber } from '../../formatCount';
 
 /** The longest name that fits a step's title on one line. */
 const MAX_TITLE_NAME_LENGTH = 17;
-/** The longest host that fits below a step's title on one line. */
-const MAX_HOST_LENGTH = 36;
 
 const CATEGORY_CLAUSES: Partial<Record<SiteCategory, string>> = {
   email: 'an inbox can reset other logins',
@@ -58,16 +55,6 @@ export function describeAccount({ credential, login }: QueueItem): string {
 /** Returns the name for a sentence such as "Did Google accept it?". */
 export function getShortName({ displayName }: QueueItem, fallbackName: string): string {
   return displayName.length <= MAX_TITLE_NAME_LENGTH ? displayName : fallbackName;
-}
-
-/** Drops the leading labels of a long `host`, but never one of its registrable domain. */
-export function shortenHost(host: string): string {
-  const domain = getDomain(host, { allowPrivateDomains: true });
-  if (host.length <= MAX_HOST_LENGTH || domain === null) return host;
-  const domainIndex = host.lastIndexOf(domain);
-  const labelIndex = host.indexOf('.', host.length - MAX_HOST_LENGTH) + 1;
-  const startIndex = labelIndex === 0 ? domainIndex : Math.min(labelIndex, domainIndex);
-  return startIndex <= 0 ? host : `…${host.slice(startIndex)}`;
 }
 
 function describeRisk({ findings }: QueueItem): string {
