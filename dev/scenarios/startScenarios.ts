@@ -1,6 +1,25 @@
+import { completeRefresh } from '../../src/domain/refresh/transitions';
+import type { Vault } from '../../src/domain/vault/vault';
+import { ERASE_MARKER } from '../../src/services/storage/recoveryData';
+import type { FakeAdapters } from '../../test/fakes/createFakeDevice';
 import { waitForever } from './commonSteps';
 import type { Scenario } from './scenario';
 import { getSampleVault } from './vaultVariants';
+
+const REFRESHED_COUNT = 3;
+
+function refreshFirstCredentials(vault: Vault): Vault {
+  const credentials = vault.credentials.map((credential, index) =>
+    index < REFRESHED_COUNT
+      ? completeRefresh(credential, `tK7$wq2Rm#x${index}H9vLe`, credential.updatedAt)
+      : credential,
+  );
+  return { ...vault, credentials };
+}
+
+function getLastRowKey({ storage }: FakeAdapters): string {
+  return Object.keys(storage.getEntries()).pop() ?? '';
+}
 
 const UNREADABLE_DATA: Scenario = {
   buildVault: getSampleVault,
@@ -47,6 +66,36 @@ export const START_SCENARIOS: Record<string, Scenario> = {
     ...UNREADABLE_DATA,
     runSteps: (driver) => driver.pressButton('Erase'),
     expectedText: 'Erase the saved data?',
+  },
+  'start-damaged-data': {
+    ...UNREADABLE_DATA,
+    configureDevice: (device) => void device.storage.setItem(getLastRowKey(device), 'AAAA'),
+  },
+  'start-database-lost': {
+    buildVault: refreshFirstCredentials,
+    configureDevice: ({ storage }) => storage.loseDatabase(),
+    expectedText: 'Import your logins again',
+  },
+  'start-row-lost': {
+    buildVault: getSampleVault,
+    configureDevice: (device) => void device.storage.removeItems([getLastRowKey(device)]),
+    expectedText: 'Some saved data is missing',
+  },
+  'start-row-and-recovery-file-lost': {
+    buildVault: refreshFirstCredentials,
+    configureDevice(device) {
+      void device.storage.removeItems([getLastRowKey(device)]);
+      void device.recoveryFile.deleteFile();
+    },
+    expectedText: 'A new password may be missing',
+  },
+  'start-deletion-unfinished': {
+    buildVault: getSampleVault,
+    configureDevice({ recoveryFile, storage }) {
+      void recoveryFile.writeText(ERASE_MARKER);
+      storage.failWrites();
+    },
+    expectedText: 'Deleting didn’t finish',
   },
   'start-unexpected-error': {
     configureDevice: ({ authenticator }) =>

@@ -70,6 +70,7 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
   const repository = createVaultRepository(adapters);
   const runSerially = pLimit(1);
   let suspensionCount = 0;
+  let eraseCount = 0;
 
   return createStore<VaultState>((set, get) => {
     function publishVault(vault: Vault, loadState: VaultState['loadState'] = 'loaded'): void {
@@ -112,7 +113,10 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
         if (!isSaved) return { kind: 'failed' };
         if (vaultAfter === vaultBefore) return { kind: 'unchanged' };
 
-        const revert: VaultChange = (vault, { now }) => revertChange(vaultBefore, vaultAfter, vault, now);
+        // An undo must not bring back what an erase has deleted since.
+        const eraseCountAtChange = eraseCount;
+        const revert: VaultChange = (vault, { now }) =>
+          eraseCount === eraseCountAtChange ? revertChange(vaultBefore, vaultAfter, vault, now) : vault;
         return { kind: 'saved', undo: () => get().updateVault(revert, { isSilent: true }) };
       },
 
@@ -127,6 +131,7 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
 
       eraseVault: () =>
         runSerially(async () => {
+          eraseCount += 1;
           const isErased = (await repository.eraseVault()) === 'erased';
           publishVault(EMPTY_VAULT, isErased ? 'loaded' : 'unfinishedErase');
           return isErased;

@@ -8,8 +8,8 @@ import {
   type StoragePorts,
   storeVault,
 } from '../../../test/fixtures/storedDataSetup';
+import { DEFAULT_IMPORT_CHOICES, importExport } from '../../domain/import/importExport';
 import { MAX_CSV_BYTE_COUNT, MAX_ROW_COUNT } from '../../domain/import/importLimits';
-import { mergeCredentials } from '../../domain/import/mergeCredentials';
 import { readExportFile } from '../../domain/import/readExportFile';
 import { EMPTY_VAULT, type Vault } from '../../domain/vault/vault';
 
@@ -26,10 +26,7 @@ function importLargestFile(rowCount: number): Vault {
   );
   const result = readExportFile(Buffer.from(`${HEADER}${rows.join('\n')}\n`));
   if (result.kind === 'refused') throw new Error(`The export was refused: ${result.error.kind}`);
-  return {
-    ...EMPTY_VAULT,
-    credentials: mergeCredentials([], result.parsedExport, buildChangeContext()).credentials,
-  };
+  return importExport(EMPTY_VAULT, result.parsedExport, DEFAULT_IMPORT_CHOICES, buildChangeContext()).vault;
 }
 
 /** Rejects rows beyond `maxLength` characters in all, which is quicker to reach than the configured limit. */

@@ -145,7 +145,7 @@ describe('Delete all data', () => {
 
     await pressButton('Delete everything');
 
-    expect(screen.getByText('Couldn’t delete everything. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Deleting didn’t finish')).toBeOnTheScreen();
   });
 });
 
