@@ -215,6 +215,28 @@ describe('an undo', () => {
     expect(getStoredState(app)).toEqual(stateBefore);
   });
 
+  it('of a combination retains a copied password that Regenerate has displaced since', async () => {
+    const app = await setUpApp([BANK, SHOP]);
+    const { value } = await copyNewPassword(app, 'Bank');
+    const combination = await app.credentialActions.confirmAccount(getId(app, 'Bank'), [getId(app, 'Shop')]);
+    await app.refreshActions.regeneratePassword(getId(app, 'Bank'));
+
+    await undoChange(combination);
+
+    expect(getCredential(app, 'Bank').history).toMatchObject([{ password: value, kind: 'candidate' }]);
+  });
+
+  it('of a restore leaves no pending password that equals the current one', async () => {
+    const app = await setUpApp([BANK]);
+    const password = await refreshPassword(app, 'Bank');
+    const restore = await app.credentialActions.restorePassword(getId(app, 'Bank'), BANK.password);
+    await app.refreshActions.setOwnPassword(getId(app, 'Bank'), password);
+
+    await undoChange(restore);
+
+    expect(getCredential(app, 'Bank')).toMatchObject({ password, pendingPassword: null });
+  });
+
   it('of a separation retains the password that the separated credential has copied', async () => {
     const app = await setUpApp([BANK, MOBILE_BANK]);
     await combineBanks(app);

@@ -1,119 +1,115 @@
 import type { Credential } from '../../src/domain/credential/credential';
 
-/** What the user may expect of the app. It observes the stores and shares no rule with them. */
-export interface PasswordModel {
-  /** Records that the user copied, entered or confirmed `password` for the entry with `credentialId`. */
-  expectPassword(credentialId: string, password: string): void;
-  recordImportedPasswords(passwords: readonly string[]): void;
-  /** Lets the entries that satisfy `isRemovable` disappear, until `revokeRemovals`. */
-  allowRemoval(isRemovable: (credential: Credential) => boolean): void;
-  revokeRemovals(): void;
-  /** True when the site may have a password of `credential` that came from no file. */
-  existsOnlyInApp(credential: Credential): boolean;
-  /** Compares `credentials` with the expectations, then adds their current passwords to them. */
-  observeCredentials(credentials: readonly Credential[]): void;
-  reportViolation(message: string): void;
-  getViolations(): string[];
-}
+/**
+ * What the user has asked for in the current step, for one credential or, with `ANY_CREDENTIAL`, for all.
+ * `delete` is a deletion that named the loss.
+ */
+export type Permission = 'delete' | 'regenerate' | 'changePassword';
 
-export function listRetrievablePasswords({ password, history }: Credential): string[] {
-  return [password, ...history.map((entry) => entry.password)];
+export const ANY_CREDENTIAL = '*';
+
+export function listStoredPasswords({ password, pendingPassword, history }: Credential): string[] {
+  return [
+    password,
+    ...(pendingPassword ? [pendingPassword.value] : []),
+    ...history.map((entry) => entry.password),
+  ];
 }
 
 function findInconsistency(credential: Credential, credentials: readonly Credential[]): string | undefined {
-  const { id, password, accountGroupId, pendingPassword } = credential;
-  const passwords = listRetrievablePasswords(credential);
-  if (credentials.filter((entry) => entry.id === id).length > 1) return 'is stored twice';
+  const { id, password, pendingPassword, history, savedLogins } = credential;
+  const passwords = [password, ...history.map((entry) => entry.password)];
+  if (credentials.filter((other) => other.id === id).length > 1) return 'is stored twice';
   if (new Set(passwords).size < passwords.length) return 'holds a password twice';
-  if (pendingPassword?.value === password) return 'has its current password pending';
-  const members = credentials.filter((entry) => accountGroupId && entry.accountGroupId === accountGroupId);
-  return members.some((member) => member.password !== password) ? 'differs from its group' : undefined;
+  if (savedLogins.length === 0) return 'has no saved login';
+  return pendingPassword?.value === password ? 'has its current password pending' : undefined;
 }
 
-/** True when an import gave the entry a password that is new to its account, which does not prove that the site has it. */
-function isOverwrittenByImport(previousMembers: readonly Credential[], current: Credential): boolean {
-  // A password that the account already had comes from a restore, or from a refresh that reuse has reopened.
-  const knownPasswords = previousMembers.flatMap((member) => [
-    ...listRetrievablePasswords(member),
-    member.pendingPassword?.value,
-  ]);
-  return current.status === 'todo' && !knownPasswords.includes(current.password);
-}
-
-/** True when a refresh, a restore or an undo has established which password the site has. */
-function isPasswordConfirmed(previous: Credential, current: Credential): boolean {
-  return current.password !== previous.password || (current.status === 'done' && !current.isKept);
-}
-
-export function createPasswordModel(): PasswordModel {
-  // A deleted entry stays in this map, so that its undo has to bring every password back.
-  const expectedPasswordsById = new Map<string, Set<string>>();
-  const overwrittenPasswordsById = new Map<string, string[]>();
-  const importedPasswords = new Set<string>();
+/**
+ * Returns what the user may expect of the app: the five invariants of docs/security.md. It observes the stored
+ * credentials and shares no rule with the app; in particular it does not read `passwordOrigin`.
+ */
+export function createPasswordModel() {
+  /** Every password that was shown or entered in the app. */
+  const localPasswords = new Set<string>();
+  /** Those of `localPasswords` that the user has given up, by a deletion. */
+  const abandonedPasswords = new Set<string>();
+  const copiedPasswords = new Set<string>();
+  /** Every password that an export has shown, or that the user said their browser has. */
+  const browserPasswords = new Set<string>();
+  const permissions = new Set<string>();
   const violations: string[] = [];
-  let removalRules: ((credential: Credential) => boolean)[] = [];
   let previousCredentials: readonly Credential[] = [];
 
-  function expectPassword(credentialId: string, password: string): void {
-    expectedPasswordsById.set(credentialId, new Set(expectedPasswordsById.get(credentialId)).add(password));
-  }
+  const isPermitted = (permission: Permission, { id }: Credential) =>
+    permissions.has(`${permission} ${id}`) || permissions.has(`${permission} ${ANY_CREDENTIAL}`);
+  const isProtected = (password: string) => localPasswords.has(password) && !abandonedPasswords.has(password);
+  const isOnlyOnPhone = (password: string) => isProtected(password) && !browserPasswords.has(password);
 
-  function listPossibleSitePasswords({ id, password }: Credential): string[] {
-    return [password, ...(overwrittenPasswordsById.get(id) ?? [])];
-  }
-
-  function trackOverwrittenPasswords(previous: Credential, current: Credential): void {
-    const previousMembers = previousCredentials.filter(
-      ({ id, accountGroupId }) =>
-        id === previous.id || (accountGroupId !== null && accountGroupId === previous.accountGroupId),
-    );
-    if (isOverwrittenByImport(previousMembers, current)) {
-      overwrittenPasswordsById.set(current.id, listPossibleSitePasswords(previous));
-    } else if (isPasswordConfirmed(previous, current)) {
-      overwrittenPasswordsById.delete(current.id);
+  function checkRetention(previous: Credential, storedPasswords: ReadonlySet<string>): void {
+    for (const password of listStoredPasswords(previous).filter(isProtected)) {
+      const isRegenerated =
+        isPermitted('regenerate', previous) &&
+        previous.pendingPassword?.value === password &&
+        !copiedPasswords.has(password);
+      if (!storedPasswords.has(password) && !isRegenerated)
+        violations.push(`Invariant 1: ${password} was discarded`);
     }
   }
 
-  function checkCredential(credential: Credential, credentials: readonly Credential[]): void {
-    const passwords = listRetrievablePasswords(credential);
-    for (const password of expectedPasswordsById.get(credential.id) ?? []) {
-      if (!passwords.includes(password)) violations.push(`${credential.name} lost the password ${password}`);
+  function checkCurrentPassword(previous: Credential, current: Credential): void {
+    if (previous.password === current.password || !isOnlyOnPhone(previous.password)) return;
+    // An export with a password of the refresh in progress completes that refresh.
+    const isCompletion = localPasswords.has(current.password) && current.status.kind === 'done';
+    if (!isCompletion && !isPermitted('changePassword', previous)) {
+      violations.push(`Invariant 2: ${previous.password} was replaced without the user's choice`);
     }
-    const inconsistency = findInconsistency(credential, credentials);
-    if (inconsistency) violations.push(`${credential.name} ${inconsistency}`);
   }
 
   return {
-    expectPassword,
-    recordImportedPasswords: (passwords) => passwords.forEach((password) => importedPasswords.add(password)),
-    allowRemoval(isRemovable) {
-      removalRules.push(isRemovable);
-    },
-    revokeRemovals() {
-      removalRules = [];
-    },
-    existsOnlyInApp: (credential) =>
-      listPossibleSitePasswords(credential).some((password) => !importedPasswords.has(password)) ||
-      credential.pendingPassword?.isCopied === true ||
-      credential.history.some(({ kind }) => kind === 'candidate'),
-    observeCredentials(credentials) {
+    isOnlyOnPhone,
+    getViolations: () => violations,
+    reportViolation: (message: string) => void violations.push(message),
+    grantPermission: (permission: Permission, credentialId: string) =>
+      void permissions.add(`${permission} ${credentialId}`),
+    revokePermissions: () => permissions.clear(),
+    recordLocalPassword: (password: string) => void localPasswords.add(password),
+    recordCopy: (password: string) => void copiedPasswords.add(password),
+    recordBrowserPassword: (password: string) => void browserPasswords.add(password),
+
+    /** Compares `credentials` with those of the previous call. */
+    observeCredentials(credentials: readonly Credential[]): void {
+      const storedPasswords = new Set(credentials.flatMap(listStoredPasswords));
       for (const previous of previousCredentials) {
         const current = credentials.find(({ id }) => id === previous.id);
-        if (current) {
-          trackOverwrittenPasswords(previous, current);
-        } else if (!removalRules.some((isRemovable) => isRemovable(previous))) {
-          violations.push(`${previous.name} was removed without the user's request`);
+        if (!current && isPermitted('delete', previous)) {
+          for (const password of listStoredPasswords(previous)) abandonedPasswords.add(password);
         }
+        checkRetention(previous, storedPasswords);
+        if (current) checkCurrentPassword(previous, current);
       }
       for (const credential of credentials) {
-        checkCredential(credential, credentials);
-        expectPassword(credential.id, credential.password);
+        if (credential.pendingPassword?.kind === 'generated')
+          localPasswords.add(credential.pendingPassword.value);
+        const inconsistency = findInconsistency(credential, credentials);
+        if (inconsistency) violations.push(`The credential ${credential.id} ${inconsistency}`);
       }
       previousCredentials = credentials;
     },
-    reportViolation(message) {
-      violations.push(message);
+
+    /** As `observeCredentials`, after a loss of stored rows, from which an import can bring back the rest. */
+    observeRecovery(credentials: readonly Credential[]): void {
+      const storedPasswords = new Set(credentials.flatMap(listStoredPasswords));
+      const lostPasswords = previousCredentials
+        .flatMap(listStoredPasswords)
+        .filter((password) => !storedPasswords.has(password));
+      for (const password of lostPasswords) {
+        if (isOnlyOnPhone(password)) violations.push(`Invariant 5: ${password} was lost with the database`);
+        abandonedPasswords.add(password);
+      }
+      previousCredentials = credentials;
     },
-    getViolations: () => violations,
   };
 }
+
+export type PasswordModel = ReturnType<typeof createPasswordModel>;

@@ -8,7 +8,7 @@ const SEED = Number(process.env.MODEL_SEED ?? 1);
 const TIMEOUT_PER_SEQUENCE_MS = 2_000;
 
 it(
-  `loses no password and publishes only stored state in ${SEQUENCE_COUNT} random sequences`,
+  `maintains the five invariants and publishes only stored state in ${SEQUENCE_COUNT} random sequences`,
   async () => {
     const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
       expect(await runSequence(sequence)).toEqual([]);

@@ -1,24 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
-import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
+import { isOutOfDateInBrowser } from '../../src/domain/credential/passwords';
 import type { Vault } from '../../src/domain/vault/vault';
 import { createVaultRepository } from '../../src/services/storage/vaultRepository';
 import { createFakeDevice, type FakeAdapters } from '../fakes/createFakeDevice';
 import { createNodeCryptoProvider } from '../fakes/nodeCryptoProvider';
 import { createSeededRandom } from '../fixtures/createSeededRandom';
-import {
-  getVault,
-  launchApp,
-  restartApp,
-  waitForMicrotasks,
-  waitUntilIdle,
-  type TestApp,
-} from '../stores/testApp';
-import { BREACHED_PASSWORD, FILE_BUILDERS, importFile } from './importActions';
-import { createPasswordModel, type PasswordModel } from './passwordModel';
+import { getVault, launchApp, restartApp, waitForMicrotasks, waitUntilIdle } from '../stores/testApp';
+import { BREACHED_PASSWORD, FILE_BUILDERS, type ExportFile } from './exportFiles';
+import { createPasswordModel, listStoredPasswords } from './passwordModel';
 import type { Action, Sequence, Step } from './sequence';
-import { APP_ACTIONS, ENTRY_ACTIONS } from './userActions';
+import { APP_ACTIONS, CREDENTIAL_ACTIONS, importFile, isBank, type Run } from './userActions';
 
-/** Longer than the double-tap interval and shorter than the life of an Undo. */
+/** Shorter than the life of an Undo. */
 const STEP_INTERVAL_MS = 1_000;
 
 function createSeededDevice({ platform, randomSeed }: Sequence): FakeAdapters {
@@ -32,64 +25,121 @@ function createSeededDevice({ platform, randomSeed }: Sequence): FakeAdapters {
   return adapters;
 }
 
-function sortById<Item extends { id: string }>(items: readonly Item[]): Item[] {
-  return [...items].sort((left, right) => Number(left.id) - Number(right.id));
+const compareIds = (left: { id: string }, right: { id: string }) => Number(left.id) - Number(right.id);
+
+function normalizeVault({ credentials, events, ...settings }: Vault): unknown {
+  return JSON.parse(
+    JSON.stringify([[...credentials].sort(compareIds), [...events].sort(compareIds), settings]),
+  );
 }
 
-function normalizeState({ credentials, events, ...settings }: Vault, queue: readonly QueueItem[]): unknown {
-  const ranking = queue.map(({ credential, findings }) => [credential.id, findings]);
-  return JSON.parse(JSON.stringify([sortById(credentials), sortById(events), settings, ranking]));
-}
-
-async function compareWithStorage(app: TestApp, model: PasswordModel): Promise<void> {
+async function checkStorage({ app, model }: Run): Promise<void> {
   const result = await createVaultRepository(app.adapters).loadVault();
   if (result.kind !== 'loaded')
     return model.reportViolation(`The stored data is unreadable: ${result.reason}`);
-  const { vault, queue } = app.vaultStore.getState();
-  const storedState = normalizeState(result.vault, buildQueue(result.vault.credentials));
-  if (!isDeepStrictEqual(normalizeState(vault, queue), storedState)) {
+  if (!isDeepStrictEqual(normalizeVault(getVault(app)), normalizeVault(result.vault))) {
     model.reportViolation('The published state differs from the stored one');
   }
 }
 
-/** Shows `model` every state that `app` publishes, including those in the middle of a step. */
-function observeApp(app: TestApp, model: PasswordModel): TestApp {
+/** Invariant 3: a password that no browser is known to have is in Save updated passwords. */
+function checkChecklist({ app, model }: Run): void {
+  for (const credential of getVault(app).credentials) {
+    if (model.isOnlyOnPhone(credential.password) && !isOutOfDateInBrowser(credential)) {
+      model.reportViolation(`Invariant 3: ${credential.password} is not on the checklist`);
+    }
+  }
+}
+
+/** Invariant 3: an export that has only an old password of a credential puts it on the checklist. */
+function checkOutdatedExport({ app, model }: Run, { browser }: ExportFile): void {
+  const { credentials } = getVault(app);
+  for (const credential of credentials.filter((other) => !isOutOfDateInBrowser(other))) {
+    for (const { source, url, username } of credential.savedLogins) {
+      const exportedPasswords = (browser?.source === source ? browser.logins : [])
+        .filter((login) => url !== '' && login.url === url && login.username === username)
+        .map(({ password }) => password);
+      const isOld = (password: string) =>
+        credentials.every(
+          (other) => listStoredPasswords(other).includes(password) === (other === credential),
+        );
+      if (!exportedPasswords.includes(credential.password) && exportedPasswords.some(isOld)) {
+        model.reportViolation(`Invariant 3: ${url} is out of date and not on the checklist`);
+      }
+    }
+  }
+}
+
+/** Invariant 4, for a user who answers "Is this one account?" truthfully. */
+function checkOfferedPasswords({ app, model, isBankOneAccount }: Run): void {
+  const offeredPasswords = getVault(app)
+    .credentials.filter(isBank)
+    .flatMap(({ pendingPassword }) => pendingPassword?.value ?? []);
+  if (isBankOneAccount && new Set(offeredPasswords).size > 1) {
+    model.reportViolation(`Invariant 4: the bank has ${offeredPasswords.join(' and ')} on offer`);
+  }
+}
+
+/** Shows the model every state that the app publishes, including those in the middle of a step. */
+function observeApp({ app, model }: Run): void {
   model.observeCredentials(getVault(app).credentials);
   app.vaultStore.subscribe(({ vault }) => model.observeCredentials(vault.credentials));
-  return app;
 }
 
-async function runAction(app: TestApp, model: PasswordModel, action: Action): Promise<unknown> {
+async function runAction(run: Run, action: Action): Promise<unknown> {
   await waitForMicrotasks(action.microtaskDelay);
-  const context = { app, model, variant: action.variant };
-  if (!('entryIndex' in action)) return APP_ACTIONS[action.name](context);
-  const credentials = sortById(getVault(app).credentials);
-  const credential = credentials[action.entryIndex % credentials.length];
-  return credential && ENTRY_ACTIONS[action.name](context, credential);
+  if (!('credentialIndex' in action)) return APP_ACTIONS[action.name](run, action.variant);
+  const items = [...run.app.vaultStore.getState().queue].sort((left, right) =>
+    compareIds(left.credential, right.credential),
+  );
+  const item = items[action.credentialIndex % items.length];
+  return item && CREDENTIAL_ACTIONS[action.name](run, item, action.variant);
 }
 
-async function runStep(app: TestApp, model: PasswordModel, { actions, writeLimit }: Step): Promise<void> {
-  const { clock, storage } = app.adapters;
+async function runActions(run: Run, { actions, writeLimit }: Step): Promise<void> {
+  const { clock, storage } = run.app.adapters;
+  run.importedFiles = [];
   clock.advanceTime(STEP_INTERVAL_MS);
   if (writeLimit !== null) storage.interruptAfterWrites(writeLimit);
-  await Promise.all(actions.map((action) => runAction(app, model, action)));
+  await Promise.all(actions.map((action) => runAction(run, action)));
   await waitUntilIdle();
   storage.restore();
-  model.revokeRemovals();
-  model.observeCredentials(getVault(app).credentials);
-  await compareWithStorage(app, model);
+  run.model.revokePermissions();
+
+  await checkStorage(run);
+  checkChecklist(run);
+  checkOfferedPasswords(run);
+  if (actions.length === 1) run.importedFiles.forEach((file) => checkOutdatedExport(run, file));
+}
+
+/** Invariant 5. */
+async function restartAfterLoss(run: Run, lostRow: Step['lostRow']): Promise<void> {
+  const { storage } = run.app.adapters;
+  const hadCredentials = getVault(run.app).credentials.length > 0;
+  const keys = Object.keys(storage.getEntries()).sort();
+  await storage.removeItems(lostRow === 'all' ? keys : [keys[lostRow % keys.length]]);
+  run.app = await restartApp(run.app);
+  run.isBankOneAccount = false;
+  run.model.observeRecovery(getVault(run.app).credentials);
+  if (hadCredentials && lostRow === 'all' && getVault(run.app).dataLoss === null) {
+    run.model.reportViolation('Invariant 5: the app opened without a word');
+  }
 }
 
 /** Imports the original file, then runs `sequence`. Returns the violations of the first step that has any. */
 export async function runSequence(sequence: Sequence): Promise<string[]> {
-  const model = createPasswordModel();
-  let app = observeApp(await launchApp(createSeededDevice(sequence)), model);
-  await importFile(app, model, await FILE_BUILDERS.original(), 'merge');
+  const app = await launchApp(createSeededDevice(sequence));
+  const run: Run = { app, model: createPasswordModel(), isBankOneAccount: true, importedFiles: [] };
+  observeApp(run);
+  await importFile(run, await FILE_BUILDERS.original());
+  app.noticeStore.getState().clearNotices();
 
   for (const step of sequence.steps) {
-    await runStep(app, model, step);
-    if (step.endsWithRestart) app = observeApp(await restartApp(app), model);
-    if (model.getViolations().length > 0) break;
+    await runActions(run, step);
+    if (step.lostRow !== null) await restartAfterLoss(run, step.lostRow);
+    else if (step.endsWithRestart) run.app = await restartApp(run.app);
+    if (step.lostRow !== null || step.endsWithRestart) observeApp(run);
+    if (run.model.getViolations().length > 0) break;
   }
-  return model.getViolations();
+  return run.model.getViolations();
 }

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 import type { FakePlatform } from '../fakes/fakePlatform';
 import { PLATFORMS } from '../stores/testApp';
-import type { APP_ACTIONS, ENTRY_ACTIONS } from './userActions';
+import type { APP_ACTIONS, CREDENTIAL_ACTIONS } from './userActions';
 
 type AppActionName = keyof typeof APP_ACTIONS;
-type EntryActionName = keyof typeof ENTRY_ACTIONS;
+type CredentialActionName = keyof typeof CREDENTIAL_ACTIONS;
 
 export type Action = {
   variant: number;
   /** Delays the start, so that the action begins at some point of the saves of the others in its step. */
   microtaskDelay: number;
-} & ({ name: AppActionName } | { name: EntryActionName; entryIndex: number });
+} & ({ name: AppActionName } | { name: CredentialActionName; credentialIndex: number });
 
 export interface Step {
   /** They run concurrently. */
@@ -19,6 +19,8 @@ export interface Step {
   writeLimit: number | null;
   /** Together with a `writeLimit`, this is a kill in the middle of a save. */
   endsWithRestart: boolean;
+  /** The index of the stored row that is lost before a restart, or `all`; null for no loss. */
+  lostRow: number | 'all' | null;
 }
 
 export interface Sequence {
@@ -30,29 +32,33 @@ export interface Sequence {
 const APP_ACTION_WEIGHTS: Record<AppActionName, number> = {
   undo: 8,
   merge: 6,
-  replaceSaved: 2,
-  replaceAll: 1,
-  keepHealthy: 1,
+  mergeWithChoice: 1,
+  replace: 3,
+  replaceEverything: 1,
+  keepStrong: 1,
   changeSettings: 1,
-  runAudit: 1,
+  recheck: 1,
   lock: 1,
 };
 
-const ENTRY_ACTION_WEIGHTS: Record<EntryActionName, number> = {
+const CREDENTIAL_ACTION_WEIGHTS: Record<CredentialActionName, number> = {
   copy: 7,
   mark: 7,
-  group: 4,
+  combine: 3,
+  markOther: 2,
+  tick: 2,
+  setAside: 1,
   enterOwn: 3,
   restore: 3,
-  generate: 2,
+  open: 3,
   regenerate: 2,
-  reject: 2,
+  refuse: 2,
   delete: 2,
   edit: 2,
   skip: 1,
   keep: 1,
   reopen: 1,
-  separate: 1,
+  separate: 2,
 };
 
 function selectByWeight<Name extends string>(weights: Record<Name, number>): fc.Arbitrary<Name> {
@@ -67,9 +73,9 @@ const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.record({
-      name: selectByWeight(ENTRY_ACTION_WEIGHTS),
-      // Half of the actions address one entry, so that it builds up a long history.
-      entryIndex: fc.oneof(fc.constant(0), fc.nat(7)),
+      name: selectByWeight(CREDENTIAL_ACTION_WEIGHTS),
+      // Half of the actions address one credential, so that it builds up a long history.
+      credentialIndex: fc.oneof(fc.constant(0), fc.nat(7)),
       ...commonFields,
     }),
   },
@@ -79,22 +85,26 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   actions: fc.array(actionArbitrary, { minLength: 1, maxLength: 3 }),
   writeLimit: fc.oneof({ weight: 4, arbitrary: fc.constant(null) }, { weight: 1, arbitrary: fc.nat(8) }),
   endsWithRestart: fc.nat(5).map((value) => value === 5),
+  lostRow: fc.oneof(
+    { weight: 30, arbitrary: fc.constant(null) },
+    { weight: 1, arbitrary: fc.oneof(fc.constant('all'), fc.nat(99)) },
+  ),
 });
 
 function buildPlainStep(action: Action): Step {
-  return { actions: [action], writeLimit: null, endsWithRestart: false };
+  return { actions: [action], writeLimit: null, endsWithRestart: false, lostRow: null };
 }
 
 /** On one account: an undoable action, a change that leaves its Undo on screen, then the undo. */
 const delayedUndoArbitrary: fc.Arbitrary<Step[]> = fc
   .record({
-    firstName: fc.constantFrom('mark', 'delete'),
-    secondName: fc.constantFrom('copy', 'enterOwn', 'restore', 'separate'),
-    entryIndex: fc.nat(1),
+    firstName: fc.constantFrom('mark', 'delete', 'combine', 'separate', 'refuse'),
+    secondName: fc.constantFrom('copy', 'enterOwn', 'regenerate', 'tick'),
+    credentialIndex: fc.nat(1),
     variant: commonFields.variant,
   })
   .map(({ firstName, secondName, ...fields }) => [
-    buildPlainStep({ name: 'group', microtaskDelay: 0, ...fields }),
+    buildPlainStep({ name: 'open', microtaskDelay: 0, ...fields }),
     buildPlainStep({ name: firstName, microtaskDelay: 0, ...fields }),
     buildPlainStep({ name: secondName, microtaskDelay: 0, ...fields }),
     buildPlainStep({ name: 'undo', microtaskDelay: 0, variant: 0 }),
@@ -102,11 +112,11 @@ const delayedUndoArbitrary: fc.Arbitrary<Step[]> = fc
 
 /** A refresh, a merge that can overwrite its password, then the default Replace all. */
 const overwrittenRefreshArbitrary: fc.Arbitrary<Step[]> = fc
-  .record({ entryIndex: fc.nat(2), variant: commonFields.variant })
-  .map(({ entryIndex, variant }) => [
-    buildPlainStep({ name: 'mark', microtaskDelay: 0, entryIndex, variant }),
+  .record({ credentialIndex: fc.nat(2), variant: commonFields.variant })
+  .map(({ credentialIndex, variant }) => [
+    buildPlainStep({ name: 'mark', microtaskDelay: 0, credentialIndex, variant }),
     buildPlainStep({ name: 'merge', microtaskDelay: 0, variant }),
-    buildPlainStep({ name: 'replaceSaved', microtaskDelay: 0, variant: 0 }),
+    buildPlainStep({ name: 'replace', microtaskDelay: 0, variant: 0 }),
   ]);
 
 const stepGroupArbitrary = fc.oneof(

@@ -1,113 +1,219 @@
+import { findAccountMatches, listUnconfirmedMatches } from '../../src/domain/credential/accountMatches';
 import type { Credential } from '../../src/domain/credential/credential';
+import { getSavedLoginKey, setSavedInBrowser } from '../../src/domain/credential/savedLogins';
 import { getNextPolicy } from '../../src/domain/generator/passwordPolicy';
-import type { ImportMode } from '../../src/domain/vault/applyImport';
-import { getVault, leaveApp, returnToApp, type TestApp } from '../stores/testApp';
-import { FILE_BUILDERS, importFile } from './importActions';
-import { listRetrievablePasswords, type PasswordModel } from './passwordModel';
+import type { ImportChoices } from '../../src/domain/import/importExport';
+import type { QueueItem } from '../../src/domain/queue/buildQueue';
+import { changeCredentials, findCredential } from '../../src/domain/vault/vault';
+import { getVisibleNotice } from '../../src/stores/noticeStore';
+import type { ChangeResult } from '../../src/stores/vaultStore';
+import { chooseCsv, getVault, leaveApp, returnToApp, type TestApp } from '../stores/testApp';
+import { BANK_DOMAIN, FILE_BUILDERS, type ExportFile } from './exportFiles';
+import { ANY_CREDENTIAL, listStoredPasswords, type PasswordModel } from './passwordModel';
 
-interface ActionContext {
+/** The state of one sequence. */
+export interface Run {
   app: TestApp;
   model: PasswordModel;
-  /** A non-negative integer that selects among the inputs of the action. */
-  variant: number;
+  /** False once the user or a file has said that the addresses of the bank are not one account. */
+  isBankOneAccount: boolean;
+  /** The files that were imported in the current step. */
+  importedFiles: ExportFile[];
 }
 
-/** `credential` is the entry as it was on screen at the tap; a save in flight may already have changed it. */
-type EntryAction = (context: ActionContext, credential: Credential) => Promise<unknown>;
+/** `variant` is a non-negative integer that selects among the inputs of the action. */
+type AppAction = (run: Run, variant: number) => Promise<unknown>;
+
+/** `item` is as it was on screen at the tap; a save in flight may already have changed it. */
+type CredentialAction = (run: Run, item: QueueItem, variant: number) => Promise<unknown>;
 
 function selectElement<Item>(elements: readonly Item[], variant: number): Item {
   return elements[variant % elements.length];
 }
 
-function createImportAction(mode: ImportMode): (context: ActionContext) => Promise<void> {
-  return async ({ app, model, variant }) => {
+export const isBank = ({ savedLogins }: Credential) =>
+  savedLogins.some(({ url }) => url.includes(BANK_DOMAIN));
+
+async function offerUndo({ app }: Run, change: Promise<ChangeResult>): Promise<boolean> {
+  const result = await change;
+  if (result.kind === 'saved') {
+    app.noticeStore.getState().showNotice({ kind: 'undoable', message: '', undo: result.undo });
+  }
+  return result.kind === 'saved';
+}
+
+export async function importFile(run: Run, file: ExportFile, choices: Partial<ImportChoices> = {}) {
+  const { app, model } = run;
+  await chooseCsv(app, file.text);
+  const { step, changeChoices, confirmImport, discardImport } = app.importStore.getState();
+  if (step.kind !== 'preview') return;
+
+  if (choices.removesIrreplaceable) model.grantPermission('delete', ANY_CREDENTIAL);
+  if (choices.chosenRowNumbers) model.grantPermission('changePassword', ANY_CREDENTIAL);
+  if (file.isInconsistent || choices.chosenRowNumbers) run.isBankOneAccount = false;
+  changeChoices(choices);
+  const unsubscribe = app.vaultStore.subscribe(() => {
+    // Recorded after the model has seen the change, so that the file cannot excuse what it displaces.
+    for (const { password } of file.browser?.logins ?? [])
+      queueMicrotask(() => model.recordBrowserPassword(password));
+  });
+  if (await offerUndo(run, confirmImport())) run.importedFiles.push(file);
+  unsubscribe();
+  discardImport();
+}
+
+function createImportAction(getChoices: (variant: number) => Partial<ImportChoices>): AppAction {
+  return async (run, variant) => {
     const buildFile = selectElement(Object.values(FILE_BUILDERS), variant);
-    await importFile(app, model, await buildFile(app, variant), mode);
+    await importFile(run, await buildFile(run.app, variant), getChoices(variant));
   };
 }
 
-/** Opens the refresh first where `credential` has no pending password. Null when that save failed. */
-async function getShownPassword(
-  app: TestApp,
-  credential: Credential,
-): Promise<Credential['pendingPassword']> {
-  if (credential.pendingPassword) return credential.pendingPassword;
-  await app.refreshActions.preparePassword(credential.id);
-  return getVault(app).credentials.find(({ id }) => id === credential.id)?.pendingPassword ?? null;
+/** Does what the Refresh screen does: asks about the account, then shows a password. Null when a save failed. */
+async function openRefresh(run: Run, credentialId: string): Promise<Credential['pendingPassword']> {
+  const { app, model } = run;
+  const credential = findCredential(getVault(app), credentialId);
+  if (!credential) return null;
+  const matchIds = listUnconfirmedMatches(getVault(app).credentials, credential).map(({ id }) => id);
+  if (matchIds.length > 0) {
+    model.grantPermission('changePassword', credentialId);
+    if (!(await offerUndo(run, app.credentialActions.confirmAccount(credentialId, matchIds)))) return null;
+  }
+  await app.refreshActions.preparePassword(credentialId);
+  return findCredential(getVault(app), credentialId)?.pendingPassword ?? null;
+}
+
+/** Returns a password that is new, or else one that any credential has or had. */
+function enterPassword({ app, model }: Run, variant: number): string {
+  if (variant % 2 === 1)
+    return selectElement(getVault(app).credentials.flatMap(listStoredPasswords), variant) ?? 'own';
+  const password = `own-${app.adapters.cryptoProvider.createId()}`;
+  model.recordLocalPassword(password);
+  model.recordCopy(password);
+  return password;
+}
+
+async function markPassword(run: Run, credentialId: string, password: string, isSavedInBrowser: boolean) {
+  run.model.grantPermission('changePassword', credentialId);
+  if (isSavedInBrowser) run.model.recordBrowserPassword(password);
+  const change = run.app.refreshActions.markAsUpdated(credentialId, password, { isSavedInBrowser });
+  if (await offerUndo(run, change)) run.model.recordCopy(password);
 }
 
 export const APP_ACTIONS = {
-  merge: createImportAction('merge'),
-  replaceSaved: createImportAction('replaceSaved'),
-  replaceAll: createImportAction('replaceAll'),
-  undo: async ({ app }) => app.noticeStore.getState().notice?.undo?.(),
-  keepHealthy: ({ app }) => app.credentialActions.keepHealthyCredentials(),
-  changeSettings: ({ app, variant }) =>
+  merge: createImportAction((variant) => ({ setsMissingAside: variant % 5 === 0 })),
+  mergeWithChoice: createImportAction((variant) => ({ chosenRowNumbers: new Set([2 + (variant % 6)]) })),
+  replace: createImportAction(() => ({ mode: 'replace' })),
+  replaceEverything: createImportAction(() => ({ mode: 'replace', removesIrreplaceable: true })),
+  keepStrong: (run) => offerUndo(run, run.app.credentialActions.keepStrongCredentials()),
+  changeSettings: ({ app }, variant) =>
     app.generatorStore.getState().updateSettings({ length: 16 + (variant % 8) }),
-  runAudit: ({ app }) => app.auditStore.getState().rerunAudit(),
+  recheck: ({ app }) => app.auditStore.getState().rerunAudit(),
+
+  async undo({ app, model }) {
+    const notice = getVisibleNotice(app.noticeStore.getState());
+    if (notice?.kind !== 'undoable') return;
+    model.grantPermission('changePassword', ANY_CREDENTIAL);
+    await app.noticeStore.getState().undoNotice(notice);
+  },
+
   async lock({ app }) {
     await leaveApp(app, 60_000);
     await returnToApp(app);
   },
-} satisfies Record<string, (context: ActionContext) => Promise<unknown>>;
+} satisfies Record<string, AppAction>;
 
-export const ENTRY_ACTIONS = {
-  generate: ({ app }, { id }) => app.refreshActions.preparePassword(id),
-  regenerate: ({ app }, { id }) => app.refreshActions.regeneratePassword(id),
-  reject: ({ app }, { id, passwordPolicy }) =>
-    app.refreshActions.setPasswordPolicy(id, getNextPolicy(passwordPolicy)),
-  skip: ({ app }, credential) => app.credentialActions.skipCredential(credential),
-  keep: ({ app }, credential) => app.credentialActions.keepCredential(credential),
-  reopen: ({ app }, credential) => app.credentialActions.reopenCredential(credential),
-  separate: ({ app }, { id }) => app.credentialActions.separateCredential(id),
+export const CREDENTIAL_ACTIONS = {
+  open: (run, { credential }) => openRefresh(run, credential.id),
+  skip: (run, item) => offerUndo(run, run.app.credentialActions.skipCredentials([item])),
+  keep: (run, item) => offerUndo(run, run.app.credentialActions.keepCredential(item)),
+  reopen: (run, { credential }) => offerUndo(run, run.app.credentialActions.reopenCredential(credential.id)),
+  setAside: (run, { credential }) =>
+    offerUndo(run, run.app.credentialActions.setCredentialsAside([credential.id], 'siteGone')),
 
-  async copy({ app, model }, credential) {
-    const shownPassword = await getShownPassword(app, credential);
+  async regenerate(run, { credential: { id } }) {
+    if (!(await openRefresh(run, id))) return;
+    run.model.grantPermission('regenerate', id);
+    await run.app.refreshActions.regeneratePassword(id);
+  },
+
+  async refuse(run, { credential: { id, passwordPolicy } }) {
+    if (!(await openRefresh(run, id))) return;
+    await offerUndo(run, run.app.refreshActions.setPasswordPolicy(id, getNextPolicy(passwordPolicy)));
+  },
+
+  async copy(run, { credential: { id } }) {
+    const shownPassword = await openRefresh(run, id);
     if (!shownPassword) return;
-    const previousText = app.adapters.clipboard.getText();
-    const isCopied = await app.refreshActions.copyNewPassword(credential.id, shownPassword);
-    const isOnClipboard = app.adapters.clipboard.getText() === shownPassword.value;
-    if (isCopied || (isOnClipboard && previousText !== shownPassword.value)) {
-      model.expectPassword(credential.id, shownPassword.value);
-    }
+    const { app, model } = run;
+    if (await app.refreshActions.copyNewPassword(id, shownPassword)) model.recordCopy(shownPassword.value);
   },
 
-  async mark({ app, model }, credential) {
-    const shownPassword = await getShownPassword(app, credential);
-    if (shownPassword && (await app.refreshActions.markAsUpdated(credential, shownPassword))) {
-      model.expectPassword(credential.id, shownPassword.value);
-    }
+  async mark(run, { credential: { id } }, variant) {
+    const shownPassword = await openRefresh(run, id);
+    if (shownPassword) await markPassword(run, id, shownPassword.value, variant % 4 === 0);
   },
 
-  /** Enters a new password, or one that any entry has or had. */
-  async enterOwn({ app, model, variant }, { id }) {
-    const knownPasswords = getVault(app).credentials.flatMap(listRetrievablePasswords);
-    const password = variant % 2 === 0 ? `own-${variant}` : selectElement(knownPasswords, variant);
-    const isSaved = await app.refreshActions.setOwnPassword(id, password);
-    if (isSaved) model.expectPassword(id, password);
+  async markOther(run, { credential: { id } }, variant) {
+    if (await openRefresh(run, id)) await markPassword(run, id, enterPassword(run, variant), false);
   },
 
-  delete({ app, model }, credential) {
-    model.allowRemoval(({ id }) => id === credential.id);
-    return app.credentialActions.deleteCredential(credential);
+  async enterOwn(run, { credential: { id } }, variant) {
+    if (await openRefresh(run, id))
+      await run.app.refreshActions.setOwnPassword(id, enterPassword(run, variant));
   },
 
-  restore: ({ app, variant }, credential) =>
-    app.credentialActions.restorePassword(
-      credential.id,
-      selectElement(listRetrievablePasswords(credential), variant),
-    ),
-
-  group({ app, variant }, credential) {
-    const holders = getVault(app).credentials.filter(({ password }) => password === credential.password);
-    return app.credentialActions.groupCredentials([[credential, selectElement(holders, variant)]]);
+  tick({ app, model }, { credential: { id } }) {
+    return app.vaultStore.getState().updateVault(
+      changeCredentials([id], (credential) => {
+        model.recordBrowserPassword(credential.password);
+        return setSavedInBrowser(credential, true);
+      }),
+    );
   },
 
-  edit: ({ app, variant }, { id, url, username }) =>
-    app.credentialActions.editCredential(
-      id,
+  delete(run, { credential: { id } }) {
+    run.model.grantPermission('delete', id);
+    return offerUndo(run, run.app.credentialActions.deleteCredentials([id]));
+  },
+
+  restore(run, { credential }, variant) {
+    run.model.grantPermission('changePassword', credential.id);
+    const password = selectElement(listStoredPasswords(credential), variant);
+    return offerUndo(run, run.app.credentialActions.restorePassword(credential.id, password));
+  },
+
+  /** Combines with a plausible match or with any other holder of the password, as Detail offers. */
+  combine(run, { credential }, variant) {
+    const { credentials } = getVault(run.app);
+    const holders = credentials.filter(({ password }) => password === credential.password);
+    const other = selectElement(
+      [credential, ...findAccountMatches(credentials, credential), ...holders],
+      variant,
+    );
+    run.model.grantPermission('changePassword', credential.id);
+    run.isBankOneAccount = false;
+    return offerUndo(run, run.app.credentialActions.confirmAccount(credential.id, [other.id]));
+  },
+
+  separate(run, { credential: { id, savedLogins } }, variant) {
+    run.isBankOneAccount = false;
+    const savedLoginKey = getSavedLoginKey(selectElement(savedLogins, variant));
+    return offerUndo(run, run.app.credentialActions.separateSavedLogin(id, savedLoginKey));
+  },
+
+  edit(run, { credential: { id, savedLogins }, login }, variant) {
+    run.isBankOneAccount = false;
+    const edits =
       variant % 2 === 0
-        ? { url: `https://edited-${variant % 4}.example`, username }
-        : { url, username: 'alex' },
-    ),
-} satisfies Record<string, EntryAction>;
+        ? { ...login, url: `https://edited-${variant % 4}.example` }
+        : { ...login, username: 'alex' };
+    const savedLoginKey = getSavedLoginKey(savedLogins[0]);
+    return offerUndo(
+      run,
+      run.app.credentialActions.editSavedLogin(id, savedLoginKey, edits, {
+        isOtherAccount: variant % 3 === 0,
+      }),
+    );
+  },
+} satisfies Record<string, CredentialAction>;

@@ -42,23 +42,27 @@ function listLocalEntries(credential: Credential, now: string): HistoryEntry[] {
 
 /** Returns the credentials that replace the latest ones of `changedVersions`. */
 function revertCredentials(changedVersions: readonly Versions[], now: string): Credential[] {
-  const earlierPasswords = new Set(
-    changedVersions.flatMap(({ before }) => (before ? listPasswords(before) : [])),
+  const reversions = changedVersions.map(({ before, after, latest }) => ({
+    reverted: before && after && latest ? revertFields(before, after, latest) : before,
+    latest,
+  }));
+  const retainedPasswords = new Set(
+    reversions.flatMap(({ reverted }) => (reverted ? listPasswords(reverted) : [])),
   );
   const usedPasswords = new Set(
-    changedVersions.flatMap(({ latest }) => (latest ? [latest.password, ...listCandidates(latest)] : [])),
+    reversions.flatMap(({ latest }) => (latest ? [latest.password, ...listCandidates(latest)] : [])),
   );
 
-  return changedVersions.flatMap(({ before, after, latest }) => {
-    const gainedEntries = (latest ? listLocalEntries(latest, now) : []).filter(
-      ({ password }) => !earlierPasswords.has(password),
+  return reversions.flatMap(({ reverted, latest }) => {
+    const displacedEntries = (latest ? listLocalEntries(latest, now) : []).filter(
+      ({ password }) => !retainedPasswords.has(password),
     );
-    if (!before) return latest && gainedEntries.length > 0 ? [latest] : [];
+    // A credential that the change added stays if it has gained a password.
+    if (!reverted) return latest && displacedEntries.length > 0 ? [latest] : [];
 
-    const reverted = after && latest ? revertFields(before, after, latest) : before;
-    const { pendingPassword } = reverted;
-    const displacedEntries = gainedEntries.filter(({ password }) => password !== pendingPassword?.value);
     const restored = addToHistory(reverted, displacedEntries);
+    const { pendingPassword } = restored;
+    if (pendingPassword?.value === restored.password) return { ...restored, pendingPassword: null };
     // A value that was copied or marked meanwhile must not become one that Regenerate discards.
     return pendingPassword && !isCandidate(pendingPassword) && usedPasswords.has(pendingPassword.value)
       ? setPendingPassword(restored, { ...pendingPassword, isCopied: true }, now)
