@@ -4,8 +4,7 @@ import type { QueueItem } from '../../domain/queue/buildQueue';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { SPACING } from '../theme/tokens';
-import { isHostName } from './DisplayName';
-import { shortenHost } from './shortenHost';
+import { isHostName, shortenHost } from './shortNames';
 import { SiteIcon } from './SiteIcon';
 
 interface Props {

@@ -2,6 +2,8 @@ import { getDomain } from 'tldts';
 import type { QueueItem } from '../../domain/queue/buildQueue';
 
 const MAX_SHORT_NAME_LENGTH = 28;
+/** The longest host that fits one line of small text on a narrow phone. */
+const MAX_HOST_LENGTH = 36;
 
 export function isHostName(displayName: string): boolean {
   return displayName.includes('.') && !displayName.includes(' ');
@@ -16,6 +18,10 @@ export function shortenHostTo(host: string, maxLength: number): string {
   const labelIndex = host.indexOf('.', host.length - maxLength) + 1;
   const startIndex = labelIndex === 0 ? domainIndex : Math.min(labelIndex, domainIndex);
   return startIndex <= 0 ? host : `…${host.slice(startIndex)}`;
+}
+
+export function shortenHost(host: string): string {
+  return shortenHostTo(host, MAX_HOST_LENGTH);
 }
 
 /** Returns the display name for use in a button or a sentence. A long host loses its start, a title its end. */

@@ -12,7 +12,7 @@ import { CheckboxRow } from '../../components/ChoiceRows';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SCROLL_PROPS } from '../../features/Screen';
-import { shortenHost } from '../../features/shortenHost';
+import { shortenHost } from '../../features/shortNames';
 import { formatNumber } from '../../formatCount';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ClipboardCountdown, ClipboardLimitNote } from '../../features/ClipboardCountdown';
-import { shortenHost } from '../../features/shortenHost';
+import { shortenHost } from '../../features/shortNames';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';

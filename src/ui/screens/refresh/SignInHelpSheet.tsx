@@ -7,7 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Callout } from '../../components/Callout';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Sheet } from '../../features/Sheet';
-import { shortenHost } from '../../features/shortenHost';
+import { shortenHost } from '../../features/shortNames';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
 import { SheetButtons, SheetRows } from './SheetParts';
