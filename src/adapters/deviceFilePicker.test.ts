@@ -58,6 +58,24 @@ describe('pickFile', () => {
     });
   });
 
+  it('accepts application/octet-stream on Android', async () => {
+    setEnvironment('android');
+
+    await filePicker.pickFile();
+
+    expect(jest.mocked(getDocumentAsync).mock.lastCall[0].type).toContain('application/octet-stream');
+  });
+
+  it.each([
+    ['android', COPY_URI],
+    ['ios', null],
+  ] as const)("on %s, returns a URI only for the user's own file", async (platform, uri) => {
+    setEnvironment(platform);
+    selectFile(createFile(COPY_URI).uri);
+
+    expect(await filePicker.pickFile()).toMatchObject({ file: { uri } });
+  });
+
   it('reads the bytes of the file', async () => {
     selectFile(createFile(COPY_URI).uri);
 
@@ -76,6 +94,35 @@ describe('pickFile', () => {
     jest.mocked(getDocumentAsync).mockRejectedValue(new Error('Picking in progress'));
 
     expect(await filePicker.pickFile()).toEqual({ kind: 'failed' });
+  });
+});
+
+describe('canAccessFile', () => {
+  it('is true for an existing file', async () => {
+    expect(await filePicker.canAccessFile(createFile(COPY_URI).uri)).toBe(true);
+  });
+
+  it('is false for a missing file', async () => {
+    expect(await filePicker.canAccessFile(COPY_URI)).toBe(false);
+  });
+});
+
+describe('deleteFile', () => {
+  it('deletes the file', async () => {
+    const file = createFile(COPY_URI);
+
+    await filePicker.deleteFile(file.uri);
+
+    expect(file.exists).toBe(false);
+  });
+
+  it('resolves to false when the provider refuses', async () => {
+    const file = createFile(COPY_URI);
+    jest.spyOn(File.prototype, 'delete').mockImplementation(() => {
+      throw new Error('Unable to delete file or directory');
+    });
+
+    expect(await filePicker.deleteFile(file.uri)).toBe(false);
   });
 });
 

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { createDeviceFileSaver } from './deviceFileSaver';
 
 const fileSaver = createDeviceFileSaver();
@@ -21,8 +22,28 @@ afterEach(() => {
 });
 
 describe('saveCsvFile', () => {
-  it('reports a completed save', async () => {
-    expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe('saved');
+  it.each([
+    ['android', expect.stringMatching(/exports\/passwords\.csv$/)],
+    ['ios', null],
+  ] as const)('on %s, reports the name and, while access lasts, the URI', async (platform, uri) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toEqual({
+      kind: 'saved',
+      name: 'passwords.csv',
+      uri,
+    });
+  });
+
+  it.each([
+    ['android', 'content://com.android.externalstorage.documents/document/primary%3ADocuments'],
+    ['ios', undefined],
+  ] as const)('on %s, starts the picker at %s', async (platform, expectedUri) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    await fileSaver.saveCsvFile('passwords.csv', 'text');
+
+    expect(Directory.pickDirectoryAsync).toHaveBeenLastCalledWith(expectedUri);
   });
 
   it('writes the text in the picked directory', async () => {
@@ -50,14 +71,14 @@ describe('saveCsvFile', () => {
   ])('maps the picker error "%s" to %s', async (message, expected) => {
     jest.mocked(Directory.pickDirectoryAsync).mockRejectedValue(new Error(message));
 
-    expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe(expected);
+    expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toEqual({ kind: expected });
   });
 
   describe('when the write fails', () => {
     beforeEach(() => jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('No space left')));
 
     it('reports a failure', async () => {
-      expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toBe('failed');
+      expect(await fileSaver.saveCsvFile('passwords.csv', 'text')).toEqual({ kind: 'failed' });
     });
 
     it('deletes the partial file', async () => {

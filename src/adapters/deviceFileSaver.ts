@@ -14,7 +14,7 @@ export function createDeviceFileSaver(): FileSaver {
         const name = findUnusedName(directory, fileName);
         const file = directory.createFile(name, 'text/csv');
         await writeOrDelete(file, text);
-        // Android persists the grant for the directory; on iOS it ends with `directory`.
+        // Android persists the grant for the directory; on iOS it ends with the process.
         return { kind: 'saved', name, uri: isAndroid ? file.uri : null };
       } catch (error) {
         return { kind: isCancellation(error) ? 'cancelled' : 'failed' };

@@ -43,7 +43,10 @@ async function saveRows(app: TestApp, target: ExportTarget) {
 const listChecklist = (app: TestApp) => getVault(app).credentials.filter(isOutOfDateInBrowser);
 
 it('writes each address variant with its exact origin and username', async () => {
-  const app = await importAndRefresh(CHROME_HEADER, ...ADDRESS_VARIANTS.map(([url, username]) => `,${url},${username},old,`));
+  const app = await importAndRefresh(
+    CHROME_HEADER,
+    ...ADDRESS_VARIANTS.map(([url, username]) => `,${url},${username},old,`),
+  );
 
   expect(await saveRows(app, 'chrome')).toMatchObject(
     ADDRESS_VARIANTS.map(([url, username]) => ({ url, username, password: NEW_PASSWORD })),
@@ -65,7 +68,10 @@ it('gives Firefox the realm and the time of the save, which it needs to update a
 });
 
 it('gives Chrome the password without a note of 560 characters and 1,040 bytes', async () => {
-  const app = await importAndRefresh(CHROME_HEADER, `,https://a.example/,ines,old,${'резервный код '.repeat(40)}`);
+  const app = await importAndRefresh(
+    CHROME_HEADER,
+    `,https://a.example/,ines,old,${'резервный код '.repeat(40)}`,
+  );
 
   expect(await saveRows(app, 'chrome')).toMatchObject([{ password: NEW_PASSWORD, note: '' }]);
 });

@@ -27,7 +27,8 @@ async function setUpRefreshedApp(): Promise<TestApp> {
 }
 
 const isOnChecklist = (app: TestApp, name: string) => isOutOfDateInBrowser(getCredential(app, name));
-const confirmBrowserImport = (app: TestApp) => app.exportActions.confirmBrowserImport(getVault(app).browserFile);
+const confirmBrowserImport = (app: TestApp) =>
+  app.exportActions.confirmBrowserImport(getVault(app).browserFile);
 
 describe('savePasswordFile', () => {
   it('writes only the refreshed credentials', async () => {
@@ -36,7 +37,9 @@ describe('savePasswordFile', () => {
     await app.exportActions.savePasswordFile('chrome');
 
     const [{ text }] = app.adapters.fileSaver.getSavedFiles();
-    expect(parseExport(encodeText(text)).rows).toMatchObject([{ password: getCredential(app, 'Bank').password }]);
+    expect(parseExport(encodeText(text)).rows).toMatchObject([
+      { password: getCredential(app, 'Bank').password },
+    ]);
   });
 
   it('adds a reminder with the dated name of the file', async () => {
@@ -44,7 +47,10 @@ describe('savePasswordFile', () => {
 
     await app.exportActions.savePasswordFile('apple');
 
-    expect(getVault(app).plaintextFiles[0]).toMatchObject({ kind: 'saved', name: 'Updated passwords 2027-01-10.csv' });
+    expect(getVault(app).plaintextFiles[0]).toMatchObject({
+      kind: 'saved',
+      name: 'Updated passwords 2027-01-10.csv',
+    });
   });
 
   it.each(['cancelled', 'failed'] as const)('stores nothing when the save is %s', async (result) => {
@@ -56,14 +62,17 @@ describe('savePasswordFile', () => {
     expect(getVault(app)).toMatchObject({ browserFile: null, plaintextFiles: [{ kind: 'imported' }] });
   });
 
-  it.each(['cancelled', 'failed'] as const)('writes nothing when the authentication is %s', async (result) => {
-    const app = await setUpRefreshedApp();
-    app.adapters.authenticator.setResult(result);
+  it.each(['cancelled', 'failed'] as const)(
+    'writes nothing when the authentication is %s',
+    async (result) => {
+      const app = await setUpRefreshedApp();
+      app.adapters.authenticator.setResult(result);
 
-    await app.exportActions.savePasswordFile('chrome');
+      await app.exportActions.savePasswordFile('chrome');
 
-    expect(app.adapters.fileSaver.getSavedFiles()).toEqual([]);
-  });
+      expect(app.adapters.fileSaver.getSavedFiles()).toEqual([]);
+    },
+  );
 
   it('authenticates also with the app lock off', async () => {
     const app = await setUpRefreshedApp();
@@ -139,7 +148,11 @@ describe('confirmBrowserImport', () => {
 describe('the reminder for an imported file', () => {
   async function importUserFile(): Promise<TestApp> {
     const app = await setUpApp();
-    app.adapters.filePicker.setNextFile({ name: 'Export.csv', uri: EXPORT_URI, content: formatLogins(LOGINS) });
+    app.adapters.filePicker.setNextFile({
+      name: 'Export.csv',
+      uri: EXPORT_URI,
+      content: formatLogins(LOGINS),
+    });
     await app.importStore.getState().chooseFile();
     await app.importStore.getState().confirmImport();
     return app;

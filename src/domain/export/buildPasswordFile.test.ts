@@ -42,7 +42,12 @@ function listOmissions(credentials: Credential[], target: ExportTarget = 'chrome
 
 function importOwnFile(csvText: string, credentials: Credential[]): Credential[] {
   const parsedExport = parseExport(encodeText(csvText));
-  return importExport({ ...EMPTY_VAULT, credentials }, parsedExport, DEFAULT_IMPORT_CHOICES, buildChangeContext()).vault.credentials;
+  return importExport(
+    { ...EMPTY_VAULT, credentials },
+    parsedExport,
+    DEFAULT_IMPORT_CHOICES,
+    buildChangeContext(),
+  ).vault.credentials;
 }
 
 /** Returns the cells of a parser that honours quotes and of one that splits at every delimiter and line break. */
@@ -54,13 +59,27 @@ function listCells(csvText: string, delimiter: string): string[] {
 
 describe('columns', () => {
   it.each<[ExportTarget, string, string]>([
-    ['chrome', 'name,url,username,password,note', '"Northbank","https://northbank.example/login","sam.k","a""b,c","Joint"'],
-    ['apple', 'Title,URL,Username,Password,Notes,OTPAuth', '"Northbank","https://northbank.example/login","sam.k","a""b,c","Joint",""'],
-    ['firefox', 'url,username,password,httpRealm,formActionOrigin,timePasswordChanged', `"https://northbank.example/login","sam.k","a""b,c","","","${SAVED_AT}"`],
+    [
+      'chrome',
+      'name,url,username,password,note',
+      '"Northbank","https://northbank.example/login","sam.k","a""b,c","Joint"',
+    ],
+    [
+      'apple',
+      'Title,URL,Username,Password,Notes,OTPAuth',
+      '"Northbank","https://northbank.example/login","sam.k","a""b,c","Joint",""',
+    ],
+    [
+      'firefox',
+      'url,username,password,httpRealm,formActionOrigin,timePasswordChanged',
+      `"https://northbank.example/login","sam.k","a""b,c","","","${SAVED_AT}"`,
+    ],
   ])('are those of %s, followed by the marker', (target, header, line) => {
     const credential = buildRefreshed({ password: 'a"b,c', note: 'Joint' });
 
-    expect(buildText([credential], target)).toBe(`${header},savedByPasswordRefreshCoach\r\n${line},"true"\r\n`);
+    expect(buildText([credential], target)).toBe(
+      `${header},savedByPasswordRefreshCoach\r\n${line},"true"\r\n`,
+    );
   });
 });
 
@@ -72,17 +91,24 @@ describe('rows', () => {
   it('have the exported URL and username of an edited login', () => {
     const edit = { name: 'Bank', url: 'https://other.example', host: 'other.example', username: 'sam' };
 
-    expect(listRows([buildRefreshed({ edit })])).toMatchObject([{ url: 'https://northbank.example/login', username: 'sam.k' }]);
+    expect(listRows([buildRefreshed({ edit })])).toMatchObject([
+      { url: 'https://northbank.example/login', username: 'sam.k' },
+    ]);
   });
 
   it.each(['', 'androidapp://com.northbank.app'])('have the edit when the exported URL is %j', (url) => {
     const edit = { name: 'Bank', url: 'other.example', host: 'other.example', username: 'sam' };
 
-    expect(listRows([buildRefreshed({ url, edit })])).toMatchObject([{ url: 'https://other.example', username: 'sam' }]);
+    expect(listRows([buildRefreshed({ url, edit })])).toMatchObject([
+      { url: 'https://other.example', username: 'sam' },
+    ]);
   });
 
   it("exclude another browser's address of a credential that the target has", () => {
-    const credential = buildWithLogins({ source: 'safari', url: 'https://www.a.example/' }, { url: 'https://a.example/' });
+    const credential = buildWithLogins(
+      { source: 'safari', url: 'https://www.a.example/' },
+      { url: 'https://a.example/' },
+    );
 
     expect(listRows([credential])).toMatchObject([{ url: 'https://a.example/' }]);
   });
@@ -102,9 +128,12 @@ describe('rows', () => {
     expect(listRows([buildRefreshed({ url })])).toMatchObject([{ url }]);
   });
 
-  it.each(['', 'androidapp://com.northbank.app', 'bare.example'])('of a copy have the exact URL %j', (url) => {
-    expect(listRows([buildRefreshed({ url })], 'other')).toMatchObject([{ url }]);
-  });
+  it.each(['', 'androidapp://com.northbank.app', 'bare.example'])(
+    'of a copy have the exact URL %j',
+    (url) => {
+      expect(listRows([buildRefreshed({ url })], 'other')).toMatchObject([{ url }]);
+    },
+  );
 
   it.each<CredentialOverrides>([
     { username: '+447700900123' },
@@ -136,8 +165,18 @@ describe('an omitted row', () => {
     ['an app URL without a hash', 'chrome', 'unusableUrl', buildRefreshed({ url: 'androidapp://com.a.app' })],
     ['an app URL', 'firefox', 'unusableUrl', buildRefreshed({ url: 'android://aGFzaA==@com.a.app/' })],
     ['a password of 1,002 bytes', 'chrome', 'tooLong', buildRefreshed({ password: 'я'.repeat(501) })],
-    ['a restored password', 'chrome', 'restored', restorePassword(setSavedInBrowser(buildRefreshed(), true), 'old', NOW)],
-    ['only Safari out of date', 'chrome', 'alreadyInTarget', buildWithLogins({ browserPassword: 'new' }, { source: 'safari' })],
+    [
+      'a restored password',
+      'chrome',
+      'restored',
+      restorePassword(setSavedInBrowser(buildRefreshed(), true), 'old', NOW),
+    ],
+    [
+      'only Safari out of date',
+      'chrome',
+      'alreadyInTarget',
+      buildWithLogins({ browserPassword: 'new' }, { source: 'safari' }),
+    ],
   ];
 
   it.each(CASES)('with %s is not in the file for %s', (_description, target, _omission, credential) => {
@@ -261,12 +300,17 @@ describe('importing the saved file', () => {
   });
 
   it.each(EXPORT_TARGETS)('for %s restores the exact password into an empty vault', (target) => {
-    const passwordArbitrary = fc.oneof(fc.string({ minLength: 1 }), fc.string({ unit: 'grapheme', minLength: 1 }));
+    const passwordArbitrary = fc.oneof(
+      fc.string({ minLength: 1 }),
+      fc.string({ unit: 'grapheme', minLength: 1 }),
+    );
     const property = fc.property(passwordArbitrary, (password) => {
       const credentials = [buildRefreshed({ password })];
       fc.pre(listOmissions(credentials, target).length === 0);
 
-      expect(importOwnFile(buildText(credentials, target), [])).toMatchObject([{ password, passwordOrigin: 'local' }]);
+      expect(importOwnFile(buildText(credentials, target), [])).toMatchObject([
+        { password, passwordOrigin: 'local' },
+      ]);
     });
 
     fc.assert(property, PROPERTY_OPTIONS);

@@ -1,4 +1,8 @@
-import { buildCredential, buildRefreshedCredential, buildSavedLogin } from '../../../test/fixtures/buildCredential';
+import {
+  buildCredential,
+  buildRefreshedCredential,
+  buildSavedLogin,
+} from '../../../test/fixtures/buildCredential';
 import { describeBrowserFile } from './browserFile';
 import { buildPasswordFile } from './buildPasswordFile';
 import { getDefaultTarget, listOutOfDateSources } from './checklist';
@@ -14,7 +18,11 @@ describe('getDefaultTarget', () => {
   });
 
   it('prefers the source that is out of date to a larger one', () => {
-    const credentials = [buildCredential(), buildCredential(), buildRefreshedCredential('old', { source: 'firefox' })];
+    const credentials = [
+      buildCredential(),
+      buildCredential(),
+      buildRefreshedCredential('old', { source: 'firefox' }),
+    ];
 
     expect(getDefaultTarget(credentials, null)).toBe('firefox');
   });

@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 import { launchApp, restartApp, runAndSettle } from '../../../../test/app/renderApp';
 import { getHeading, queryButton } from '../../../../test/app/screenQueries';
 import { pressButton, selectOption, selectTab } from '../../../../test/app/userSteps';
-import { buildCredential, buildRefreshedCredential, buildSavedLogin } from '../../../../test/fixtures/buildCredential';
+import {
+  buildCredential,
+  buildRefreshedCredential,
+  buildSavedLogin,
+} from '../../../../test/fixtures/buildCredential';
 import type { Credential } from '../../../domain/credential/credential';
 
 const BANK = buildRefreshedCredential('old-bank', { name: 'Bank', url: 'https://bank.example/' });
