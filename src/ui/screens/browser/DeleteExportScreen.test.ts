@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { launchEmptyApp } from '../../../../test/app/renderApp';
+import { launchApp } from '../../../../test/app/renderApp';
 import { getHeading, queryButton } from '../../../../test/app/screenQueries';
-import { chooseFile, confirmImport, pressButton } from '../../../../test/app/userSteps';
+import { pressButton } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
-import { CHROME_HEADER } from '../../../../test/fixtures/exportFiles';
+import { buildCredential } from '../../../../test/fixtures/buildCredential';
 
 const EXPORT_URI = 'content://downloads/document/1';
-const EXPORT_TEXT = `${CHROME_HEADER}\nShop,https://shop.example/,sam,password1,`;
 
-async function importExportFile(uri?: string): Promise<FakeAdapters> {
-  const adapters = await launchEmptyApp();
-  await chooseFile(adapters, { name: 'Export.csv', uri, content: EXPORT_TEXT });
-  await confirmImport();
+/** Launches the app as it is after the import of a file that the picker gave with `uri`. */
+async function launchWithExport(uri?: string): Promise<FakeAdapters> {
+  const plaintextFiles = [{ kind: 'imported' as const, name: 'Export.csv', uri: uri ?? null }];
+  const adapters = await launchApp([buildCredential({ password: 'short' })], { plaintextFiles });
+  adapters.filePicker.setNextFile({ name: 'Export.csv', uri, content: '' });
+  await adapters.filePicker.pickFile();
   return adapters;
 }
 
@@ -19,7 +20,7 @@ const openDeleteExport = () => pressButton(/^Delete the exported file/);
 
 describe('without access to the file', () => {
   it('gives steps that include Recently Deleted', async () => {
-    await importExportFile();
+    await launchWithExport();
 
     await openDeleteExport();
 
@@ -27,7 +28,7 @@ describe('without access to the file', () => {
   });
 
   it('has no delete button once the grant has ended', async () => {
-    const { filePicker } = await importExportFile(EXPORT_URI);
+    const { filePicker } = await launchWithExport(EXPORT_URI);
     filePicker.revokeAccess();
 
     await openDeleteExport();
@@ -36,7 +37,7 @@ describe('without access to the file', () => {
   });
 
   it('ends the reminder when the user says that the file is gone', async () => {
-    await importExportFile();
+    await launchWithExport();
     await openDeleteExport();
 
     await pressButton('I deleted it: Export.csv');
@@ -47,7 +48,7 @@ describe('without access to the file', () => {
 
 describe('with access to the file', () => {
   async function openConfirmation(): Promise<FakeAdapters> {
-    const adapters = await importExportFile(EXPORT_URI);
+    const adapters = await launchWithExport(EXPORT_URI);
     await openDeleteExport();
     await pressButton('Delete it now: Export.csv');
     return adapters;
