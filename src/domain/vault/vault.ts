@@ -47,8 +47,8 @@ export const vaultSchema = v.object({
   clipboardDeadline: v.nullable(clipboardDeadlineSchema),
   audit: v.optional(v.nullable(auditRecordSchema), null),
   /** Newest first. */
-  plaintextFiles: v.optional(v.array(plaintextFileSchema), []),
-  browserFile: v.optional(v.nullable(browserFileSchema), null),
+  plaintextFiles: v.array(plaintextFileSchema),
+  browserFile: v.nullable(browserFileSchema),
   /** The credentials whose two-step sign-in and recovery details the user has ticked off. */
   twoStepCredentialIds: v.optional(v.array(v.string()), []),
   suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
