@@ -23,6 +23,9 @@ const COPIED_PASSWORD: PendingPassword = {
   isCopied: true,
 };
 
+const LONG_URL =
+  'https://accounts.customer-self-service-portal.eu-west.northbank.example/oauth2/authorize?client=web&scope=openid';
+
 const HISTORY: HistoryEntry[] = (
   [
     ['Xq7!mT2vLp9s', 'candidate', 0],
@@ -136,6 +139,11 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
     addLongNames,
     [openTodoLogin('The Amalgamated Society of Allotment Holders and Smallholders, members’ area')],
     'Note',
+  ),
+  'detail-long-host': buildScenario(
+    (vault) => changeSavedLogin(refreshBank(vault), 'Northbank', { url: LONG_URL }),
+    [openDoneLogin('Northbank')],
+    /^\/oauth2/,
   ),
   'detail-note': buildScenario(
     (vault) => changeSavedLogin(refreshBank(vault), 'Northbank', { note: buildNote(11) }),

@@ -104,7 +104,7 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     configureDevice({ filePicker }) {
       filePicker.pickFile = async () => ({
         kind: 'picked',
-        file: { name: 'Passwords.csv', byteCount: 1, readBytes: waitForever },
+        file: { name: 'Passwords.csv', uri: null, byteCount: 1, readBytes: waitForever },
       });
     },
     runSteps: (driver) => driver.pressButton('Import CSV'),

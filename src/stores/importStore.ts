@@ -1,15 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAuditRecord } from '../domain/audit/audit';
-import { addPlaintextFile } from '../domain/export/plaintextFiles';
 import type { Credential } from '../domain/credential/credential';
+import { addPlaintextFile } from '../domain/export/plaintextFiles';
 import type { ImportError } from '../domain/import/importError';
-import { findFileSizeError } from '../domain/import/importLimits';
 import {
   DEFAULT_IMPORT_CHOICES,
   importExport,
   type ImportChoices,
   type ImportResult,
 } from '../domain/import/importExport';
+import { findFileSizeError } from '../domain/import/importLimits';
 import { importLoginsFromNotes } from '../domain/import/noteLogins';
 import type { ParsedExport } from '../domain/import/parsedExport';
 import { readExportFile } from '../domain/import/readExportFile';

@@ -86,6 +86,12 @@ describe('fields', () => {
     expect(listAnnouncements()).toEqual([`${subject} copied`]);
   });
 
+  it('shows the host that a URL with userinfo opens', async () => {
+    await launchDetail({ url: 'https://railway.example@www.other.example/login' });
+
+    expect(screen.getByText('www.other.example')).toBeOnTheScreen();
+  });
+
   it('adds https:// to an address with no scheme', async () => {
     const { urlOpener } = await launchDetail({ url: 'railway.example:8080/login' });
 

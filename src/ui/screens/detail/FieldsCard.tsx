@@ -10,6 +10,24 @@ import { CopyButton, FieldRow, PasswordRow } from '../../features/FieldRow';
 import { useStores } from '../../hooks/useStores';
 import { NoteRow } from './NoteRow';
 
+const ORIGIN_PATTERN = /^https?:\/\/[^/?#]*/;
+
+/** The host says which site this is, so only the path is ever cut. */
+function WebAddress({ openUrl }: { openUrl: string }): ReactElement {
+  const origin = ORIGIN_PATTERN.exec(openUrl)?.[0] ?? '';
+  const path = openUrl.slice(origin.length);
+  return (
+    <>
+      <Text variant="value">{origin.replace('https://', '')}</Text>
+      {path.length > 1 && (
+        <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          {path}
+        </Text>
+      )}
+    </>
+  );
+}
+
 function AddressRow({ url }: { url: string }): ReactElement {
   const { refreshActions } = useStores();
   const site = parseSite(url);
@@ -18,9 +36,10 @@ function AddressRow({ url }: { url: string }): ReactElement {
   );
   return (
     <FieldRow label={site.kind === 'app' ? 'Android app' : 'Website'} actions={openButton}>
-      {url !== '' && (
+      {site.kind === 'web' && <WebAddress openUrl={site.openUrl} />}
+      {site.kind !== 'web' && url !== '' && (
         <Text variant="value" numberOfLines={3}>
-          {site.kind === 'app' ? site.packageName : url.replace(/^https:\/\/|\/$/g, '')}
+          {site.kind === 'app' ? site.packageName : url}
         </Text>
       )}
       {site.kind === 'other' && (
