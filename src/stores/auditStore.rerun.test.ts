@@ -82,6 +82,18 @@ describe('a finished re-run', () => {
   });
 });
 
+describe('a re-run whose start cannot be saved', () => {
+  it('sends no request and returns to idle', async () => {
+    const app = await setUpAgedApp(90);
+    app.adapters.storage.failWrites();
+
+    await runAuditAction(app, 'rerunAudit');
+
+    expect(countRequests(app)).toBe(HEALTHY_LOGINS.length);
+    expect(getPhase(app)).toBe('idle');
+  });
+});
+
 describe('a re-run that the end of the process interrupts', () => {
   it('resumes at launch and finds the new breach', async () => {
     const previousApp = await startPartialRerun();

@@ -178,11 +178,15 @@ export function createAuditStore(
     progress: NO_PROGRESS,
 
     async rerunAudit() {
-      await vaultStore.getState().updateVault((vault, context) => {
+      const previousPhase = get().phase;
+      // Set before the save, so that the caller can open the audit screen at once.
+      set({ phase: 'running', progress: { ...NO_PROGRESS, totalCount: vaultStore.getState().queue.length } });
+      const isSaved = await vaultStore.getState().updateVault((vault, context) => {
         resultBuffer.discardResults();
         breachChecker.clearCache();
         return startRerun(vault, context);
       });
+      if (!isSaved) set({ phase: previousPhase });
     },
 
     async retryAudit() {

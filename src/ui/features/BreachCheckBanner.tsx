@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { isActivePhase, type StoppedPhase } from '../../stores/auditStore';
@@ -13,6 +13,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { formatCount } from '../formatCount';
 import { useAuditResult, type AuditResult } from '../hooks/useAuditResult';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useStores, useVaultState } from '../hooks/useStores';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
@@ -38,10 +39,11 @@ interface BannerProps {
 
 function Banner({ icon, tone, title, message, onPress, children }: BannerProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Card background={background} style={styles.banner}>
       <Touchable onPress={onPress} style={styles.content}>
-        <Icon name={icon} color={foreground} />
+        {!isNarrowLayout && <Icon name={icon} color={foreground} />}
         <Column isFlexible>
           <Text variant="bodyStrong" color={foreground}>
             {title}
@@ -81,19 +83,20 @@ function StoppedBanner({ phase }: { phase: StoppedPhase }): ReactElement {
   );
 }
 
-function ResultBanner({ result: { audit, newBreaches } }: { result: AuditResult }): ReactElement {
+function ResultBanner({ result: { audit, newBreaches } }: { result: AuditResult }): ReactElement | null {
   const navigation = useNavigation();
   const { dismissResult } = useStores().auditStore.getState();
   const status = describeResult(audit, newBreaches);
+  const resultRouteName = audit.kind === 'first' ? 'PlanSummary' : 'Audit';
+  // The plan summary has this banner too, and is itself the result of the first audit.
+  const isResultShown = useRoute().name === resultRouteName;
+  useEffect(() => {
+    if (isResultShown) void dismissResult();
+  }, [dismissResult, isResultShown]);
 
-  function openResult(): void {
-    if (audit.kind !== 'first') return navigation.navigate('Audit');
-    navigation.navigate('PlanSummary');
-    void dismissResult();
-  }
-
+  if (isResultShown) return null;
   return (
-    <Banner {...status} onPress={openResult}>
+    <Banner {...status} onPress={() => navigation.navigate(resultRouteName)}>
       <IconButton
         icon="close"
         label="Dismiss check result"

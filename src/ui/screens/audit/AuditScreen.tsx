@@ -24,11 +24,10 @@ export function AuditScreen({ navigation }: StackScreenProps<'Audit'>): ReactEle
     if (isFocused && isPlanReady) navigation.replace('PlanSummary');
     if (isFocused && isEmpty) navigation.popTo('Tabs');
   }, [isEmpty, isFocused, isPlanReady, navigation]);
-  // Leaving this screen by any means acknowledges a result. It has no effect on an unfinished audit.
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => void dismissResult()),
-    [dismissResult, navigation],
-  );
+  // Leaving this screen by any means dismisses a result that it shows. An unfinished audit is not affected.
+  useEffect(() => {
+    if (!isPlanReady) return navigation.addListener('beforeRemove', () => void dismissResult());
+  }, [dismissResult, isPlanReady, navigation]);
 
   const isActive = result === null && isActivePhase(phase);
   const isStopped = result === null && !isActive && !isEmpty;

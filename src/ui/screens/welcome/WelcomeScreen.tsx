@@ -6,12 +6,14 @@ import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Screen, ScrollContent } from '../../features/Screen';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../theme/tokens';
 import { ExportSteps } from './ExportSteps';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Screen
       footer={
@@ -19,7 +21,8 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <ScrollContent>
-        <WelcomeIllustration />
+        {/* On a small screen, what is sent must still be in view above the button. */}
+        {!isNarrowLayout && <WelcomeIllustration />}
         <Column gap="sm" style={styles.inset}>
           <Text role="heading" variant="largeTitle">
             Fix your riskiest passwords first
@@ -32,7 +35,7 @@ export function WelcomeScreen(): ReactElement {
           tone="accent"
           icon="lock"
           title="Your passwords stay on this phone"
-          message="To look for breaches, the app sends Have I Been Pwned the first 5 characters of a code made from each password. They can’t be turned back into it. Everything else works offline."
+          message="The breach check sends only the first 5 characters of each one’s scrambled form, to Have I Been Pwned. The rest works offline."
         />
         <ExportSteps />
       </ScrollContent>
