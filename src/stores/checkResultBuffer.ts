@@ -9,6 +9,10 @@ const MIN_FLUSH_INTERVAL_MS = 2_000;
 /** A flush re-sorts and re-encrypts most of the vault, so the interval grows with the vault. */
 const FLUSH_INTERVAL_PER_CREDENTIAL_MS = 2;
 
+/** A flush analyzes each credential with a new pattern result in one task, so a large vault takes several. */
+const PATTERN_BATCH_COUNT = 5;
+const MIN_PATTERN_BATCH_SIZE = 1_000;
+
 interface CheckResultBuffer {
   addBreachResult(result: BreachResult): void;
   addPatternResult(result: PatternResult): void;
@@ -81,7 +85,9 @@ export function createCheckResultBuffer(
     },
     addPatternResult(result) {
       patternResultByPassword.set(result.password, result);
-      scheduleFlush();
+      const batchSize = Math.ceil(vaultStore.getState().queue.length / PATTERN_BATCH_COUNT);
+      if (patternResultByPassword.size === Math.max(MIN_PATTERN_BATCH_SIZE, batchSize)) void flushResults();
+      else scheduleFlush();
     },
     hasBreachCount: (password) => breachResultByPassword.get(password)?.kind === 'checked',
     hasPatternResult: (password) => patternResultByPassword.has(password),

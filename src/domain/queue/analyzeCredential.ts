@@ -24,8 +24,11 @@ interface CredentialAnalysis {
   guessableReason: GuessableReason | null;
 }
 
-/** Credentials are immutable, so each is analyzed once. */
-const analysisByCredential = new WeakMap<Credential, CredentialAnalysis>();
+/** Keyed by the immutable `savedLogins`, so that a breach result or a re-run repeats no analysis. */
+const lastAnalysisBySavedLogins = new WeakMap<
+  Credential['savedLogins'],
+  { password: string; patternResult: Credential['checks']['patternResult']; analysis: CredentialAnalysis }
+>();
 
 /** A title that the user wrote wins. Browsers name a login by its host, its domain or its reversed package. */
 function getDisplayName(login: LoginFields, service: Service | null): string {
@@ -83,10 +86,11 @@ function createAnalysis(credential: Credential): CredentialAnalysis {
 }
 
 export function analyzeCredential(credential: Credential): CredentialAnalysis {
-  let analysis = analysisByCredential.get(credential);
-  if (!analysis) {
-    analysis = createAnalysis(credential);
-    analysisByCredential.set(credential, analysis);
-  }
+  const { password, savedLogins } = credential;
+  const { patternResult } = credential.checks;
+  const last = lastAnalysisBySavedLogins.get(savedLogins);
+  if (last?.password === password && last.patternResult === patternResult) return last.analysis;
+  const analysis = createAnalysis(credential);
+  lastAnalysisBySavedLogins.set(savedLogins, { password, patternResult, analysis });
   return analysis;
 }
