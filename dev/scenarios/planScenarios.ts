@@ -22,7 +22,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** For each stage, the step that a scenario leaves open and then finishes through Refresh. */
 const LAST_STEP_NAMES: Record<Stage, string> = {
-  key: 'Fidelity',
+  key: 'Venmo',
   everyday: 'Duolingo',
   other: 'couponbarn.example',
 };
@@ -168,7 +168,11 @@ export const PLAN_SCENARIOS: Record<string, Scenario> = {
     'Key accounts',
   ),
   'plan-milestone': buildMilestoneScenario('key', 'Key accounts done'),
-  'plan-milestone-everyday': buildMilestoneScenario('everyday', 'Everyday accounts done'),
+  'plan-milestone-everyday': buildLastStepScenario(
+    'everyday',
+    (vault) => refreshItems(vault, [...listStageItems(vault, 'key'), ...listItemsButLast(vault, 'everyday')]),
+    'Everyday accounts done',
+  ),
   'plan-milestone-other': buildMilestoneScenario('other', 'Other accounts done'),
   'plan-milestone-kept-and-skipped': buildLastStepScenario(
     'key',

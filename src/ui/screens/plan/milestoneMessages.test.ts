@@ -37,7 +37,7 @@ describe('describeMilestone', () => {
       buildStepCredential('chase.com', { breachCount: 0 }),
     ]);
 
-    expect(message).toMatch(/^Your email, money and ID have new passwords, except 1 that needed none\./);
+    expect(message).toMatch(/^Your email, money and ID have new passwords, or already had strong ones\./);
   });
 
   it.each([

@@ -34,8 +34,7 @@ function listOutcomeSentences(summary: QueueSummary): string[] {
 
 /** For a key stage whose `refreshedCount` steps are all refreshed. */
 function describeRefreshedKeyAccounts({ keyAccounts }: Plan, refreshedCount: number): string {
-  const strongCount = keyAccounts.length - refreshedCount;
-  const exception = strongCount > 0 ? `, except ${formatNumber(strongCount)} that needed none` : '';
+  const exception = keyAccounts.length > refreshedCount ? ', or already had strong ones' : '';
   return `Your email, money and ID have new passwords${exception}. That was the part that matters most.`;
 }
 

@@ -92,8 +92,8 @@ export function ProgressHero({ hasFinishedQueue }: { hasFinishedQueue: boolean }
           </Text>
         </Column>
       </Column>
-      {canKeepStrong && <KeepStrongButton strongCount={plan.strongItems.length} />}
       <OutcomeTiles summary={summary} />
+      {canKeepStrong && <KeepStrongButton strongCount={plan.strongItems.length} />}
     </Card>
   );
 }
