@@ -8,8 +8,9 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { DisplayName, isHostName } from '../../features/DisplayName';
+import { DisplayName } from '../../features/DisplayName';
 import { FINDING_APPEARANCE } from '../../features/findingAppearance';
+import { isHostName } from '../../features/shortNames';
 import { SiteIcon } from '../../features/SiteIcon';
 
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
