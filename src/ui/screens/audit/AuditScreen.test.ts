@@ -117,7 +117,7 @@ describe('the first audit', () => {
     adapters.networkMonitor.setOnline(false);
     await pressButton('Import and check');
 
-    await pressButton('See your plan so far');
+    await pressButton('See your plan');
 
     expect(screen.getByText(PLAN_SUMMARY_TEXT)).toBeOnTheScreen();
   });

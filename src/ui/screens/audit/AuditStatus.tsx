@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { isActivePhase, type AuditPhase } from '../../../stores/auditStore';
 import { Button } from '../../components/Button';
@@ -25,9 +25,9 @@ export function AuditStatus({ phase }: { phase: Exclude<AuditPhase, 'idle'> }): 
       >
         {isFirstAudit && !isActivePhase(phase) && (
           <Button
-            label="See your plan so far"
+            label="See your plan"
             variant="tonal"
-            onPress={() => navigation.navigate('PlanSummary')}
+            onPress={() => navigation.dispatch(StackActions.replace('PlanSummary'))}
           />
         )}
       </StatusMessage>
