@@ -21,7 +21,7 @@ export interface StagePhase {
 
 /** The plan has no to-do credential. The first kind that applies, in this order, describes the queue. */
 export type EndPhase =
-  | { kind: 'skippedOnly'; items: QueueItem[]; startTarget: RefreshTarget }
+  | { kind: 'skippedOnly'; items: QueueItem[]; startItem: QueueItem; startTarget: RefreshTarget }
   | { kind: 'unchecked'; count: number }
   | { kind: 'strongOnly'; count: number }
   /** Every open credential is strong, and in mid-refresh. */
@@ -30,7 +30,9 @@ export type EndPhase =
 
 function getEndPhase(queue: readonly QueueItem[], { steps, strongItems }: Plan): EndPhase {
   const startTarget = findStartTarget(steps);
-  if (startTarget) return { kind: 'skippedOnly', items: steps.map(({ item }) => item), startTarget };
+  const items = steps.map(({ item }) => item);
+  const [startItem] = items;
+  if (startItem && startTarget) return { kind: 'skippedOnly', items, startItem, startTarget };
   const uncheckedCount = queue.filter(({ credential }) => !isChecked(credential)).length;
   if (uncheckedCount > 0) return { kind: 'unchecked', count: uncheckedCount };
   if (strongItems.length > 0) return { kind: 'strongOnly', count: strongItems.length };

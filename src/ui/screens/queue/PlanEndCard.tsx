@@ -10,6 +10,7 @@ import type { IconName } from '../../components/icons';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { shortenName } from '../../features/shortNames';
 import { SiteIconRow } from '../../features/SiteIconRow';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
@@ -102,7 +103,7 @@ export function PlanEndCard({ phase }: { phase: EndPhase }): ReactElement {
           <>
             <SiteIconRow items={phase.items} maxCount={5} size={40} />
             <Button
-              label="Start with the skipped"
+              label={`Start with ${shortenName(phase.startItem)}`}
               variant="hero"
               isLarge
               onPress={() => navigation.navigate('Refresh', phase.startTarget)}

@@ -89,7 +89,7 @@ function DismissibleCard({
               ? 'Delete the exported file'
               : `Delete ${suggestion.fileCount} exported files`
           }
-          message={`Anyone who opens ${suggestion.fileCount === 1 ? 'it' : 'them'} sees your passwords`}
+          message={`Anyone can read the passwords in ${suggestion.fileCount === 1 ? 'it' : 'them'}`}
           onPress={() => navigation.navigate('DeleteExport')}
           dismissal={reminderDismissal}
         />
