@@ -1,6 +1,6 @@
 import { CHANGE_PASSWORD_URLS } from './changePasswordUrls';
 import { SHARED_SIGN_INS } from './sharedSignIns';
-import { createWordSet, isAppAddress, matchAddress, splitFirstLabel, type SiteAddress } from './siteAddress';
+import { createWordSet, isAppAddress, getFirstLabel, matchAddress, type SiteAddress } from './siteAddress';
 import type { SiteCategory } from './siteCategory';
 import { SERVICE_TABLES } from './tables/allServices';
 
@@ -55,7 +55,7 @@ export function getSharedSignInId(address: SiteAddress): string | null {
 
 /** Returns whether `address` is the forum or the careers site of a domain. */
 export function isSideSite(address: SiteAddress): boolean {
-  return SIDE_SITE_LABELS.has(splitFirstLabel(address.host)[0]) && !isAppAddress(address);
+  return SIDE_SITE_LABELS.has(getFirstLabel(address.host)) && !isAppAddress(address);
 }
 
 function indexServices(): Map<string, Service | null> {

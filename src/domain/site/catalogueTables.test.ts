@@ -6,7 +6,7 @@ import { TENANT_DOMAINS } from './ruleWords';
 import { SHARED_SIGN_INS } from './sharedSignIns';
 import { getSiteHost } from './site';
 import { isKeyCategory } from './siteCategory';
-import { SERVICE_TABLES } from './tables/allServices';
+import { DOMAIN_LISTS, SERVICE_TABLES } from './tables/allServices';
 
 const rows = SERVICE_TABLES.flatMap(([, tableRows]) => tableRows);
 const patterns = rows.flatMap(([, patternList]) => patternList.split(' '));
@@ -69,6 +69,22 @@ describe('service tables', () => {
     ['TYPED_ON_DEVICES_IDS', [...TYPED_ON_DEVICES_IDS]],
   ])('has a service for every identifier in %s', (_name, ids) => {
     expect(ids.filter((id) => findServiceId(getUrl(id)) !== id)).toEqual([]);
+  });
+});
+
+describe('domain lists', () => {
+  const domains = DOMAIN_LISTS.flatMap(([, lines]) => lines.join(' ').split(' '));
+
+  it('lists no domain twice', () => {
+    expect(findDuplicates(domains)).toEqual([]);
+  });
+
+  it('lists only lowercase host names', () => {
+    expect(domains.filter((domain) => !/^[a-z\d.-]+$/.test(domain))).toEqual([]);
+  });
+
+  it('lists no domain whose subdomains a service row matches', () => {
+    expect(domains.filter((domain) => findServiceId(`https://any.${domain}`) !== undefined)).toEqual([]);
   });
 });
 

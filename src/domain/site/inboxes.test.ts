@@ -21,6 +21,7 @@ describe('countResettableLogins', () => {
     ['webmail.green.example', 'sam', 'sam@green.example'],
     ['green.example:2096', 'sam@green.example', 'sam@green.example'],
     ['webmail.hosting.example', 'sam@green.example', 'sam@green.example'],
+    ['webmail.transip.nl', 'sam@green.example', 'sam@green.example'],
     ['accounts.google.com', 'sam@green.example', 'sam@green.example'],
     ['login.microsoftonline.com', 'sam@acme.example', 'sam@acme.example'],
     ['androidapp://com.google.android.gm', 'sam@gmail.com', 'sam@gmail.com'],

@@ -1,9 +1,17 @@
 import { getDomain } from 'tldts';
 import { findService } from './catalogue';
 import { ALIAS_DOMAINS, CUSTOM_DOMAIN_HOST_IDS, MAIL_DOMAINS } from './mailProviders';
-import { SIGN_IN_LABELS, WEBMAIL_LABELS, WEBMAIL_PORTS, WORK_LABELS } from './ruleWords';
-import { createWordSet, isAppAddress, removePort, splitFirstLabel, type SiteAddress } from './siteAddress';
+import { WEBMAIL_PORTS } from './ruleWords';
+import {
+  createWordSet,
+  getFirstLabel,
+  getParentDomain,
+  isAppAddress,
+  removePort,
+  type SiteAddress,
+} from './siteAddress';
 import { inferCategory } from './siteRules';
+import { SIGN_IN_WORDS, WEBMAIL_WORDS, WORK_WORDS } from './tables/wordRules';
 
 type Login = SiteAddress & { username: string };
 
@@ -26,6 +34,8 @@ interface Mailbox {
 /** RFC 5321 limits an address to this length. */
 const MAX_ADDRESS_LENGTH = 254;
 const PROVIDER_DOMAINS = createWordSet(...Object.values(MAIL_DOMAINS));
+const WEBMAIL_LABELS = createWordSet(...WEBMAIL_WORDS);
+const ACCOUNT_LABELS = createWordSet(...WEBMAIL_WORDS, ...SIGN_IN_WORDS, ...WORK_WORDS);
 const GMAIL_DOMAINS = createWordSet('gmail.com googlemail.com');
 /** The three domains deliver to one mailbox. */
 const ICLOUD_DOMAINS = createWordSet('icloud.com me.com mac.com');
@@ -35,17 +45,17 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
   const countByMailbox = new Map<string, number>();
   const customDomains = new Set<string>();
 
-  for (const username of usernames) {
+  countOccurrences(usernames).forEach((useCount, username) => {
     const mailbox = parseMailbox(username);
-    if (mailbox === null || mailbox.domain === '') continue;
+    if (mailbox === null || mailbox.domain === '') return;
     const key = getMailboxKey(mailbox);
-    countByMailbox.set(key, (countByMailbox.get(key) ?? 0) + 1);
+    countByMailbox.set(key, (countByMailbox.get(key) ?? 0) + useCount);
     if (!customDomains.has(mailbox.domain) && isCustomDomain(mailbox.domain)) {
       customDomains.add(mailbox.domain);
       // An address at `student.example.edu` signs in at `login.example.edu`.
       customDomains.add(getDomain(mailbox.domain, { allowPrivateDomains: true }) ?? mailbox.domain);
     }
-  }
+  });
 
   /** Returns the address domains of the inboxes that `login` can sign in to. */
   function getInboxDomains(login: Login, { domain }: Mailbox): string[] {
@@ -55,18 +65,19 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
       if (domain === '') return providerDomains;
       const isHostedDomain = CUSTOM_DOMAIN_HOST_IDS.has(serviceId) && customDomains.has(domain);
       const isProviderDomain =
-        providerDomains.includes(domain) || providerDomains.includes(splitFirstLabel(domain)[1]);
+        providerDomains.includes(domain) || providerDomains.includes(getParentDomain(domain));
       return isHostedDomain || isProviderDomain ? [domain] : [];
     }
     const webmailDomain = findWebmailDomain(login);
     if (webmailDomain === null) return [];
     if (domain === '' || domain === webmailDomain) return [webmailDomain];
     // The webmail of a hosting company serves its customers' domains.
-    return customDomains.has(domain) && inferCategory(login) === 'email' ? [domain] : [];
+    return customDomains.has(domain) && inferCategory(login) !== null ? [domain] : [];
   }
 
   return {
     countResettableLogins(login) {
+      if (!isMailHost(login)) return 0;
       const mailbox = parseMailbox(login.username);
       if (mailbox === null) return 0;
       const keys = getInboxDomains(login, mailbox).map((domain) => getMailboxKey({ ...mailbox, domain }));
@@ -79,14 +90,25 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
     isCustomEmailDomain(address) {
       if (customDomains.size === 0 || isAppAddress(address)) return false;
       const hostName = removePort(address.host);
-      if (customDomains.has(hostName)) return true;
-      const [label, parentDomain] = splitFirstLabel(hostName);
       return (
-        customDomains.has(parentDomain) &&
-        (WEBMAIL_LABELS.has(label) || SIGN_IN_LABELS.has(label) || WORK_LABELS.has(label))
+        customDomains.has(hostName) ||
+        (ACCOUNT_LABELS.has(getFirstLabel(hostName)) && customDomains.has(getParentDomain(hostName)))
       );
     },
   };
+}
+
+function countOccurrences(values: readonly string[]): Map<string, number> {
+  const countByValue = new Map<string, number>();
+  values.forEach((value) => countByValue.set(value, (countByValue.get(value) ?? 0) + 1));
+  return countByValue;
+}
+
+/** Returns whether `address` can be an inbox for some username. */
+function isMailHost(address: SiteAddress): boolean {
+  const serviceId = findService(address)?.id;
+  if (serviceId === undefined) return findWebmailDomain(address) !== null;
+  return serviceId in MAIL_DOMAINS || CUSTOM_DOMAIN_HOST_IDS.has(serviceId);
 }
 
 /** Returns null for a username that is neither an email address nor the local part of one. */
@@ -116,7 +138,9 @@ function isCustomDomain(domain: string): boolean {
 function findWebmailDomain(address: SiteAddress): string | null {
   if (isAppAddress(address)) return null;
   const hostName = removePort(address.host);
-  const [label, parentDomain] = splitFirstLabel(hostName);
-  if (WEBMAIL_LABELS.has(label) && parentDomain.includes('.')) return parentDomain;
+  if (WEBMAIL_LABELS.has(getFirstLabel(hostName))) {
+    const parentDomain = getParentDomain(hostName);
+    if (parentDomain.includes('.')) return parentDomain;
+  }
   return WEBMAIL_PORTS.has(address.host.slice(hostName.length + 1)) ? hostName : null;
 }

@@ -95,6 +95,7 @@ export const MAIL_DOMAINS: Readonly<Record<string, string>> = {
 export const CUSTOM_DOMAIN_HOST_IDS = createWordSet(
   'google.com live.com microsoftonline.com proton.me fastmail.com tuta.com zoho.com mailbox.org one.com',
   'apps.rackspace.com privateemail.com email.godaddy.com ionos.de strato.de aruba.it locaweb.com.br',
+  'ovh.com gandi.net',
 );
 
 /** Forwarding and disposable addresses, whose domain is neither the user's nor a place to sign in. */

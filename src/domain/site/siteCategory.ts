@@ -5,7 +5,9 @@ type EverydayCategory = 'social' | 'shopping' | 'travel' | 'cloud' | 'entertainm
 
 export type SiteCategory = (typeof KEY_CATEGORIES)[number] | EverydayCategory;
 
+const KEY_CATEGORY_SET: ReadonlySet<SiteCategory> = new Set(KEY_CATEGORIES);
+
 /** Returns whether the accounts of `category` belong to the plan's first stage. */
 export function isKeyCategory(category: SiteCategory): boolean {
-  return KEY_CATEGORIES.some((keyCategory) => keyCategory === category);
+  return KEY_CATEGORY_SET.has(category);
 }

@@ -113,6 +113,79 @@ describe('inferCategory', () => {
     },
   );
 
+  it.each([
+    ['servizi.comune.lecco.it', 'government'],
+    ['sede.getafe.es', 'government'],
+    ['ayto-fuenlabrada.es', 'government'],
+    ['mairie-albi.fr', 'government'],
+    ['ville-pau.fr', 'government'],
+    ['buergerportal.ulm.de', 'government'],
+    ['gemeentewestland.nl', 'government'],
+    ['city.kawasaki.jp', 'government'],
+    ['cityofmadison.com', 'government'],
+    ['biblioteca.comune.lecco.it', 'services'],
+    ['bccroma.it', 'money'],
+    ['caixa-exemple.es', 'money'],
+    ['tama-shinkin.jp', 'money'],
+    ['mijn.pensioenfondsdetailhandel.nl', 'money'],
+    ['member.legalsuper.com.au', 'money'],
+    ['bkk-linde.de', 'health'],
+    ['adherent.mutuelle-familiale.fr', 'health'],
+    ['mijn.martiniziekenhuis.nl', 'health'],
+    ['resultados.exemplo.com.br', 'health'],
+    ['thuiswerken.voorbeeld.nl', 'work'],
+    ['portaldelempleado.ejemplo.es', 'work'],
+    ['eu.vpn.acme.com', 'work'],
+  ])('classifies the regional word in %s as %s', (host, expected) => {
+    expect(inferCategoryOfHost(host)).toBe(expected);
+  });
+
+  it.each(['sede.acme.com', 'city.acme.com', 'resultados.futbol.es', 'schoolbank.nl', 'leesbank.nl'])(
+    'returns null for %s, whose word has another meaning under that suffix',
+    (host) => {
+      expect(inferCategoryOfHost(host)).toBeNull();
+    },
+  );
+
+  it.each([
+    ['portal.acme.org/MyChart/Authentication/Login', 'health'],
+    ['fs.acme.com/adfs/ls/', 'work'],
+    ['gate.acme.com/dana-na/auth/url_default/welcome.cgi', 'work'],
+    ['post.acme.com/owa/auth/logon.aspx', 'email'],
+    ['secure.lakeside.org/OnlineBanking/Login', 'money'],
+    ['acme.top/owa/', null],
+    ['acme.com/blog/owa/', null],
+    ['192.168.1.4/webmail/', null],
+  ])('classifies the path of %s as %s', (url, expected) => {
+    expect(inferCategoryOfHost(url)).toBe(expected);
+  });
+
+  it.each([
+    ['mijn.deventer.nl', 'government'],
+    ['mijn.florius.nl', 'money'],
+    ['practice.uwzorgonline.nl', 'health'],
+    ['transip.nl', 'identity'],
+    ['bibliotheek.deventer.nl', 'services'],
+    ['forum.transip.nl', null],
+    ['deventer.nl.example.com', null],
+  ])('classifies %s as %s from the domain lists', (host, expected) => {
+    expect(inferCategoryOfHost(host)).toBe(expected);
+  });
+
+  it.each([
+    ['a substituted letter in a secondary domain', 'bancosantamder.es'],
+    ['a transposition', 'bancosnatander.es'],
+    ['digits for letters', 'c0mm3rzbank.de'],
+    ['a word appended to a brand', 'bancosantanderclientes.es'],
+    ['a word prepended to a brand', 'meinecommerzbank.de'],
+    ['a misspelled non-financial brand', 'webmail.fastmial.com'],
+    ['a country domain in the subdomain', 'banking.dkb.de.example.com'],
+    ['"bank" as a middle word', 'north-bank-studio.com'],
+    ['a commentary word', 'mutuelle-sante-blog.fr'],
+  ])('returns null for %s', (_description, host) => {
+    expect(inferCategoryOfHost(host)).toBeNull();
+  });
+
   it('returns null for a local host with a key label', () => {
     expect(inferCategoryOfHost('vpn.nas.local')).toBeNull();
   });

@@ -1,5 +1,11 @@
 import type { SiteCategory } from '../siteCategory';
 import { CLOUD_SERVICES } from './cloud';
+import { GOVERNMENT_DOMAINS } from './domains/government';
+import { HEALTH_DOMAINS } from './domains/health';
+import { MAIL_HOST_DOMAINS } from './domains/mailHosts';
+import { MONEY_DOMAINS } from './domains/money';
+import { PHONE_DOMAINS } from './domains/phone';
+import { WORK_DOMAINS } from './domains/work';
 import { EMAIL_SERVICES } from './email';
 import { ENTERTAINMENT_SERVICES } from './entertainment';
 import { GOVERNMENT_SERVICES } from './government';
@@ -36,4 +42,14 @@ export const SERVICE_TABLES: readonly (readonly [SiteCategory, readonly ServiceR
   ['cloud', CLOUD_SERVICES],
   ['entertainment', ENTERTAINMENT_SERVICES],
   ['services', HOUSEHOLD_SERVICES],
+];
+
+/** Lines of space-separated patterns, in the syntax of `matchAddress`, that get a category but no name. */
+export const DOMAIN_LISTS: readonly (readonly [SiteCategory, readonly string[]])[] = [
+  ['identity', MAIL_HOST_DOMAINS],
+  ['money', MONEY_DOMAINS],
+  ['government', GOVERNMENT_DOMAINS],
+  ['health', HEALTH_DOMAINS],
+  ['phone', PHONE_DOMAINS],
+  ['work', WORK_DOMAINS],
 ];

@@ -44,4 +44,9 @@ export const IDENTITY_SERVICES: readonly ServiceRow[] = [
   ['RealMe', 'realme.govt.nz'],
   ['Singpass', 'singpass.gov.sg'],
   ['MyGovID', 'mygovid.ie'],
+  // Registrars, which control the mail of a custom domain
+  ['OVHcloud', 'ovh.com ovhcloud.com mail.ovh.net', 'ovh'],
+  ['GoDaddy', 'godaddy.com', 'godaddy'],
+  ['Namecheap', 'namecheap.com', 'namecheap'],
+  ['Gandi', 'gandi.net', 'gandi'],
 ];

@@ -1,0 +1,75 @@
+/** Government suffixes, cities and regions on other suffixes, and the platforms that host their portals. */
+export const GOVERNMENT_DOMAINS: readonly string[] = [
+  // Only public bodies can register a name under these domains.
+  'gov mil fed.us gov.uk gov.scot gov.wales gc.ca canada.ca gouv.qc.ca gov.bc.ca gov.ab.ca gov.on.ca',
+  'gov.mb.ca gov.sk.ca gov.ns.ca gov.nl.ca gov.pe.ca gov.nt.ca gnb.ca gov.au gov.in nic.in bund.de gouv.fr',
+  'gob.es gov.it overheid.nl gov.br jus.br go.jp lg.jp govt.nz gov.ie gov.sg gov.za gov.pl gov.pt gv.at',
+  'admin.ch fgov.be gob.mx gob.ar gob.cl gob.pe gov.co go.kr gov.hk gov.tw gov.my gov.ph go.id gov.il',
+  'gov.tr gov.ae',
+  // United States
+  'state.al.us state.ak.us state.az.us state.ar.us state.ca.us state.co.us state.ct.us state.de.us',
+  'state.fl.us state.ga.us state.hi.us state.id.us state.il.us state.in.us state.ia.us state.ks.us',
+  'state.ky.us state.la.us state.me.us state.md.us state.ma.us state.mi.us state.mn.us state.ms.us',
+  'state.mo.us state.mt.us state.ne.us state.nv.us state.nh.us state.nj.us state.nm.us state.ny.us',
+  'state.nc.us state.nd.us state.oh.us state.ok.us state.or.us state.pa.us state.ri.us state.sc.us',
+  'state.sd.us state.tn.us state.tx.us state.ut.us state.vt.us state.va.us state.wa.us state.wv.us',
+  'state.wi.us state.wy.us myflorida.com floridarevenue.com myflfamilies.com floridajobs.org',
+  'yourtexasbenefits.com benefitscal.com mybenefitscalwin.org munisselfservice.com tylerhost.net lacity.org',
+  'sfgov.org denvergov.org kcmo.org',
+  // United Kingdom
+  'achieveservice.com mygov.scot',
+  // Canada
+  'ontario.ca quebec.ca alberta.ca saskatchewan.ca novascotia.ca manitoba.ca yukon.ca princeedwardisland.ca',
+  'snb.ca toronto.ca montreal.ca ville.montreal.qc.ca ville.quebec.qc.ca vancouver.ca calgary.ca',
+  'edmonton.ca ottawa.ca winnipeg.ca mississauga.ca brampton.ca hamilton.ca surrey.ca laval.ca halifax.ca',
+  'london.ca markham.ca vaughan.ca gatineau.ca saskatoon.ca kitchener.ca longueuil.quebec burnaby.ca',
+  'citywindsor.ca regina.ca oakville.ca richmond.ca burlington.ca oshawa.ca sherbrooke.ca victoria.ca',
+  'kelowna.ca guelph.ca barrie.ca mpac.ca aboutmyproperty.ca sgi.sk.ca mpi.mb.ca wcb.ab.ca',
+  // India
+  'tin-nsdl.com protean-tinpan.com utiitsl.com esic.in',
+  // Germany
+  'bayern.de nrw.de berlin.de hamburg.de bremen.de hessen.de niedersachsen.de sachsen.de sachsen-anhalt.de',
+  'thueringen.de brandenburg.de rlp.de saarland.de schleswig-holstein.de mv-serviceportal.de muenchen.de',
+  'stadt-koeln.de frankfurt.de stuttgart.de duesseldorf.de leipzig.de dortmund.de essen.de dresden.de',
+  'hannover-stadt.de nuernberg.de duisburg.de bochum.de wuppertal.de bielefeld.de bonn.de stadt-muenster.de',
+  'mannheim.de karlsruhe.de augsburg.de wiesbaden.de moenchengladbach.de gelsenkirchen.de aachen.de',
+  'braunschweig.de kiel.de chemnitz.de halle.de magdeburg.de freiburg.de krefeld.de mainz.de luebeck.de',
+  'erfurt.de rostock.de kassel.de potsdam.de heidelberg.de servicekonto.nrw kommunalportal.nrw',
+  'buergerserviceportal.de jobcenter.digital zoll-portal.de zoll.de rentenuebersicht.de',
+  'elterngeld-digital.de',
+  // France
+  'paris.fr marseille.fr lyon.fr toodego.com grandlyon.com toulouse.fr toulouse-metropole.fr nice.fr',
+  'nicecotedazur.org nantes.fr nantesmetropole.fr montpellier.fr montpellier3m.fr strasbourg.eu bordeaux.fr',
+  'bordeaux-metropole.fr lille.fr lillemetropole.fr rennes.fr reims.fr toulon.fr saint-etienne.fr',
+  'lehavre.fr grenoble.fr dijon.fr angers.fr nimes.fr villeurbanne.fr clermont-ferrand.fr lemans.fr',
+  'aixenprovence.fr brest.fr tours.fr amiens.fr limoges.fr annecy.fr metz.fr besancon.fr',
+  'orleans-metropole.fr rouen.fr caen.fr nancy.fr espace-citoyens.net demarches-simplifiees.fr justice.fr',
+  'parcoursup.fr lescrous.fr retraites.fr cnav.fr lacipav.fr',
+  // Spain
+  'gencat.cat gva.es juntadeandalucia.es comunidad.madrid madrid.org madrid.es euskadi.eus xunta.gal',
+  'jcyl.es jccm.es castillalamancha.es aragon.es asturias.es cantabria.es carm.es caib.es navarra.es',
+  'larioja.org juntaex.es gobiernodecanarias.org bizkaia.eus ebizkaia.eus gipuzkoa.eus araba.eus',
+  'barcelona.cat bcn.cat valencia.es sevilla.org zaragoza.es malaga.eu murcia.es palma.cat laspalmasgc.es',
+  'bilbao.eus alicante.es cordoba.es valladolid.es vigo.org gijon.es l-h.cat vitoria-gasteiz.org coruna.gal',
+  'elche.es granada.org terrassa.cat badalona.cat oviedo.es cartagena.es sabadell.cat jerez.es mostoles.es',
+  'pamplona.es donostia.eus sedelectronica.es sedipualba.es aoc.cat seu-e.cat idcatmobil.cat diba.cat',
+  'suma.es muface.es fnmt.es catastro.meh.es',
+  // Italy
+  'regione.lombardia.it regione.lazio.it regione.veneto.it regione.piemonte.it regione.toscana.it',
+  'regione.emilia-romagna.it regione.campania.it regione.puglia.it regione.sicilia.it regione.liguria.it',
+  'regione.marche.it regione.umbria.it regione.abruzzo.it regione.molise.it regione.basilicata.it',
+  'regione.calabria.it regione.sardegna.it regione.fvg.it regione.vda.it sistemapiemonte.it piemontetu.it',
+  'interno.it poliziadistato.it istruzione.it giustizia.it pagopa.it notifichedigitali.it ioapp.it',
+  'infocamere.it registroimprese.it torinofacile.it ilportaledeltrasporto.it urbi.it',
+  // Netherlands
+  'amsterdam.nl rotterdam.nl denhaag.nl utrecht.nl eindhoven.nl groningen.nl tilburg.nl almere.nl breda.nl',
+  'nijmegen.nl apeldoorn.nl arnhem.nl haarlem.nl haarlemmermeer.nl amersfoort.nl zaanstad.nl enschede.nl',
+  's-hertogenbosch.nl zwolle.nl zoetermeer.nl leiden.nl leeuwarden.nl ede.nl maastricht.nl dordrecht.nl',
+  'alphenaandenrijn.nl alkmaar.nl emmen.nl delft.nl venlo.nl deventer.nl helmond.nl oss.nl amstelveen.nl',
+  'hilversum.nl sittard-geleen.nl heerlen.nl hengelo.nl purmerend.nl schiedam.nl lelystad.nl roosendaal.nl',
+  'gouda.nl almelo.nl hoorn.nl vlaardingen.nl assen.nl veenendaal.nl zeist.nl nieuwegein.nl roermond.nl',
+  'doetinchem.nl rdw.nl cbr.nl cjib.nl ind.nl hetcak.nl rvo.nl bghu.nl bsgr.nl gblt.nl svhw.nl cocensus.nl',
+  'bsgw.nl noordelijkbelastingkantoor.nl',
+  // Japan
+  'e-tumo.jp ttzk.graffer.jp shinsei.elg-front.jp',
+];
