@@ -9,7 +9,6 @@ import {
   getCredential,
   getVault,
   importLogins,
-  launchApp,
   PLATFORMS,
   refreshPassword,
   restartApp,

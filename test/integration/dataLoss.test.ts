@@ -1,7 +1,8 @@
-import { answerPrompt, launchNativeApp, setUpNativeApp, waitUntilSettled } from './nativeApp';
+import './nativeModules/mockNativeModules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { EMPTY_VAULT } from '../../src/domain/vault/vault';
 import type { Stores } from '../../src/stores/createStores';
+import { answerPrompt, launchNativeApp, setUpNativeApp, waitUntilSettled } from './nativeApp';
 
 const getVault = ({ vaultStore }: Stores) => vaultStore.getState().vault;
 
