@@ -43,7 +43,7 @@ describe('a remount in the same process', () => {
 
     await advanceClock(adapters, CLIPBOARD_TIMEOUT_MS);
 
-    expect((await reopenVault(adapters)).credentials).toMatchObject([{ status: 'done' }]);
+    expect((await reopenVault(adapters)).credentials).toMatchObject([{ status: { kind: 'done' } }]);
   });
 });
 
