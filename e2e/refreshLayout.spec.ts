@@ -46,7 +46,6 @@ for (const { scenarioName, insets, minClearance } of CASES) {
     await tapControl(getButton(page, 'Copy & Open site'));
     await expect(getText(page, 'Clears in 60 s')).toBeVisible();
     const markClearance = await measureClearance(page, 'Mark as Updated');
-    console.log(scenarioName, copyClearance, markClearance);
 
     expect(copyClearance).toBeGreaterThanOrEqual(minClearance);
     expect(markClearance).toBeGreaterThanOrEqual(minClearance);

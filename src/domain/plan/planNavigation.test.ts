@@ -111,3 +111,16 @@ it('counts the done and the open steps of one stage', () => {
 
   expect(getStageProgress(plan, 'key')).toEqual({ doneCount: 1, totalCount: 2 });
 });
+
+describe('findNextDestination when only a strong credential is to do', () => {
+  it.each([
+    [true, { kind: 'refresh', credentialId: 'b.example' }],
+    [false, { kind: 'planEnd' }],
+  ])('with wasStrong %s returns %j', (wasStrong, expectedDestination) => {
+    const { queue, plan } = buildState({ 'a.example': REFRESHED, 'b.example': {} });
+
+    expect(findNextDestination(queue, plan, { credentialId: 'a.example', wasStrong })).toEqual(
+      expectedDestination,
+    );
+  });
+});

@@ -45,11 +45,14 @@ function findNextInList(
   return listIds.slice(listIds.indexOf(credentialId) + 1).find((id) => openIds.has(id));
 }
 
-/** Returns where to go once `current` is updated, skipped, kept or set aside. `plan` includes that change. */
+/**
+ * Returns where to go once `current` is updated, skipped, kept or set aside. `plan` includes that change. With
+ * `wasStrong`, `current` needed no change, so the other to-do credentials follow once the plan has none.
+ */
 export function findNextDestination(
   queue: readonly QueueItem[],
   plan: Plan,
-  current: RefreshTarget,
+  current: RefreshTarget & { wasStrong?: boolean },
 ): Destination {
   const todoSteps = plan.steps.filter((step) => isTodo(step) && getStepId(step) !== current.credentialId);
   const [nextStep] = todoSteps;
@@ -58,7 +61,14 @@ export function findNextDestination(
     if (credentialId !== undefined) return { kind: 'refresh', credentialId };
     return { kind: nextStep ? 'listEnd' : 'planEnd' };
   }
-  if (!nextStep) return { kind: 'planEnd' };
+  if (!nextStep) {
+    const nextItem = queue.find(
+      ({ credential, status }) => status === 'todo' && credential.id !== current.credentialId,
+    );
+    return current.wasStrong && nextItem
+      ? { kind: 'refresh', credentialId: nextItem.credential.id }
+      : { kind: 'planEnd' };
+  }
 
   const stage = plan.stageById.get(current.credentialId);
   const wasInPlan = plan.steps

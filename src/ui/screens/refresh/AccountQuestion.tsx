@@ -5,6 +5,7 @@ import { selectPasswordSource } from '../../../domain/credential/accounts';
 import type { Credential } from '../../../domain/credential/credential';
 import { getLoginFields, getPrimaryLogin } from '../../../domain/credential/savedLogins';
 import { findQueueItem } from '../../../domain/queue/buildQueue';
+import type { ChangeResult } from '../../../stores/vaultStore';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ListCardSegment } from '../../components/Card';
@@ -70,7 +71,7 @@ export function AccountQuestion({ flow, matches }: Props): ReactElement {
   }
 
   function combineTickedMatches(): void {
-    const saveAnswer = () =>
+    const saveAnswer = (): Promise<ChangeResult> =>
       credentialActions.confirmAccount(credential.id, tickedMatches.map(getId), [...untickedIds]);
     if (isAdopting && findQueueItem(vaultStore.getState().queue, source.id)?.status === 'done') {
       void flow.finishRefresh(saveAnswer, `${displayName} has the new password`);

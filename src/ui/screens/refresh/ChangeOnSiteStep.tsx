@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
   instructions: { gap: 2 },
   letter: { flexShrink: 0, minWidth: SPACING.md },
   // The last button's touch area extends into the card's padding.
-  buttons: { marginBottom: -SPACING.sm },
+  buttons: { marginBottom: -SPACING.md },
 });

@@ -165,6 +165,6 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.sm,
     paddingLeft: 2,
   },
-  buttons: { marginBottom: -SPACING.sm },
+  buttons: { marginBottom: -SPACING.md },
   links: { marginHorizontal: -SPACING.sm, rowGap: 0 },
 });

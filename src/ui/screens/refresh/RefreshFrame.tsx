@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  heading: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  heading: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -84,6 +84,14 @@ describe('the destination', () => {
     expect(getHeading('Progress')).toBeOnTheScreen();
   });
 
+  it('is Progress after the plan, although a strong credential is still to do', async () => {
+    await launchRefresh([FIRST, buildLogin('Tidepool')]);
+
+    await copyAndMarkAsUpdated();
+
+    expect(getHeading('Progress')).toBeOnTheScreen();
+  });
+
   it.each<[string, Parameters<typeof launchRefresh>[0], string[]]>([
     ['the milestone', [KEY_LOGIN, FIRST], []],
     ['Progress', [KEY_LOGIN], []],

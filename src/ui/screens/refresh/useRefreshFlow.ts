@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { needsChange } from '../../../domain/plan/buildPlan';
 import { findNextDestination } from '../../../domain/plan/planNavigation';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import type { ChangeResult } from '../../../stores/vaultStore';
@@ -28,10 +29,11 @@ export function useRefreshFlow(storedItem: QueueItem, listIds: string[] | undefi
   const offerStoreUndo = useUndoOffer();
   const [finishing, setFinishing] = useState<{ item: QueueItem; isSaved: boolean } | null>(null);
   const credentialId = storedItem.credential.id;
+  const wasStrong = finishing !== null && !needsChange(finishing.item);
 
   const showNextDestination = useCallback(() => {
     const { queue, plan } = vaultStore.getState();
-    const destination = findNextDestination(queue, plan, { credentialId, listIds });
+    const destination = findNextDestination(queue, plan, { credentialId, listIds, wasStrong });
     switch (destination.kind) {
       case 'refresh':
         return navigation.setParams({ credentialId: destination.credentialId });
@@ -42,7 +44,7 @@ export function useRefreshFlow(storedItem: QueueItem, listIds: string[] | undefi
       case 'planEnd':
         return navigation.popTo('Tabs', { screen: 'Progress', params: { hasFinishedQueue: true } });
     }
-  }, [credentialId, listIds, navigation, vaultStore]);
+  }, [credentialId, listIds, navigation, vaultStore, wasStrong]);
 
   // A save can end while another screen covers this one. The flow then moves on when the user returns.
   const shouldMoveOn = finishing?.isSaved === true && isFocused;
