@@ -14,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { STAGE_LABELS } from '../../features/credentialLabels';
 import { FollowUpTasks } from '../../features/FollowUpTasks';
 import { Screen, ScrollContent } from '../../features/Screen';
+import { shortenName } from '../../features/shortNames';
 import { SiteIconRow } from '../../features/SiteIconRow';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -79,7 +80,7 @@ export function MilestoneScreen({ navigation, route }: StackScreenProps<'Milesto
         <Button
           label={
             nextStep.stage === stage
-              ? `Continue with ${nextStep.item.displayName}`
+              ? `Continue with ${shortenName(nextStep.item)}`
               : `Go on to ${STAGE_LABELS[nextStep.stage].toLowerCase()}`
           }
           isLarge

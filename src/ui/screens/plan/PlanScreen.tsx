@@ -12,6 +12,7 @@ import { Column } from '../../components/Stack';
 import { StatusMessage } from '../../components/StatusMessage';
 import { StackHeader } from '../../features/Headers';
 import { Screen, SCROLL_PROPS } from '../../features/Screen';
+import { shortenName } from '../../features/shortNames';
 import { STAGE_APPEARANCE } from '../../features/stageAppearance';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
@@ -99,7 +100,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
 
   const footer = startTarget && startItem && (
     <Button
-      label={`Start with ${startItem.displayName}`}
+      label={`Start with ${shortenName(startItem)}`}
       isLarge
       onPress={() => navigation.navigate('Refresh', startTarget)}
     />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { listFindingKinds } from '../../../domain/audit/findings';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Badge, type BadgeProps } from '../../components/Badge';
@@ -13,10 +13,12 @@ import { FINDING_APPEARANCE } from '../../features/findingAppearance';
 import { isHostName } from '../../features/shortNames';
 import { SiteIcon } from '../../features/SiteIcon';
 
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../theme/tokens';
 
 const ICON_SIZE = 40;
+
+/** From this text size on, a badge leaves no room for a name beside it. */
+const LARGE_FONT_SCALE = 1.3;
 
 /** Returns the status of a skipped `item`, the most severe finding of a to-do one, and nothing for a done one. */
 function getBadge({ status, findings }: QueueItem): BadgeProps | undefined {
@@ -28,8 +30,9 @@ function getBadge({ status, findings }: QueueItem): BadgeProps | undefined {
 /** A done row opens Detail, and any other row Refresh. */
 export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLines: string[] }): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   // A badge beside a host would cut off the label that names the site.
-  const isBadgeBelowName = useIsNarrowLayout() || isHostName(item.displayName);
+  const isBadgeBelowName = fontScale >= LARGE_FONT_SCALE || isHostName(item.displayName);
   const credentialId = item.credential.id;
   const isDone = item.status === 'done';
   const badge = getBadge(item);

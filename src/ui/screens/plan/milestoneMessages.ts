@@ -63,7 +63,7 @@ export function describeMilestone(queue: readonly QueueItem[], plan: Plan, stage
   return {
     state: summary.keptBreachedCount > 0 ? 'keptBreached' : completionState,
     title: getTitle(stage, summary, undecidedCount),
-    message: sentences.join(' ') || 'None of them needs a change.',
+    message: sentences.join('\n') || 'None of them needs a change.',
     summary,
   };
 }

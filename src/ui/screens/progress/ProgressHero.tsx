@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { CountTile } from '../../components/CountTile';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { CompletionRing } from '../../features/CompletionRing';
+import { CompletionRing } from './CompletionRing';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -76,7 +76,7 @@ export function ProgressHero({ hasFinishedQueue }: { hasFinishedQueue: boolean }
       <Column isCentered gap="lg" style={!isStacked && styles.sideBySide}>
         <Column isCentered style={isCelebrating && styles.celebratedRing}>
           {isCelebrating && <Confetti />}
-          <CompletionRing summary={summary} isLarge />
+          <CompletionRing summary={summary} />
         </Column>
         <Column gap="xs" isFlexible={!isStacked}>
           <Text
@@ -92,8 +92,8 @@ export function ProgressHero({ hasFinishedQueue }: { hasFinishedQueue: boolean }
           </Text>
         </Column>
       </Column>
-      <OutcomeTiles summary={summary} />
       {canKeepStrong && <KeepStrongButton strongCount={plan.strongItems.length} />}
+      <OutcomeTiles summary={summary} />
     </Card>
   );
 }
