@@ -1,4 +1,3 @@
-import { advanceTime, importExportText, launchNativeApp } from './nativeApp';
 import { setImmediate } from 'node:timers/promises';
 import { runInThisContext } from 'node:vm';
 import {
@@ -11,6 +10,7 @@ import { buildRangeBody, computeHash } from '../fakes/fakeBreachSource';
 import { startRangeServer, type RangeServer, type Responder } from '../fakes/rangeServer';
 import { BREACHED_LOGIN, HEALTHY_LOGINS } from '../stores/auditSteps';
 import { formatLogins, type Login } from '../stores/testApp';
+import { advanceTime, importExportText, launchNativeApp } from './nativeApp';
 
 /** The preset replaces the global fetch with a stub of Expo's, so Node's comes from outside the sandbox. */
 const nodeFetch: typeof fetch = runInThisContext('fetch');
