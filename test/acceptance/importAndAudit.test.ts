@@ -104,7 +104,7 @@ describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords 
       const adapters = await importOffline();
 
       const { credentials } = await reopenVault(adapters);
-      expect(credentials.map(({ breachState }) => breachState)).toEqual(['pending', 'pending', 'pending']);
+      expect(credentials.map(({ checks }) => checks.breachState)).toEqual(['pending', 'pending', 'pending']);
       expect(adapters.breachSource.getRequestedPrefixes()).toEqual([]);
     });
 
