@@ -1,11 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isOutOfDateInBrowser } from '../../src/domain/credential/passwords';
+import { LOCK_TIMEOUT_MS } from '../../src/domain/lock/lockTimeout';
 import type { Vault } from '../../src/domain/vault/vault';
 import { createVaultRepository } from '../../src/services/storage/vaultRepository';
 import { createFakeDevice, type FakeAdapters } from '../fakes/createFakeDevice';
 import { createNodeCryptoProvider } from '../fakes/nodeCryptoProvider';
 import { createSeededRandom } from '../fixtures/createSeededRandom';
-import { getVault, launchApp, restartApp, waitForMicrotasks, waitUntilIdle } from '../stores/testApp';
+import {
+  getVault,
+  launchApp,
+  leaveApp,
+  restartApp,
+  returnToApp,
+  waitForMicrotasks,
+  waitUntilIdle,
+} from '../stores/testApp';
 import { BREACHED_PASSWORD, FILE_BUILDERS, type ExportFile } from './exportFiles';
 import { createPasswordModel, listStoredPasswords } from './passwordModel';
 import type { Action, Sequence, Step } from './sequence';
@@ -129,13 +138,20 @@ async function restartAfterLoss(run: Run, lostRow: Step['lostRow']): Promise<voi
 /** Imports the original file, then runs `sequence`. Returns the violations of the first step that has any. */
 export async function runSequence(sequence: Sequence): Promise<string[]> {
   const app = await launchApp(createSeededDevice(sequence));
-  const run: Run = { app, model: createPasswordModel(), isBankOneAccount: true, importedFiles: [] };
+  const run: Run = {
+    app,
+    model: createPasswordModel(),
+    isBankOneAccount: true,
+    isImporting: false,
+    importedFiles: [],
+  };
   observeApp(run);
   await importFile(run, await FILE_BUILDERS.original());
   app.noticeStore.getState().clearNotices();
 
   for (const step of sequence.steps) {
     await runActions(run, step);
+    if (step.endsWithLock) await leaveApp(run.app, LOCK_TIMEOUT_MS).then(() => returnToApp(run.app));
     if (step.lostRow !== null) await restartAfterLoss(run, step.lostRow);
     else if (step.endsWithRestart) run.app = await restartApp(run.app);
     if (step.lostRow !== null || step.endsWithRestart) observeApp(run);

@@ -17,6 +17,8 @@ export interface Step {
   actions: Action[];
   /** The number of storage writes that complete before the storage fails; null for no failure. */
   writeLimit: number | null;
+  /** True when the user then leaves the app for long enough to lock it. */
+  endsWithLock: boolean;
   /** Together with a `writeLimit`, this is a kill in the middle of a save. */
   endsWithRestart: boolean;
   /** The index of the stored row that is lost before a restart, or `all`; null for no loss. */
@@ -38,7 +40,6 @@ const APP_ACTION_WEIGHTS: Record<AppActionName, number> = {
   keepStrong: 1,
   changeSettings: 1,
   recheck: 1,
-  lock: 1,
 };
 
 const CREDENTIAL_ACTION_WEIGHTS: Record<CredentialActionName, number> = {
@@ -84,6 +85,7 @@ const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
 const stepArbitrary: fc.Arbitrary<Step> = fc.record({
   actions: fc.array(actionArbitrary, { minLength: 1, maxLength: 3 }),
   writeLimit: fc.oneof({ weight: 4, arbitrary: fc.constant(null) }, { weight: 1, arbitrary: fc.nat(8) }),
+  endsWithLock: fc.nat(15).map((value) => value === 15),
   endsWithRestart: fc.nat(5).map((value) => value === 5),
   lostRow: fc.oneof(
     { weight: 30, arbitrary: fc.constant(null) },
@@ -92,7 +94,7 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
 });
 
 function buildPlainStep(action: Action): Step {
-  return { actions: [action], writeLimit: null, endsWithRestart: false, lostRow: null };
+  return { actions: [action], writeLimit: null, endsWithLock: false, endsWithRestart: false, lostRow: null };
 }
 
 /** On one account: an undoable action, a change that leaves its Undo on screen, then the undo. */

@@ -7,7 +7,7 @@ import type { QueueItem } from '../../src/domain/queue/buildQueue';
 import { changeCredentials, findCredential } from '../../src/domain/vault/vault';
 import { getVisibleNotice } from '../../src/stores/noticeStore';
 import type { ChangeResult } from '../../src/stores/vaultStore';
-import { chooseCsv, getVault, leaveApp, returnToApp, type TestApp } from '../stores/testApp';
+import { chooseCsv, getVault, type TestApp } from '../stores/testApp';
 import { BANK_DOMAIN, FILE_BUILDERS, type ExportFile } from './exportFiles';
 import { ANY_CREDENTIAL, listStoredPasswords, type PasswordModel } from './passwordModel';
 
@@ -17,6 +17,8 @@ export interface Run {
   model: PasswordModel;
   /** False once the user or a file has said that the addresses of the bank are not one account. */
   isBankOneAccount: boolean;
+  /** There is one Import screen, so imports do not overlap. */
+  isImporting: boolean;
   /** The files that were imported in the current step. */
   importedFiles: ExportFile[];
 }
@@ -64,8 +66,11 @@ export async function importFile(run: Run, file: ExportFile, choices: Partial<Im
 
 function createImportAction(getChoices: (variant: number) => Partial<ImportChoices>): AppAction {
   return async (run, variant) => {
+    if (run.isImporting) return;
+    run.isImporting = true;
     const buildFile = selectElement(Object.values(FILE_BUILDERS), variant);
     await importFile(run, await buildFile(run.app, variant), getChoices(variant));
+    run.isImporting = false;
   };
 }
 
@@ -115,11 +120,6 @@ export const APP_ACTIONS = {
     if (notice?.kind !== 'undoable') return;
     model.grantPermission('changePassword', ANY_CREDENTIAL);
     await app.noticeStore.getState().undoNotice(notice);
-  },
-
-  async lock({ app }) {
-    await leaveApp(app, 60_000);
-    await returnToApp(app);
   },
 } satisfies Record<string, AppAction>;
 
