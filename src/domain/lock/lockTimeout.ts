@@ -1,4 +1,4 @@
-const LOCK_TIMEOUT_MS = 60_000;
+export const LOCK_TIMEOUT_MS = 60_000;
 
 export interface ClockReading {
   time: number;
