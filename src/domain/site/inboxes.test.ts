@@ -73,9 +73,16 @@ describe('isCustomEmailDomain', () => {
   it.each(['www.green.example', 'green.example:2083', 'mail.green.example', 'login.state.edu'])(
     'accepts %s',
     (url) => {
-      expect(index.isCustomEmailDomain(buildAddress(url))).toBe(true);
+      expect(index.isCustomEmailDomain({ ...buildAddress(url), username: 'sam' })).toBe(true);
     },
   );
+
+  it.each([
+    ['timesheets.green.example', 'Sam@green.example', true],
+    ['library.state.edu', 'sam@state.edu', false],
+  ])('returns for %s with the username %s %s', (url, username, expected) => {
+    expect(index.isCustomEmailDomain({ ...buildAddress(url), username })).toBe(expected);
+  });
 
   it.each([
     'library.state.edu',
@@ -86,6 +93,6 @@ describe('isCustomEmailDomain', () => {
     'mailinator.com',
     'androidapp://green.example',
   ])('rejects %s', (url) => {
-    expect(index.isCustomEmailDomain(buildAddress(url))).toBe(false);
+    expect(index.isCustomEmailDomain({ ...buildAddress(url), username: 'sam' })).toBe(false);
   });
 });

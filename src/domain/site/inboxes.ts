@@ -21,8 +21,8 @@ export interface InboxIndex {
    * no inbox. `login.username` must be one of the indexed usernames.
    */
   countResettableLogins(login: Login): number;
-  /** Returns whether `address` is the home, webmail or sign-in host of a username's custom email domain. */
-  isCustomEmailDomain(address: SiteAddress): boolean;
+  /** Returns whether `login` is at the home, webmail, sign-in or a staff system of a username's custom email domain. */
+  isCustomEmailDomain(login: Login): boolean;
 }
 
 interface Mailbox {
@@ -36,6 +36,7 @@ const MAX_ADDRESS_LENGTH = 254;
 const PROVIDER_DOMAINS = createWordSet(...Object.values(MAIL_DOMAINS));
 const WEBMAIL_LABELS = createWordSet(...WEBMAIL_WORDS);
 const ACCOUNT_LABELS = createWordSet(...WEBMAIL_WORDS, ...SIGN_IN_WORDS, ...WORK_WORDS);
+const UNIVERSITY_PATTERN = /\.(?:edu|(?:edu|ac)\.[a-z]{2})$/;
 const GMAIL_DOMAINS = createWordSet('gmail.com googlemail.com');
 /** The three domains deliver to one mailbox. */
 const ICLOUD_DOMAINS = createWordSet('icloud.com me.com mac.com');
@@ -87,13 +88,16 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
       return mailbox.domain === '' ? useCount : Math.max(useCount - 1, 0);
     },
 
-    isCustomEmailDomain(address) {
-      if (customDomains.size === 0 || isAppAddress(address)) return false;
-      const hostName = removePort(address.host);
-      return (
-        customDomains.has(hostName) ||
-        (ACCOUNT_LABELS.has(getFirstLabel(hostName)) && customDomains.has(getParentDomain(hostName)))
-      );
+    isCustomEmailDomain(login) {
+      if (customDomains.size === 0 || isAppAddress(login)) return false;
+      const hostName = removePort(login.host);
+      if (customDomains.has(hostName)) return true;
+      const parentDomain = getParentDomain(hostName);
+      if (!customDomains.has(parentDomain)) return false;
+      // Staff sign in with their work address. A university has many more systems, and few of them are key.
+      const isStaffSystem =
+        login.username.toLowerCase().endsWith(`@${parentDomain}`) && !UNIVERSITY_PATTERN.test(hostName);
+      return isStaffSystem || ACCOUNT_LABELS.has(getFirstLabel(hostName));
     },
   };
 }

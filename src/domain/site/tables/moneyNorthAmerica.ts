@@ -104,7 +104,7 @@ export const NORTH_AMERICAN_MONEY_SERVICES: readonly ServiceRow[] = [
   ['Optum Bank', 'optumbank.com'],
   ['HSA Bank', 'hsabank.com'],
   ['Carta', 'carta.com'],
-  ['Intuit', 'intuit.com turbotax.com mint.com', 'intuit'],
+  ['Intuit', 'intuit.com intuit.ca turbotax.com turbotax.ca turboimpot.ca mint.com', 'intuit'],
   ['H&R Block', 'hrblock.com'],
   ['TaxAct', 'taxact.com'],
   ['FreeTaxUSA', 'freetaxusa.com'],

@@ -62,6 +62,7 @@ export const GOVERNMENT_DOMAINS: readonly string[] = [
   'interno.it poliziadistato.it istruzione.it giustizia.it pagopa.it notifichedigitali.it ioapp.it',
   'infocamere.it registroimprese.it torinofacile.it ilportaledeltrasporto.it urbi.it',
   // Netherlands
+  'bigregister.nl',
   'amsterdam.nl rotterdam.nl denhaag.nl utrecht.nl eindhoven.nl groningen.nl tilburg.nl almere.nl breda.nl',
   'nijmegen.nl apeldoorn.nl arnhem.nl haarlem.nl haarlemmermeer.nl amersfoort.nl zaanstad.nl enschede.nl',
   's-hertogenbosch.nl zwolle.nl zoetermeer.nl leiden.nl leeuwarden.nl ede.nl maastricht.nl dordrecht.nl',

@@ -19,6 +19,7 @@ export const HEALTH_DOMAINS: readonly string[] = [
   'spirehealthcare.com hcahealthcare.co.uk wpa.org.uk simplyhealth.co.uk benenden.co.uk westfieldhealth.com',
   'medicash.org healthshield.co.uk the-exeter.com medichecks.com thriva.co',
   // Canada
+  'healthmyself.net pomelohealth.io avaconnect.ca',
   'toh.ca sunnybrook.ca uhn.ca sickkids.ca albertahealthservices.ca nshealth.ca yourhealthns.ca',
   'sharedhealthmb.ca myehealth.ca medavie.ca gms.ca ssq.ca gsceverywhere.ca otip.com janeapp.com',
   'inputhealth.com myhealthaccess.ca pomelo.health cognisantmd.com bonjour-sante.ca biron.com dialogue.co',

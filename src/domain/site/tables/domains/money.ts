@@ -2,6 +2,10 @@
 export const MONEY_DOMAINS: readonly string[] = [
   // Only banks can register a name under these domains.
   'bank creditunion bank.in b.br',
+  // Meal and benefit cards, and the cards of shops
+  'edenred.com edenred.es edenred.fr myedenred.fr edenred.it edenred.de ticket.com.br pluxee.fr',
+  'pluxee.es pluxee.it pluxee.de pluxee.in pluxee.com.br pluxee.app swile.co bimpli.com alelo.com.br',
+  'meualelo.com.br vr.com.br coverflex.com cobee.io',
   // United States
   'netteller.com onlinebank.com myvirtualbranch.com ibanking-services.com ezcardinfo.com',
   'mycardstatement.com dxonline.pscu.com myloancare.com loanadministration.com yourmortgageonline.com',

@@ -30,6 +30,7 @@ export const WORK_DOMAINS: readonly string[] = [
   // Italy
   'hrzucchetti.it zucchetti.com inaz.it teamsystemhr.com dipendentincloud.it jethr.com fluida.io',
   // Netherlands
+  'ioservice.net',
   'afas.online raet.com youforce.biz visma.net employes.nl buddee.nl exactonline.nl',
   // Brazil
   'totvscloud.com.br cloudtotvs.com.br lugardegente.com.br solides.com.br tangerino.com.br ahgora.com.br',
