@@ -16,6 +16,11 @@ export function listStoredPasswords({ password, pendingPassword, history }: Cred
   ];
 }
 
+function listNewPasswords({ pendingPassword, history }: Credential): (string | undefined)[] {
+  const unresolvedEntries = history.filter(({ kind }) => kind === 'candidate' || kind === 'shown');
+  return [pendingPassword?.value, ...unresolvedEntries.map((entry) => entry.password)];
+}
+
 function findInconsistency(credential: Credential, credentials: readonly Credential[]): string | undefined {
   const { id, password, pendingPassword, history, savedLogins } = credential;
   const passwords = [password, ...history.map((entry) => entry.password)];
@@ -60,7 +65,8 @@ export function createPasswordModel() {
   function checkCurrentPassword(previous: Credential, current: Credential): void {
     if (previous.password === current.password || !isOnlyOnPhone(previous.password)) return;
     // An export with a password of the refresh in progress completes that refresh.
-    const isCompletion = localPasswords.has(current.password) && current.status.kind === 'done';
+    const isCompletion =
+      listNewPasswords(previous).includes(current.password) && current.status.kind === 'done';
     if (!isCompletion && !isPermitted('changePassword', previous)) {
       violations.push(`Invariant 2: ${previous.password} was replaced without the user's choice`);
     }

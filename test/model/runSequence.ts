@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { listUnconfirmedMatches } from '../../src/domain/credential/accountMatches';
 import { isOutOfDateInBrowser } from '../../src/domain/credential/passwords';
 import { LOCK_TIMEOUT_MS } from '../../src/domain/lock/lockTimeout';
 import type { Vault } from '../../src/domain/vault/vault';
@@ -79,10 +80,13 @@ function checkOutdatedExport({ app, model }: Run, { browser }: ExportFile): void
   }
 }
 
-/** Invariant 4, for a user who answers "Is this one account?" truthfully. */
+/** Invariant 4, for a user who answers "Is this one account?" truthfully. No password shows before the answer. */
 function checkOfferedPasswords({ app, model, isBankOneAccount }: Run): void {
-  const offeredPasswords = getVault(app)
-    .credentials.filter(isBank)
+  const { credentials } = getVault(app);
+  const offeredPasswords = credentials
+    .filter(
+      (credential) => isBank(credential) && listUnconfirmedMatches(credentials, credential).length === 0,
+    )
     .flatMap(({ pendingPassword }) => pendingPassword?.value ?? []);
   if (isBankOneAccount && new Set(offeredPasswords).size > 1) {
     model.reportViolation(`Invariant 4: the bank has ${offeredPasswords.join(' and ')} on offer`);

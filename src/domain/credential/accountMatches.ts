@@ -2,7 +2,6 @@ import { parse } from 'tldts';
 import { getSharedSignInId } from '../site/catalogue';
 import { parseSite } from '../site/site';
 import type { Credential, LoginFields } from './credential';
-import { isCandidate } from './passwords';
 import { getLoginFields } from './savedLogins';
 
 /** Package name parts that do not identify a site, although a domain has the same label. */
@@ -93,6 +92,5 @@ export function listUnconfirmedMatches(
   credentials: readonly Credential[],
   credential: Credential,
 ): Credential[] {
-  if (credential.isAccountConfirmed || isCandidate(credential.pendingPassword)) return [];
-  return findAccountMatches(credentials, credential);
+  return credential.isAccountConfirmed ? [] : findAccountMatches(credentials, credential);
 }
