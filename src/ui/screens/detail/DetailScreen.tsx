@@ -5,6 +5,7 @@ import { CredentialHeading } from '../../features/CredentialHeading';
 import { getStatusLabel } from '../../features/credentialLabels';
 import { StackHeader } from '../../features/Headers';
 import { Screen, ScrollContent } from '../../features/Screen';
+import { shortenHost } from '../../features/shortNames';
 import { useQueueItem } from '../../hooks/useStores';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ActionsCard } from './ActionsCard';
@@ -45,7 +46,7 @@ export function DetailScreen({ route }: StackScreenProps<'Detail'>): ReactElemen
       <ScrollContent>
         <CredentialHeading
           item={item}
-          subtitle={`${getStatusLabel(item)} · ${item.login.host || 'no website'}`}
+          subtitle={`${getStatusLabel(item)} · ${shortenHost(item.login.host) || 'no website'}`}
         />
         <StatusCallout item={item} />
         <FieldsCard item={item} />
