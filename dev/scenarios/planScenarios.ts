@@ -99,7 +99,7 @@ function buildOfflineSummaryScenario(
     configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
     async runSteps(driver) {
       await importRows(driver, rows);
-      await driver.pressButton('See your plan so far');
+      await driver.pressButton('See your plan');
     },
     expectedText,
   };

@@ -12,7 +12,6 @@ import { DisplayName } from '../../features/DisplayName';
 import { FINDING_APPEARANCE } from '../../features/findingAppearance';
 import { isHostName } from '../../features/shortNames';
 import { SiteIcon } from '../../features/SiteIcon';
-
 import { SPACING } from '../../theme/tokens';
 
 const ICON_SIZE = 40;

@@ -67,7 +67,7 @@ describe('after a complete audit', () => {
 describe('after an offline audit', () => {
   async function openProvisionalSummary() {
     const adapters = await runFirstAudit(ROWS, { isOnline: false });
-    await pressButton('See your plan so far');
+    await pressButton('See your plan');
     return adapters;
   }
 

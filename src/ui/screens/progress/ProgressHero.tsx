@@ -8,13 +8,13 @@ import { Card } from '../../components/Card';
 import { CountTile } from '../../components/CountTile';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { CompletionRing } from './CompletionRing';
 import { formatCount, formatNumber } from '../../formatCount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useUndoOffer } from '../../hooks/useUndoOffer';
 import { SPACING } from '../../theme/tokens';
+import { CompletionRing } from './CompletionRing';
 import { Confetti } from './Confetti';
 import { describeKeptBreached, describeProgress, isAllClear } from './progressMessages';
 
