@@ -73,12 +73,7 @@ function StoppedBanner({ phase }: { phase: StoppedPhase }): ReactElement {
       message={CAUSES[phase]}
       onPress={() => navigation.navigate('Audit')}
     >
-      <Button
-        label="Retry"
-        accessibilityLabel="Retry breach check"
-        variant="raised"
-        onPress={() => void retryAudit()}
-      />
+      <Button label="Retry breach check" variant="raised" onPress={() => void retryAudit()} />
     </Banner>
   );
 }
