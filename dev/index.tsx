@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import type { Adapters } from '../src/ports';
+import { emulateFontScale } from './emulateFontScale';
 import { renderPreviewPanel } from './previewPanel';
 import { runScenario } from './scenarios/runScenario';
 import { SCENARIOS } from './scenarios/scenarios';
@@ -14,5 +15,6 @@ const parameters = new URLSearchParams(location.search);
 const scenario = SCENARIOS[parameters.get('scenario') ?? ''];
 
 renderPreviewPanel(Object.keys(SCENARIOS));
+if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
 if (scenario) void runScenario(scenario, mountApp, { isClockPaused: parameters.has('paused') });
 else mountApp(createPreviewAdapters());

@@ -3,8 +3,8 @@ import { expect, type Page } from '@playwright/test';
 /** Longer than the slowest transition, so that what is measured or captured has stopped moving. */
 const ANIMATION_TIMEOUT_MS = 450;
 
-export async function openScenario(page: Page, name: string) {
-  await page.goto(`/?scenario=${name}&paused`);
+export async function openScenario(page: Page, name: string, fontScale?: string) {
+  await page.goto(`/?scenario=${name}&paused${fontScale ? `&fontScale=${fontScale}` : ''}`);
   await page.addStyleTag({ content: '#preview-panel { display: none }' });
   await expect(page.locator('html')).toHaveAttribute('data-scenario', /./, { timeout: 90_000 });
   expect(await page.locator('html').getAttribute('data-scenario')).toBe('ready');

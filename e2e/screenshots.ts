@@ -4,6 +4,7 @@ import { SCENARIOS } from '../dev/scenarios/scenarios';
 import { openScenario, switchToDarkTheme } from './openScenario';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+const FONT_SCALE = process.env.SCREENSHOT_FONT_SCALE;
 
 const PHONES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -15,7 +16,7 @@ for (const name of Object.keys(SCENARIOS)) {
     test(`${name} at ${viewport.width}`, async ({ page, context }) => {
       await page.setViewportSize(viewport);
       await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await openScenario(page, name);
+      await openScenario(page, name, FONT_SCALE);
 
       const filePrefix = path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}`);
       await page.screenshot({ path: `${filePrefix}-light.png` });
