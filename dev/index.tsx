@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import type { Adapters } from '../src/ports';
 import { emulateFontScale } from './emulateFontScale';
+import { LayoutObserver } from './layoutObserver';
 import { renderPreviewPanel } from './previewPanel';
 import { runScenario } from './scenarios/runScenario';
 import { SCENARIOS } from './scenarios/scenarios';
@@ -10,6 +11,8 @@ import { createPreviewAdapters } from './standIns/createPreviewAdapters';
 function mountApp(adapters: Adapters): void {
   registerRootComponent(() => <App adapters={adapters} />);
 }
+
+window.ResizeObserver = LayoutObserver;
 
 const parameters = new URLSearchParams(location.search);
 const scenario = SCENARIOS[parameters.get('scenario') ?? ''];

@@ -1,11 +1,11 @@
 import { isChecked } from '../credential/credential';
+import type { Plan, Stage } from '../plan/buildPlan';
 import {
   getStageProgress,
   findStartTarget,
   type RefreshTarget,
   type StageProgress,
 } from '../plan/planNavigation';
-import type { Plan, Stage } from '../plan/buildPlan';
 import type { QueueItem } from './buildQueue';
 
 export interface StagePhase {

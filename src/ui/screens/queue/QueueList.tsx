@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { hasLocalPassword, isRefreshUnfinished } from '../../../domain/credential/passwords';
@@ -12,6 +12,9 @@ import { QueueRow, type RowAction } from './QueueRow';
 import { useItemActions } from './useItemActions';
 
 const ROW_TRANSITION = LinearTransition.duration(MOTION_MS.standard);
+
+/** Covers the save of a deletion, the deferred render and the transition. */
+const TRANSITION_WINDOW_MS = 1_000;
 
 interface Props {
   items: readonly QueueItem[];
@@ -38,6 +41,24 @@ export function QueueList({
   const navigation = useNavigation();
   const { skipItems, deleteItems } = useItemActions();
   const [itemToDelete, setItemToDelete] = useState<QueueItem | null>(null);
+  // The transition is attached only around a deletion. While attached, it measures every mounted row on each
+  // render of the list, which blocks scrolling, a search and select mode.
+  const [deletedItem, setDeletedItem] = useState<QueueItem | null>(null);
+
+  useEffect(() => {
+    if (deletedItem === null) return undefined;
+    const timer = setTimeout(() => setDeletedItem(null), TRANSITION_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, [deletedItem]);
+
+  const deleteRow = useCallback(
+    (item: QueueItem) => {
+      setItemToDelete(null);
+      setDeletedItem(item);
+      void deleteItems([item]);
+    },
+    [deleteItems],
+  );
 
   const handleRowAction = useCallback(
     (action: RowAction, item: QueueItem) => {
@@ -52,10 +73,10 @@ export function QueueList({
         case 'skip':
           return void skipItems([item]);
         case 'delete':
-          return hasLocalPassword(credential) ? setItemToDelete(item) : void deleteItems([item]);
+          return hasLocalPassword(credential) ? setItemToDelete(item) : deleteRow(item);
       }
     },
-    [deleteItems, listIds, navigation, onToggle, skipItems],
+    [deleteRow, listIds, navigation, onToggle, skipItems],
   );
 
   return (
@@ -80,7 +101,7 @@ export function QueueList({
           </Column>
         }
         ListEmptyComponent={emptyMessage}
-        itemLayoutAnimation={ROW_TRANSITION}
+        itemLayoutAnimation={deletedItem ? ROW_TRANSITION : undefined}
         keyboardDismissMode="on-drag"
         initialNumToRender={8}
         windowSize={5}
@@ -88,10 +109,7 @@ export function QueueList({
       {itemToDelete && (
         <DeleteCredentialsSheet
           items={[itemToDelete]}
-          onConfirm={() => {
-            setItemToDelete(null);
-            void deleteItems([itemToDelete]);
-          }}
+          onConfirm={() => deleteRow(itemToDelete)}
           onCancel={() => setItemToDelete(null)}
         />
       )}
