@@ -47,6 +47,8 @@ describe('inferCategory', () => {
 
   it.each([
     'foodbank.org',
+    'foodgrainsbank.ca',
+    'bank-top-farm-cottages.co.uk',
     'gartenbank-shop.de',
     'banque-images-bretagne.fr',
     'tipps-bank-forum.de',

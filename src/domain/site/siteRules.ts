@@ -25,6 +25,8 @@ const LOCAL_IPV4_PATTERN =
   /^(?:(?:0|10|127)\.\d+|192\.168|169\.254|172\.(?:1[6-9]|2\d|3[01])|100\.(?:6[4-9]|[7-9]\d|1[01]\d|12[0-7]))\.\d+\.\d+$/;
 /** Loopback, unique local and link-local ranges. */
 const LOCAL_IPV6_PATTERN = /^\[(?:::1\]|f[cd][\da-f]{2}:|fe[89ab][\da-f]:)/;
+/** In a longer name, such as `bank-top-farm-cottages`, "bank" is usually part of a place. */
+const MAX_BANK_NAME_WORD_COUNT = 3;
 
 const matchSubdomainWord = createWordMatcher(SUBDOMAIN_RULES);
 const matchNameWord = createWordMatcher(NAME_RULES);
@@ -86,9 +88,10 @@ function matchName({ name, suffix }: HostParts): SiteCategory | undefined {
     ? (matchNameWord(name.slice(0, name.indexOf('-')), suffix) ??
       matchNameWord(name.slice(name.lastIndexOf('-') + 1), suffix))
     : matchNameWord(name, suffix);
-  return category === 'money' && NON_FINANCIAL_BANK_PATTERN.test(name.replaceAll('-', ''))
-    ? undefined
-    : category;
+  if (category !== 'money') return category;
+  const words = name.split('-');
+  const isPhrase = words.length > MAX_BANK_NAME_WORD_COUNT && words.includes('bank');
+  return isPhrase || NON_FINANCIAL_BANK_PATTERN.test(words.join('')) ? undefined : category;
 }
 
 function getFirstPathSegment(url: string): string {
