@@ -7,6 +7,7 @@ import type { Driver, Scenario } from './scenario';
 import {
   addAppLogin,
   addLongNames,
+  changeCredential,
   changeGeneratorSettings,
   changeItems,
   changeSavedLogin,
@@ -87,7 +88,11 @@ function buildOwnPasswordScenario(
   return buildInboxScenario(openCredential, ['Other options', 'Use my own'], expectedText, runSteps);
 }
 
-const copyAndMark = buildInboxScenario(copyNewPassword, ['Mark as Updated'], 'Undo');
+/** A second key account follows the inbox, so that the stage does not end. */
+const copyAndMark: Scenario = {
+  ...buildInboxScenario(copyNewPassword, ['Mark as Updated'], 'Change it on Northbank'),
+  buildVault: (vault) => changeCredential(vault, 'Northbank', { importanceOverride: 'key' }),
+};
 
 export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-new': buildOpenedScenario(INBOX_NAME, 'Copy & Open site'),

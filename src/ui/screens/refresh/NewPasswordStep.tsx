@@ -8,6 +8,7 @@ import { Link } from '../../components/Link';
 import { PasswordText } from '../../components/PasswordText';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStores } from '../../hooks/useStores';
 import { describePolicy } from './refreshMessages';
 import { StepCard } from './StepCard';
@@ -22,6 +23,7 @@ interface Props {
 export function NewPasswordStep({ flow, newPassword, onOpenOptions }: Props): ReactElement {
   const navigation = useNavigation();
   const { refreshActions } = useStores();
+  const isNarrow = useIsNarrowLayout();
   const { credential, service } = flow.item;
   const { value, isCopied } = newPassword;
   const isOwn = newPassword.kind === 'entered';
@@ -74,7 +76,7 @@ export function NewPasswordStep({ flow, newPassword, onOpenOptions }: Props): Re
             <Button
               label="Regenerate"
               variant="neutral"
-              icon="refresh"
+              icon={isNarrow ? undefined : 'refresh'}
               isFlexible
               isRepeatable
               onPress={() => void refreshActions.regeneratePassword(credential.id)}
@@ -82,7 +84,7 @@ export function NewPasswordStep({ flow, newPassword, onOpenOptions }: Props): Re
             <Button
               label="Other options"
               variant="neutral"
-              icon="options"
+              icon={isNarrow ? undefined : 'options'}
               isFlexible
               onPress={onOpenOptions}
             />
