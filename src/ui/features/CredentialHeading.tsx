@@ -4,8 +4,10 @@ import type { QueueItem } from '../../domain/queue/buildQueue';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
 import { SPACING } from '../theme/tokens';
-import { isHostName, shortenHost } from './shortNames';
+import { isHostName, shortenHostTo } from './shortNames';
 import { SiteIcon } from './SiteIcon';
+
+const TITLE_LINE_LENGTH = 20;
 
 interface Props {
   item: QueueItem;
@@ -27,7 +29,7 @@ export function CredentialHeading({ item, overline, subtitle }: Props): ReactEle
           </Text>
         )}
         <Text role="heading" variant="title" numberOfLines={isHost ? undefined : 3}>
-          {isHost ? shortenHost(item.displayName) : item.displayName}
+          {isHost ? shortenHostTo(item.displayName, TITLE_LINE_LENGTH) : item.displayName}
         </Text>
         <Text variant="footnote" color="textMuted" numberOfLines={3}>
           {subtitle}
