@@ -6,7 +6,7 @@ import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCardSegment, type ListPosition } from '../../components/Card';
 import { Checkbox } from '../../components/ChoiceRows';
 import { Touchable } from '../../components/Touchable';
-import { SiteIcon } from '../../features/SiteIcon';
+import { SITE_ICON_SIZE, SiteIcon } from '../../features/SiteIcon';
 import { useColors } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { RowContent } from './RowContent';
@@ -85,12 +85,15 @@ function SwipeableRow({ item, onAction }: Pick<Props, 'item' | 'onAction'>): Rea
         }
         testID="queue-row"
         onPress={() => runAction('open')}
-        style={[styles.row, { backgroundColor: colors.card }]}
+        style={[styles.row, styles.rowWithIcon, { backgroundColor: colors.card }]}
         pressedStyle={{ backgroundColor: colors.inset }}
       >
-        <SiteIcon item={item} />
         <RowContent item={item} />
       </Touchable>
+      {/* Outside the control, so that a monogram is not part of the control's visible text. */}
+      <View style={styles.icon}>
+        <SiteIcon item={item} />
+      </View>
     </Swipeable>
   );
 }
@@ -123,6 +126,18 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
+  },
+  rowWithIcon: {
+    paddingLeft: SPACING.lg + SITE_ICON_SIZE + SPACING.md,
+    minHeight: SITE_ICON_SIZE + 2 * SPACING.md,
+  },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: SPACING.lg,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   actions: { flexDirection: 'row' },
 });

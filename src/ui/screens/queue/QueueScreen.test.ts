@@ -30,7 +30,7 @@ describe('rows', () => {
     await launchApp([buildLogin('Northbank', { password: 'password1', breachCount: 52_300_000 })]);
 
     expect(getQueueRow('Northbank')).toHaveAccessibleName(
-      'Northbank, To do, sam.k, Breached ×52M, Weak, Short, No special',
+      'Northbank, Breached ×52M, sam.k, To do, Weak, Short, No special',
     );
   });
 

@@ -19,21 +19,29 @@ const NAME_CHARACTER_WIDTH = 8.8;
 const BADGE_CHARACTER_WIDTH = 6.5;
 const BADGE_SPACING = 3 * SPACING.sm;
 
-/** With less room than this for a line's text, its badge or status wraps below it. */
+/** With less room than this for a line's text, its badge or status gets a line of its own. */
 const MIN_TEXT_WIDTH = 80;
 const MIN_WIDTH_WITH_ADDRESS_COUNT = 150;
 
 interface LineProps {
   trailing: ReactNode;
   minWidth?: number;
+  /** Puts `trailing` first in the reading order, so that both layouts of a row match its label. */
+  isTrailingFirst: boolean;
 }
 
-function Line({ trailing, minWidth = MIN_TEXT_WIDTH, children }: PropsWithChildren<LineProps>): ReactElement {
+function Line({
+  trailing,
+  minWidth = MIN_TEXT_WIDTH,
+  isTrailingFirst,
+  children,
+}: PropsWithChildren<LineProps>): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Row isWrapping style={styles.line}>
+    <Row isWrapping style={[styles.line, isTrailingFirst && styles.reversedLine]}>
+      {isTrailingFirst && trailing}
       <View style={[styles.lineText, { flexBasis: minWidth * fontScale }]}>{children}</View>
-      {trailing}
+      {!isTrailingFirst && trailing}
     </Row>
   );
 }
@@ -83,6 +91,7 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
       </Row>
       <Line
         trailing={isBadgeBesideName ? status : badge}
+        isTrailingFirst={!isBadgeBesideName}
         minWidth={addressCountLabel === null ? MIN_TEXT_WIDTH : MIN_WIDTH_WITH_ADDRESS_COUNT}
       >
         <Text variant="footnote" color="textMuted" numberOfLines={1}>
@@ -94,7 +103,7 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
           </Text>
         )}
       </Line>
-      <Line trailing={!isBadgeBesideName && status}>
+      <Line trailing={!isBadgeBesideName && status} isTrailingFirst>
         {otherFindings.length > 0 && <FindingText findings={otherFindings} />}
       </Line>
       {note !== null && <Text variant="footnoteStrong">{note}</Text>}
@@ -105,6 +114,7 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: 1 },
   line: { rowGap: 0 },
+  reversedLine: { flexDirection: 'row-reverse' },
   lineText: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
   addressCount: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -18,13 +18,16 @@ export function getRowNote({ credential, reopeningRisks }: QueueItem): string | 
   return reopeningRisks.includes('reused') ? 'Back because another login uses it' : null;
 }
 
+/** Has the order of the row's visible text, so that voice control can match it. */
 export function getRowAccessibilityLabel(item: QueueItem): string {
+  const [badgeLabel = null, ...otherFindingLabels] = listBadges(item).map(({ label }) => label);
   return [
     item.displayName,
-    getStatusLabel(item),
+    badgeLabel,
     getUsernameLabel(item.login),
     getAddressCountLabel(item),
-    ...listBadges(item).map(({ label }) => label),
+    getStatusLabel(item),
+    ...otherFindingLabels,
     getRowNote(item),
   ]
     .filter((label) => label !== null)
