@@ -74,5 +74,5 @@ test('a swipe exposes Skip without opening the row', async ({ page }) => {
   await page.mouse.up();
   await getButton(page, 'Skip').click();
 
-  await expect(row).toHaveAccessibleName(/, Skipped, /);
+  await expect(row).toHaveAccessibleName(/, Skipped\b/);
 });

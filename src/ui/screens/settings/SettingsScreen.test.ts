@@ -43,7 +43,7 @@ describe('Re-run breach check', () => {
     await pressButton(/^Re-run breach check/);
     await selectTab('Queue');
 
-    expect(getQueueRow('Railway')).toHaveAccessibleName(/^Railway, To do, sam.k, Breached ×4/);
+    expect(getQueueRow('Railway')).toHaveAccessibleName(/^Railway, Breached ×4, sam.k, To do/);
   });
 
   it('says that the device is offline', async () => {
