@@ -27,7 +27,7 @@ export function CountTile({ value, valueColor, label, variant = 'card', onPress 
   const { background, labelColor } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={`${label}: ${value}`}
+      aria-label={`${value} ${label}`}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: useColors()[background], flexBasis: TILE_WIDTH * fontScale }]}
     >

@@ -57,13 +57,16 @@ function MilestoneCard({ stage, onPress }: { stage: Stage; onPress: () => void }
         </Text>
       </Column>
       {summary.totalCount > 0 && (
-        <Touchable aria-label="See these accounts" onPress={onPress} style={styles.accounts}>
+        <Touchable onPress={onPress} style={styles.accounts}>
           <SiteIconRow
             items={listStageSteps(plan, stage).map(({ item }) => item)}
             maxCount={6}
             size={36}
             isCentered
           />
+          <Text variant="footnoteStrong" color="heroHighlight" isCentered>
+            See these accounts
+          </Text>
         </Touchable>
       )}
     </Card>
@@ -113,5 +116,5 @@ export function MilestoneScreen({ navigation, route }: StackScreenProps<'Milesto
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
   spaciousCard: { marginTop: SPACING.sm, paddingVertical: SPACING.xl, gap: SPACING.lg },
-  accounts: { alignSelf: 'stretch' },
+  accounts: { alignSelf: 'stretch', gap: SPACING.sm },
 });

@@ -38,7 +38,6 @@ export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLine
   return (
     <Touchable
       testID="plan-row"
-      aria-label={[item.displayName, ...detailLines, badge?.label ?? 'Done'].join(', ')}
       onPress={() => navigation.navigate(isDone ? 'Detail' : 'Refresh', { credentialId })}
       style={styles.row}
     >

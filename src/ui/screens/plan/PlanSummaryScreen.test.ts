@@ -28,9 +28,9 @@ describe('after a complete audit', () => {
   });
 
   it.each([
-    ['Breached: 1', ['Chase']],
-    ['Reused: 2', ['Allotment', 'Etsy']],
-    ['Weak: 3', ['Allotment', 'Chase', 'Etsy']],
+    ['1 Breached', ['Chase']],
+    ['2 Reused', ['Allotment', 'Etsy']],
+    ['3 Weak', ['Allotment', 'Chase', 'Etsy']],
     [/^1 is already strong/, ['Strava']],
   ])('opens the list behind %s', async (buttonName, expectedNames) => {
     await runFirstAudit(ROWS);
@@ -81,7 +81,7 @@ describe('after an offline audit', () => {
   it('shows the breached count as unknown', async () => {
     await openProvisionalSummary();
 
-    expect(getButton('Breached: ?')).toBeOnTheScreen();
+    expect(getButton('? Breached')).toBeOnTheScreen();
   });
 
   it('shows the results of a retry', async () => {
@@ -90,7 +90,7 @@ describe('after an offline audit', () => {
 
     await pressButton('Retry breach check');
 
-    expect(getButton('Breached: 1')).toBeOnTheScreen();
+    expect(getButton('1 Breached')).toBeOnTheScreen();
     expect(getButton(/^1 is already strong/)).toBeOnTheScreen();
   });
 });

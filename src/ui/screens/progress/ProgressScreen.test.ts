@@ -74,12 +74,12 @@ describe('the counts', () => {
   });
 
   it.each([
-    ['Refreshed: 1', ['Google']],
-    ['Kept: 1', ['PayPal']],
-    ['Set aside: 1', ['Etsy']],
-    ['Skipped: 1', ['Netflix']],
-    ['Breached: 2', ['Chase', 'Netflix']],
-    ['Short: 1', ['Netflix']],
+    ['1 Refreshed', ['Google']],
+    ['1 Kept', ['PayPal']],
+    ['1 Set aside', ['Etsy']],
+    ['1 Skipped', ['Netflix']],
+    ['2 Breached', ['Chase', 'Netflix']],
+    ['1 Short', ['Netflix']],
     [/^1 kept password is still breached/, ['PayPal']],
   ])('open the list behind %s', async (buttonName, expectedNames) => {
     await launchProgress(CREDENTIALS);
