@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { createAdapters, launchApp, launchEmptyApp, remountApp, renderApp } from '../test/app/renderApp';
-import { BANK } from '../test/app/sampleLogins';
+import { BANK } from '../test/app/sampleCredentials';
 import { getButton, getHeading, getQueueRow, listQueueNames } from '../test/app/screenQueries';
 import {
   advanceClock,

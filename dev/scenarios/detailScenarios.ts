@@ -62,11 +62,11 @@ const typeText =
     driver.typeText(label, text);
 
 /** A done row opens Detail directly, and any other by way of Refresh. */
-const openDoneLogin =
+const openDoneCredential =
   (name: string): Step =>
   (driver) =>
     openCredential(driver, name);
-const openTodoLogin =
+const openTodoCredential =
   (name: string): Step =>
   (driver) =>
     openDetail(driver, name);
@@ -86,7 +86,7 @@ function buildScenario(
 }
 
 function buildBankScenario(steps: readonly Step[], expectedText: Scenario['expectedText']): Scenario {
-  return buildScenario(getSampleVault, [openTodoLogin('Northbank'), ...steps], expectedText);
+  return buildScenario(getSampleVault, [openTodoCredential('Northbank'), ...steps], expectedText);
 }
 
 const refreshBank = (vault: Vault): Vault => refreshNamedCredentials(vault, ['Northbank']);
@@ -94,7 +94,7 @@ const refreshBank = (vault: Vault): Vault => refreshNamedCredentials(vault, ['No
 const addHistory = (vault: Vault): Vault =>
   changeCredential(vault, 'Northbank', { pendingPassword: COPIED_PASSWORD, history: HISTORY });
 
-function closeLogin(vault: Vault, name: string, outcome: 'kept' | 'otherSignIn'): Vault {
+function closeCredentialByName(vault: Vault, name: string, outcome: 'kept' | 'otherSignIn'): Vault {
   return changeCredential(vault, name, { status: { kind: 'done', outcome, acceptedRisks: [] } });
 }
 
@@ -128,8 +128,8 @@ function combineStreamly(vault: Vault): Vault {
   return changeSavedLogin(combinedVault, 'Streamly', { browserPassword });
 }
 
-const EDIT_SECOND_LOGIN_STEPS = [openDoneLogin('Streamly'), pressButton('signin.streamly.example')];
-const OPEN_HISTORY_STEPS = [openTodoLogin('Northbank'), pressButton('Password history')];
+const EDIT_SECOND_LOGIN_STEPS = [openDoneCredential('Streamly'), pressButton('signin.streamly.example')];
+const OPEN_HISTORY_STEPS = [openTodoCredential('Northbank'), pressButton('Password history')];
 
 export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'detail-masked': buildBankScenario([], '••••••••'),
@@ -137,22 +137,22 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   'detail-actions': buildBankScenario([scrollToText('Delete from this app')], 'Key account'),
   'detail-long-name': buildScenario(
     addLongNames,
-    [openTodoLogin('The Amalgamated Society of Allotment Holders and Smallholders, members’ area')],
+    [openTodoCredential('The Amalgamated Society of Allotment Holders and Smallholders, members’ area')],
     'Note',
   ),
   'detail-long-host': buildScenario(
     (vault) => changeSavedLogin(refreshBank(vault), 'Northbank', { url: LONG_URL }),
-    [openDoneLogin('Northbank')],
+    [openDoneCredential('Northbank')],
     /^\/oauth2/,
   ),
   'detail-note': buildScenario(
     (vault) => changeSavedLogin(refreshBank(vault), 'Northbank', { note: buildNote(11) }),
-    [openDoneLogin('Northbank')],
+    [openDoneCredential('Northbank')],
     /Recovery code 11/,
   ),
   'detail-long-note': buildScenario(
     (vault) => changeSavedLogin(refreshBank(vault), 'Northbank', { note: buildNote(60) }),
-    [openDoneLogin('Northbank'), scrollToText('Show the whole note')],
+    [openDoneCredential('Northbank'), scrollToText('Show the whole note')],
     'Show the whole note',
   ),
   'detail-editing': buildBankScenario([pressButton('Edit')], 'Edit login'),
@@ -166,22 +166,22 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
   ),
   'detail-shared-password': buildScenario(
     shareStreamlyPassword,
-    [openDoneLogin('Streamly'), scrollToText('Same password')],
+    [openDoneCredential('Streamly'), scrollToText('Same password')],
     'May be the same account',
   ),
   'detail-combine-confirmation': buildScenario(
     shareStreamlyPassword,
-    [openDoneLogin('Streamly'), pressButton('Combine as one account')],
+    [openDoneCredential('Streamly'), pressButton('Combine as one account')],
     'Which are the same account?',
   ),
   'detail-combine-refreshed': buildScenario(
     (vault) => refreshNamedCredentials(vault, ['Streamly']),
-    [openDoneLogin('Streamly'), pressButton('Combine as one account')],
+    [openDoneCredential('Streamly'), pressButton('Combine as one account')],
     /gets the password that you set here/,
   ),
   'detail-saved-logins': buildScenario(
     combineStreamly,
-    [openDoneLogin('Streamly'), scrollToText(/Out of date in Safari/)],
+    [openDoneCredential('Streamly'), scrollToText(/Out of date in Safari/)],
     /^2 saved logins/,
   ),
   'detail-editing-one-of-several': buildScenario(
@@ -199,51 +199,55 @@ export const DETAIL_SCENARIOS: Record<string, Scenario> = {
     [...EDIT_SECOND_LOGIN_STEPS, pressButton('Separate this login')],
     /is now a separate login/,
   ),
-  'detail-unfinished': buildScenario(addHistory, [openTodoLogin('Northbank')], 'A refresh is unfinished'),
+  'detail-unfinished': buildScenario(
+    addHistory,
+    [openTodoCredential('Northbank')],
+    'A refresh is unfinished',
+  ),
   'detail-history': buildScenario(
     addHistory,
     [...OPEN_HISTORY_STEPS, pressButton('Show password')],
     'Earlier password',
   ),
   'detail-history-empty': buildScenario(
-    (vault) => closeLogin(vault, 'FitLoop', 'kept'),
-    [openDoneLogin('FitLoop'), pressButton('Password history')],
+    (vault) => closeCredentialByName(vault, 'FitLoop', 'kept'),
+    [openDoneCredential('FitLoop'), pressButton('Password history')],
     'No other passwords',
   ),
   'detail-restore-confirmation': buildScenario(
     refreshBank,
-    [openDoneLogin('Northbank'), pressButton('Password history'), pressButton('Restore')],
+    [openDoneCredential('Northbank'), pressButton('Password history'), pressButton('Restore')],
     'Restore this password?',
   ),
   'detail-restored': buildScenario(
     refreshBank,
     [
-      openDoneLogin('Northbank'),
+      openDoneCredential('Northbank'),
       pressButton('Password history'),
       pressButton('Restore'),
       pressButton('Restore password'),
     ],
     'Password restored',
   ),
-  'detail-done': buildScenario(refreshBank, [openDoneLogin('Northbank')], /^Done · /),
+  'detail-done': buildScenario(refreshBank, [openDoneCredential('Northbank')], /^Done · /),
   'detail-kept': buildScenario(
-    (vault) => closeLogin(vault, 'FitLoop', 'kept'),
-    [openDoneLogin('FitLoop')],
+    (vault) => closeCredentialByName(vault, 'FitLoop', 'kept'),
+    [openDoneCredential('FitLoop')],
     /^Kept · /,
   ),
   'detail-set-aside': buildScenario(
-    (vault) => closeLogin(vault, 'Daily Lantern', 'otherSignIn'),
-    [openDoneLogin('Daily Lantern')],
+    (vault) => closeCredentialByName(vault, 'Daily Lantern', 'otherSignIn'),
+    [openDoneCredential('Daily Lantern')],
     'You sign in another way',
   ),
   'detail-reopened': buildScenario(
-    (vault) => closeLogin(vault, 'Northbank', 'kept'),
-    [openTodoLogin('Northbank')],
+    (vault) => closeCredentialByName(vault, 'Northbank', 'kept'),
+    [openTodoCredential('Northbank')],
     'Back in To do',
   ),
   'detail-delete-confirmation': buildScenario(
     refreshBank,
-    [openDoneLogin('Northbank'), pressButton('Delete from this app')],
+    [openDoneCredential('Northbank'), pressButton('Delete from this app')],
     '1 new password exists only in this app',
   ),
 };

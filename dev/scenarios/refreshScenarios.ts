@@ -5,7 +5,7 @@ import type { Vault } from '../../src/domain/vault/vault';
 import { copyNewPassword, openCredential } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
 import {
-  addAppLogin,
+  addAppCredential,
   addLongNames,
   changeCredential,
   changeGeneratorSettings,
@@ -131,7 +131,7 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   'refresh-only-lacks-symbol': buildOpenedScenario('FitLoop', /It only lacks a symbol/),
   'refresh-no-website': buildOpenedScenario('Garage keypad', 'No website saved'),
   'refresh-app-login': buildOpenedScenario('Streamly', 'Change it in the Streamly app', (vault) =>
-    changeItems(addAppLogin(vault), findItems(vault, 'Streamly'), (credential) => ({
+    changeItems(addAppCredential(vault), findItems(vault, 'Streamly'), (credential) => ({
       ...credential,
       isAccountConfirmed: true,
     })),

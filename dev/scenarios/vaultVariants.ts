@@ -101,7 +101,7 @@ export function markUnchecked(vault: Vault): Vault {
   }));
 }
 
-export function addAppLogin(vault: Vault): Vault {
+export function addAppCredential(vault: Vault): Vault {
   return changeSavedLogin(vault, 'Streamly', { url: 'android://c2FtcGxl@example.streamly.android/' });
 }
 

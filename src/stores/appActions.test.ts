@@ -2,13 +2,13 @@ import '../../test/stores/mockDictionary';
 import * as fc from 'fast-check';
 import {
   advanceTime,
-  buildLogin,
+  buildChromeRow,
   chooseCsv,
   copyNewPassword,
-  formatLogins,
+  formatChromeExport,
   getCredential,
   getVault,
-  importLogins,
+  importChromeRows,
   PLATFORMS,
   refreshPassword,
   restartApp,
@@ -20,8 +20,8 @@ import {
 } from '../../test/stores/testApp';
 import { EMPTY_VAULT } from '../domain/vault/vault';
 
-const BANK = { ...buildLogin('Northbank', 'Summer2024'), note: 'Recovery code 4471-9920' };
-const LOGINS = [BANK, buildLogin('Shop', 'password1')];
+const BANK = { ...buildChromeRow('Northbank', 'Summer2024'), note: 'Recovery code 4471-9920' };
+const ROWS = [BANK, buildChromeRow('Shop', 'password1')];
 const NO_DATA = {
   key: null,
   storedEntries: {},
@@ -50,12 +50,12 @@ const deleteShop = (app: TestApp) => app.credentialActions.deleteCredentials([ge
 /** Each function prepares an operation and returns the function that starts it. */
 const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown>>> = {
   'an audit': async (app) => () => app.auditStore.getState().rerunAudit(),
-  'a file read': async (app) => () => chooseCsv(app, formatLogins(LOGINS)),
+  'a file read': async (app) => () => chooseCsv(app, formatChromeExport(ROWS)),
   'a generator copy': async (app) => () => app.generatorStore.getState().copyPassword(),
   'a settings change': async (app) => () => app.generatorStore.getState().updateSettings({ length: 24 }),
   'a delete': async (app) => () => deleteShop(app),
   async 'an import with its pattern check'(app) {
-    await chooseCsv(app, formatLogins([buildLogin('Mail', 'Password123!')]));
+    await chooseCsv(app, formatChromeExport([buildChromeRow('Mail', 'Password123!')]));
     return () => app.importStore.getState().confirmImport();
   },
   async 'a copy'(app) {
@@ -74,7 +74,7 @@ const OPERATIONS: Record<string, (app: TestApp) => Promise<() => Promise<unknown
 
 describe.each(PLATFORMS)('the stored bytes on %s', (platform) => {
   it('contain no password, name, username, URL or note after use', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     const newPassword = await refreshPassword(app, 'Northbank');
     const generatedPassword = app.generatorStore.getState().password;
     await app.generatorStore.getState().copyPassword();
@@ -94,7 +94,7 @@ describe.each(PLATFORMS)('the stored bytes on %s', (platform) => {
 
 describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   it('leaves nothing, also after a restart', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     await refreshPassword(app, 'Shop');
 
     expect(await app.appActions.deleteAllData()).toBe(true);
@@ -103,7 +103,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
 
   it.each(Object.keys(OPERATIONS))('leaves nothing at any point of %s', async (operationName) => {
     const property = fc.asyncProperty(fc.nat(200), async (microtaskCount) => {
-      const app = await setUpApp(LOGINS, platform);
+      const app = await setUpApp(ROWS, platform);
       const startOperation = await OPERATIONS[operationName](app);
       const operation = startOperation();
       await waitForMicrotasks(microtaskCount);
@@ -121,7 +121,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   it('ignores the responses of an audit that arrive later', async () => {
     const app = await setUpApp([], platform);
     app.adapters.breachSource.holdResponses();
-    await importLogins(app, LOGINS);
+    await importChromeRows(app, ROWS);
 
     await app.appActions.deleteAllData();
     app.adapters.breachSource.releaseResponses();
@@ -135,14 +135,14 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
     const app = await setUpApp([BANK], platform);
 
     await app.appActions.deleteAllData();
-    await importLogins(app, [BANK]);
+    await importChromeRows(app, [BANK]);
 
     expect(app.adapters.breachSource.getRequestedPrefixes()).toHaveLength(2);
   });
 
   it('drops a previewed file', async () => {
-    const app = await setUpApp(LOGINS, platform);
-    await chooseCsv(app, formatLogins(LOGINS));
+    const app = await setUpApp(ROWS, platform);
+    await chooseCsv(app, formatChromeExport(ROWS));
 
     await app.appActions.deleteAllData();
 
@@ -150,7 +150,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   });
 
   it('invalidates an earlier undo', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     const undo = await OPERATIONS['an undo'](app);
     await app.appActions.deleteAllData();
 
@@ -166,7 +166,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
     ['the copied password', ({ adapters }) => adapters.clipboard.failWrites()],
     ['a temporary file', ({ adapters }) => adapters.filePicker.failDeletion()],
   ])('fails when it cannot delete %s', async (_description, injectFailure) => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     await copyNewPassword(app, 'Shop');
     injectFailure(app);
 
@@ -174,7 +174,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   });
 
   it('opens the app after erasing unreadable data', async () => {
-    const previousApp = await setUpApp(LOGINS, platform);
+    const previousApp = await setUpApp(ROWS, platform);
     await previousApp.adapters.keyStore.deleteKey();
     const app = await restartApp(previousApp);
 
@@ -185,7 +185,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   });
 
   it('publishes unfinishedErase and no data when the rows cannot be removed', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     app.adapters.storage.failWrites();
 
     await app.appActions.deleteAllData();
@@ -194,7 +194,7 @@ describe.each(PLATFORMS)('deleteAllData on %s', (platform) => {
   });
 
   it('is finished by the next launch after it failed', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     await refreshPassword(app, 'Shop');
     app.adapters.storage.failWrites();
     await app.appActions.deleteAllData();

@@ -1,10 +1,10 @@
 import '../../test/stores/mockDictionary';
 import {
-  BREACHED_LOGIN,
+  BREACHED_ROW,
   countChecked,
   countRequests,
   getPhase,
-  HEALTHY_LOGINS,
+  HEALTHY_ROWS,
   releaseAllResponses,
   releaseResponses,
   runAuditAction,
@@ -13,7 +13,7 @@ import {
 import {
   advanceTime,
   getCredential,
-  importLogins,
+  importChromeRows,
   leaveApp,
   restartApp,
   returnToApp,
@@ -26,7 +26,7 @@ const PAUSE_MS = 5_000;
 const HOUR_MS = 3_600_000;
 
 const listFirstPasswords = (count: number): string[] =>
-  HEALTHY_LOGINS.slice(0, count).map(({ password }) => password);
+  HEALTHY_ROWS.slice(0, count).map(({ password }) => password);
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -34,7 +34,7 @@ describe('an import while offline', () => {
   async function importOffline(): Promise<TestApp> {
     const app = await setUpApp();
     app.adapters.networkMonitor.setOnline(false);
-    await importLogins(app, [BREACHED_LOGIN]);
+    await importChromeRows(app, [BREACHED_ROW]);
     return app;
   }
 
@@ -79,7 +79,7 @@ describe('a failing service', () => {
   }): Promise<TestApp> {
     const app = await setUpApp();
     app.adapters.breachSource.failRequests(options);
-    await importLogins(app, HEALTHY_LOGINS);
+    await importChromeRows(app, HEALTHY_ROWS);
     return app;
   }
 
@@ -93,7 +93,7 @@ describe('a failing service', () => {
 
     await advanceTime(app, PAUSE_MS);
 
-    expect(countChecked(app)).toBe(HEALTHY_LOGINS.length);
+    expect(countChecked(app)).toBe(HEALTHY_ROWS.length);
   });
 
   it('leaves only the first four prefixes unchecked when those always fail', async () => {
@@ -101,7 +101,7 @@ describe('a failing service', () => {
 
     await advanceTime(app, PAUSE_MS);
 
-    expect(countChecked(app)).toBe(HEALTHY_LOGINS.length - 4);
+    expect(countChecked(app)).toBe(HEALTHY_ROWS.length - 4);
     expect(getPhase(app)).toBe('serviceError');
   });
 
@@ -113,7 +113,7 @@ describe('a failing service', () => {
     await advanceTime(app, PAUSE_MS);
     await app.auditStore.getState().flushResults();
 
-    expect(countChecked(app)).toBe(HEALTHY_LOGINS.length - 12);
+    expect(countChecked(app)).toBe(HEALTHY_ROWS.length - 12);
   });
 
   it('receives no further request once the audit has ended', async () => {
@@ -127,7 +127,7 @@ describe('a failing service', () => {
   });
 
   it('does not reset a known count', async () => {
-    const app = await startHeldAudit([BREACHED_LOGIN]);
+    const app = await startHeldAudit([BREACHED_ROW]);
     await releaseAllResponses(app);
     app.adapters.breachSource.failRequests();
 
@@ -139,7 +139,7 @@ describe('a failing service', () => {
 
 describe('failing storage', () => {
   async function finishWithFailedSave(): Promise<TestApp> {
-    const app = await startHeldAudit([BREACHED_LOGIN]);
+    const app = await startHeldAudit([BREACHED_ROW]);
     app.adapters.storage.failWrites();
     await releaseAllResponses(app);
     return app;
@@ -190,12 +190,12 @@ describe('Delete all data', () => {
   });
 
   it('discards the unsaved results and the cache', async () => {
-    const app = await startHeldAudit([BREACHED_LOGIN, ...HEALTHY_LOGINS]);
+    const app = await startHeldAudit([BREACHED_ROW, ...HEALTHY_ROWS]);
     await releaseResponses(app, 1);
     await app.appActions.deleteAllData();
     app.adapters.networkMonitor.setOnline(false);
 
-    await importLogins(app, [BREACHED_LOGIN]);
+    await importChromeRows(app, [BREACHED_ROW]);
 
     expect(getCredential(app, 'Shop').checks.breachState).toBe('pending');
   });
@@ -219,7 +219,7 @@ describe('an exception in a check', () => {
     async function importWithException(): Promise<TestApp> {
       const app = await setUpApp();
       injectFailure(app);
-      await importLogins(app, [BREACHED_LOGIN]);
+      await importChromeRows(app, [BREACHED_ROW]);
       return app;
     }
 

@@ -3,7 +3,7 @@ import {
   countChecked,
   countRequests,
   getPhase,
-  HEALTHY_LOGINS,
+  HEALTHY_ROWS,
   releaseAllResponses,
   releaseResponses,
   runAuditAction,
@@ -29,7 +29,7 @@ const isOverdue = ({ clock, vaultStore }: TestApp): boolean =>
 
 /** The last credential in the order of checking has been breached since the first audit. */
 async function setUpAgedApp(dayCount: number): Promise<TestApp> {
-  const app = await setUpApp(HEALTHY_LOGINS);
+  const app = await setUpApp(HEALTHY_ROWS);
   await app.auditStore.getState().dismissResult();
   await advanceTime(app, dayCount * DAY_MS);
   app.adapters.breachSource.setBreachCount(getCredential(app, 'Site29').password, 7);
@@ -50,7 +50,7 @@ describe('a finished re-run', () => {
 
     await runAuditAction(app, 'rerunAudit');
 
-    expect(countRequests(app)).toBe(2 * HEALTHY_LOGINS.length);
+    expect(countRequests(app)).toBe(2 * HEALTHY_ROWS.length);
   });
 
   it('stores the newly breached credentials', async () => {
@@ -89,7 +89,7 @@ describe('a re-run whose start cannot be saved', () => {
 
     await runAuditAction(app, 'rerunAudit');
 
-    expect(countRequests(app)).toBe(HEALTHY_LOGINS.length);
+    expect(countRequests(app)).toBe(HEALTHY_ROWS.length);
     expect(getPhase(app)).toBe('idle');
   });
 });
@@ -110,7 +110,7 @@ describe('a re-run that the end of the process interrupts', () => {
 
     const app = await restartApp(previousApp);
 
-    expect(countRequests(app) - requestCount).toBe(HEALTHY_LOGINS.length - 6);
+    expect(countRequests(app) - requestCount).toBe(HEALTHY_ROWS.length - 6);
   });
 });
 

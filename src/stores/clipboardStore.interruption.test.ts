@@ -1,7 +1,7 @@
 import '../../test/stores/mockDictionary';
 import {
   advanceTime,
-  buildLogin,
+  buildChromeRow,
   copyNewPassword,
   restartApp,
   returnToApp,
@@ -12,7 +12,7 @@ import {
 
 const STORED_PASSWORD = 'Summer2024';
 
-const setUpAndroidApp = () => setUpApp([buildLogin('Bank', STORED_PASSWORD)], 'android');
+const setUpAndroidApp = () => setUpApp([buildChromeRow('Bank', STORED_PASSWORD)], 'android');
 
 /** Starts a copy whose process ends in `writeText`, before or after the text reaches the clipboard. */
 async function killDuringCopy(app: TestApp, text: string, { isWritten }): Promise<TestApp> {

@@ -1,13 +1,13 @@
 import '../../test/stores/mockDictionary';
 import {
-  buildLogin,
+  buildChromeRow,
   chooseCsv,
   copyNewPassword,
-  formatLogins,
+  formatChromeExport,
   getCredential,
   getItem,
   getVault,
-  importLogins,
+  importChromeRows,
   refreshPassword,
   restartApp,
   setUpApp,
@@ -20,9 +20,9 @@ import { isRefreshUnfinished, listPasswords } from '../domain/credential/passwor
 import { getSavedLoginKey } from '../domain/credential/savedLogins';
 
 const STRONG_PASSWORD = 'tK7$wq2Rm#xH9vLe';
-const BANK = buildLogin('Bank', 'Summer2024');
-const MOBILE_BANK = buildLogin('Mobile', 'Summer2024');
-const SHOP = buildLogin('Shop', STRONG_PASSWORD);
+const BANK = buildChromeRow('Bank', 'Summer2024');
+const MOBILE_BANK = buildChromeRow('Mobile', 'Summer2024');
+const SHOP = buildChromeRow('Shop', STRONG_PASSWORD);
 
 const getId = (app, name) => getCredential(app, name).id;
 const combineBanks = (app) =>
@@ -175,7 +175,7 @@ describe('an undo', () => {
     const app = await setUpApp([BANK]);
     const password = await refreshPassword(app, 'Bank');
     const deletion = await app.credentialActions.deleteCredentials([getId(app, 'Bank')]);
-    await chooseCsv(app, formatLogins([BANK]));
+    await chooseCsv(app, formatChromeExport([BANK]));
     await app.importStore.getState().confirmImport();
 
     await undoChange(deletion);
@@ -254,7 +254,9 @@ describe('an undo', () => {
     await refreshPassword(app, 'Bank');
     const stateBefore = getStoredState(app);
 
-    await undoChange(await importLogins(app, [BANK, SHOP], { mode: 'replace', removesIrreplaceable: true }));
+    await undoChange(
+      await importChromeRows(app, [BANK, SHOP], { mode: 'replace', removesIrreplaceable: true }),
+    );
 
     expect(getStoredState(app)).toEqual(stateBefore);
   });

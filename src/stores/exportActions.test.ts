@@ -2,12 +2,12 @@ import '../../test/stores/mockDictionary';
 import { encodeText, parseExport, SAFARI_HEADER } from '../../test/fixtures/exportFiles';
 import {
   advanceTime,
-  buildLogin,
-  formatLogins,
+  buildChromeRow,
+  formatChromeExport,
   getCredential,
   getVault,
   importCsv,
-  importLogins,
+  importChromeRows,
   refreshPassword,
   restartApp,
   setUpApp,
@@ -17,11 +17,11 @@ import {
 import { isOutOfDateInBrowser } from '../domain/credential/passwords';
 import { listOutOfDateSources } from '../domain/export/checklist';
 
-const LOGINS = [buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'password1')];
+const ROWS = [buildChromeRow('Bank', 'Summer2024'), buildChromeRow('Shop', 'password1')];
 const EXPORT_URI = 'content://downloads/document/1';
 
 async function setUpRefreshedApp(): Promise<TestApp> {
-  const app = await setUpApp(LOGINS);
+  const app = await setUpApp(ROWS);
   await refreshPassword(app, 'Bank');
   return app;
 }
@@ -97,7 +97,7 @@ describe('setSavedInBrowser', () => {
     const app = await setUpRefreshedApp();
     await app.exportActions.setSavedInBrowser(getCredential(app, 'Bank').id, true);
 
-    await importLogins(app, LOGINS);
+    await importChromeRows(app, ROWS);
 
     expect(isOnChecklist(app, 'Bank')).toBe(true);
   });
@@ -151,7 +151,7 @@ describe('the reminder for an imported file', () => {
     app.adapters.filePicker.setNextFile({
       name: 'Export.csv',
       uri: EXPORT_URI,
-      content: formatLogins(LOGINS),
+      content: formatChromeExport(ROWS),
     });
     await app.importStore.getState().chooseFile();
     await app.importStore.getState().confirmImport();
@@ -165,9 +165,9 @@ describe('the reminder for an imported file', () => {
   });
 
   it('is not repeated by a second import of the file', async () => {
-    const app = await setUpApp(LOGINS);
+    const app = await setUpApp(ROWS);
 
-    await importLogins(app, LOGINS);
+    await importChromeRows(app, ROWS);
 
     expect(getVault(app).plaintextFiles).toHaveLength(1);
   });

@@ -1,12 +1,12 @@
 import '../../test/stores/mockDictionary';
 import {
-  buildLogin,
+  buildChromeRow,
   chooseCsv,
-  formatLogins,
+  formatChromeExport,
   getCredential,
   getVault,
   getWarningCode,
-  importLogins,
+  importChromeRows,
   refreshPassword,
   restartApp,
   setUpApp,
@@ -15,9 +15,9 @@ import {
 import { MAX_CSV_BYTE_COUNT, MAX_ZIP_BYTE_COUNT } from '../domain/import/importLimits';
 import type { ImportPreview } from './importStore';
 
-const BANK = buildLogin('Bank', 'Summer2024');
-const SHOP = buildLogin('Shop', 'password1');
-const VALID_FILE = { name: 'Passwords.csv', content: formatLogins([SHOP]) };
+const BANK = buildChromeRow('Bank', 'Summer2024');
+const SHOP = buildChromeRow('Shop', 'password1');
+const VALID_FILE = { name: 'Passwords.csv', content: formatChromeExport([SHOP]) };
 
 const listNames = ({ vaultStore }: TestApp): string[] =>
   vaultStore
@@ -105,7 +105,7 @@ describe('chooseFile', () => {
   it('simulates the import and stores nothing', async () => {
     const app = await setUpApp([BANK]);
 
-    await chooseCsv(app, formatLogins([BANK, SHOP]));
+    await chooseCsv(app, formatChromeExport([BANK, SHOP]));
 
     expect(listOutcomeKinds(app)).toEqual(['unchanged', 'added']);
     expect(listNames(app)).toEqual(['Bank']);
@@ -135,7 +135,7 @@ describe('changeChoices', () => {
 
   beforeEach(async () => {
     app = await setUpApp([BANK]);
-    await chooseCsv(app, formatLogins([BANK]));
+    await chooseCsv(app, formatChromeExport([BANK]));
   });
 
   it('simulates the import again for another mode', () => {
@@ -171,10 +171,10 @@ describe('confirmImport', () => {
     [{ mode: 'replace' }, ['Bank', 'Shop']],
     [{ mode: 'replace', removesIrreplaceable: true }, ['Shop']],
   ] as const)('with %j and a refreshed Bank, leaves %j', async (choices, expectedNames) => {
-    const app = await setUpApp([BANK, buildLogin('Mail', 'a')]);
+    const app = await setUpApp([BANK, buildChromeRow('Mail', 'a')]);
     await refreshPassword(app, 'Bank');
 
-    await importLogins(app, [SHOP], choices);
+    await importChromeRows(app, [SHOP], choices);
 
     expect(listNames(app)).toEqual(expectedNames);
   });
@@ -183,7 +183,7 @@ describe('confirmImport', () => {
     const app = await setUpApp();
     app.adapters.storage.failWrites();
 
-    await importLogins(app, [SHOP]);
+    await importChromeRows(app, [SHOP]);
 
     expect(app.importStore.getState()).toMatchObject({ saveState: 'failed', step: { kind: 'preview' } });
   });
@@ -191,7 +191,7 @@ describe('confirmImport', () => {
   it('leaves the simulation as it was before the save', async () => {
     const app = await setUpApp();
 
-    await importLogins(app, [SHOP]);
+    await importChromeRows(app, [SHOP]);
 
     expect(listOutcomeKinds(app)).toEqual(['added']);
   });
@@ -200,7 +200,7 @@ describe('confirmImport', () => {
     const app = await setUpApp([BANK]);
     await refreshPassword(app, 'Bank');
 
-    await importLogins(app, [BANK], { chosenRowNumbers: new Set([2]) });
+    await importChromeRows(app, [BANK], { chosenRowNumbers: new Set([2]) });
 
     expect(getCredential(app, 'Bank').password).toBe(BANK.password);
   });

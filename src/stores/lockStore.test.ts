@@ -1,11 +1,11 @@
 import '../../test/stores/mockDictionary';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import {
-  buildLogin,
+  buildChromeRow,
   createApp,
   getVault,
   getWarningCode,
-  importLogins,
+  importChromeRows,
   launchApp,
   leaveApp,
   PLATFORMS,
@@ -15,7 +15,7 @@ import {
   type TestApp,
 } from '../../test/stores/testApp';
 
-const LOGINS = [buildLogin('Bank', 'Summer2024')];
+const ROWS = [buildChromeRow('Bank', 'Summer2024')];
 
 const getLockStatus = ({ lockStore }: TestApp): string => lockStore.getState().lockStatus;
 
@@ -31,7 +31,7 @@ function recordStatusesWithContent(app: TestApp): Set<string> {
 describe.each(PLATFORMS)('the app lock on %s', (platform) => {
   /** Returns an unlocked app with the lock on, in which the user cancels every later prompt. */
   async function setUpProtectedApp(): Promise<TestApp> {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     app.adapters.authenticator.setResult('cancelled');
     return app;
   }
@@ -51,7 +51,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
     adapters.authenticator.setHasScreenLock(hasScreenLock);
     const app = await launchApp(adapters);
 
-    await importLogins(app, LOGINS);
+    await importChromeRows(app, ROWS);
 
     expect(getVault(app).isLockEnabled).toBe(expectedSetting);
   });
@@ -61,7 +61,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
     ['cancelled', 'locked'],
     ['failed', 'locked'],
   ] as const)('after a launch prompt that %s, is %s', async (result, expectedStatus) => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     app.adapters.authenticator.setResult(result);
 
     expect(getLockStatus(await restartApp(app))).toBe(expectedStatus);
@@ -137,7 +137,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
   });
 
   it('defers the launch prompt until the return to the app', async () => {
-    const { adapters } = await setUpApp(LOGINS, platform);
+    const { adapters } = await setUpApp(ROWS, platform);
     adapters.restart();
     const app = createApp(adapters);
     await leaveApp(app, 0);
@@ -159,7 +159,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
   });
 
   it('does not count the time in a prompt that succeeded', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     await Promise.all([app.lockStore.getState().authenticateUser('Save passwords'), leaveApp(app, 60_000)]);
     app.adapters.authenticator.setResult('cancelled');
 
@@ -169,7 +169,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
   });
 
   it('withdraws the authentication warning after a later success', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     app.adapters.authenticator.setResult('failed');
     await app.lockStore.getState().setLockEnabled(false);
     expect(getWarningCode(app)).toBe('authenticationFailed');
@@ -185,7 +185,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
       const adapters = createFakeAdapters({ platform });
       adapters.authenticator.setHasScreenLock(false);
       const app = await launchApp(adapters);
-      await importLogins(app, LOGINS);
+      await importChromeRows(app, ROWS);
       await leaveApp(app, 60_000);
       adapters.authenticator.setHasScreenLock(true);
       adapters.authenticator.setResult('cancelled');
@@ -223,11 +223,11 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
   });
 
   it('stays off after another import and a restart', async () => {
-    const app = await setUpApp(LOGINS, platform);
+    const app = await setUpApp(ROWS, platform);
     await app.lockStore.getState().setLockEnabled(false);
     app.adapters.authenticator.setResult('cancelled');
 
-    await importLogins(app, LOGINS);
+    await importChromeRows(app, ROWS);
 
     expect(getLockStatus(await restartApp(app))).toBe('unlocked');
   });

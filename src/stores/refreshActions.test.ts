@@ -1,6 +1,6 @@
 import '../../test/stores/mockDictionary';
 import {
-  buildLogin,
+  buildChromeRow,
   copyNewPassword,
   getCredential,
   getItem,
@@ -19,7 +19,7 @@ let app: TestApp;
 let bankId: string;
 
 beforeEach(async () => {
-  app = await setUpApp([buildLogin('Bank', 'Summer2024'), buildLogin('Shop', 'Summer2024')]);
+  app = await setUpApp([buildChromeRow('Bank', 'Summer2024'), buildChromeRow('Shop', 'Summer2024')]);
   bankId = getCredential(app, 'Bank').id;
 });
 

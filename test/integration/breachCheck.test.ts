@@ -8,15 +8,15 @@ import type { AuditPhase } from '../../src/stores/auditStore';
 import type { Stores } from '../../src/stores/createStores';
 import { buildRangeBody, computeHash } from '../fakes/fakeBreachSource';
 import { startRangeServer, type RangeServer, type Responder } from '../fakes/rangeServer';
-import { BREACHED_LOGIN, HEALTHY_LOGINS } from '../stores/auditSteps';
-import { formatLogins, type Login } from '../stores/testApp';
+import { BREACHED_ROW, HEALTHY_ROWS } from '../stores/auditSteps';
+import { formatChromeExport, type ChromeRow } from '../stores/testApp';
 import { advanceTime, importExportText, launchNativeApp } from './nativeApp';
 
 /** The preset replaces the global fetch with a stub of Expo's, so Node's comes from outside the sandbox. */
 const nodeFetch: typeof fetch = runInThisContext('fetch');
 
-const ALL_LOGINS = [BREACHED_LOGIN, ...HEALTHY_LOGINS];
-const RANGE = buildRangeBody([`${computeHash(BREACHED_LOGIN.password).slice(5)}:52`]);
+const ALL_ROWS = [BREACHED_ROW, ...HEALTHY_ROWS];
+const RANGE = buildRangeBody([`${computeHash(BREACHED_ROW.password).slice(5)}:52`]);
 const TIME_STEP_MS = 100;
 
 const sendRange: Responder = (response) => response.end(RANGE);
@@ -44,10 +44,10 @@ async function waitForPhase({ auditStore }: Stores, expectedPhase: AuditPhase): 
   }
 }
 
-async function startAudit(logins: Login[]): Promise<Stores> {
+async function startAudit(rows: ChromeRow[]): Promise<Stores> {
   const settings = { ...PWNED_PASSWORDS_SETTINGS, baseUrl: server.baseUrl, attemptTimeoutMs: 3_600_000 };
   const app = await launchNativeApp({ breachSource: createRangeApiBreachSource(recordingFetch, settings) });
-  await importExportText(app, formatLogins(logins));
+  await importExportText(app, formatChromeExport(rows));
   return app;
 }
 
@@ -63,7 +63,7 @@ afterEach(() => server.close());
 
 it('stores the breach that the server reports', async () => {
   server.setResponders(sendRange);
-  const app = await startAudit(ALL_LOGINS);
+  const app = await startAudit(ALL_ROWS);
 
   await waitForPhase(app, 'idle');
 
@@ -74,7 +74,7 @@ it('checks every password after a 2-second outage', async () => {
   server.setResponders((response) =>
     Date.now() < requestTimes[0] + 2_000 ? response.writeHead(503).end() : sendRange(response),
   );
-  const app = await startAudit(ALL_LOGINS);
+  const app = await startAudit(ALL_ROWS);
 
   await waitForPhase(app, 'idle');
 
@@ -87,7 +87,7 @@ describe('Retry-After: 60', () => {
     ['after a manual Retry', ({ auditStore }) => auditStore.getState().retryAudit()],
   ])('delays the next request by 60 seconds when the audit continues %s', async (_description, interact) => {
     server.setResponders(sendRateLimit);
-    const app = await startAudit(ALL_LOGINS);
+    const app = await startAudit(ALL_ROWS);
     await waitForPhase(app, 'paused');
     server.setResponders(sendRange);
 
@@ -103,7 +103,7 @@ it.each([
   ['exceeds 1 MB', Array(60).fill(buildRangeBody()).join('\r\n')],
 ])('stores an error, not a healthy result, for a body that %s', async (_description, body) => {
   server.setResponders((response) => response.end(body));
-  const app = await startAudit([BREACHED_LOGIN]);
+  const app = await startAudit([BREACHED_ROW]);
 
   await waitForPhase(app, 'serviceError');
 

@@ -7,7 +7,7 @@ import type { Adapters } from '../../src/ports';
 import { createStores, type Stores } from '../../src/stores/createStores';
 import { createFakeBreachSource } from '../fakes/fakeBreachSource';
 import { assertFiniteNumber } from '../fakes/fakeClock';
-import { buildLogin, formatLogins, waitUntilIdle } from '../stores/testApp';
+import { buildChromeRow, formatChromeExport, waitUntilIdle } from '../stores/testApp';
 import { nativeAppState } from './nativeModules/appState';
 import { nativeClipboard } from './nativeModules/clipboard';
 import { nativeDocumentPicker } from './nativeModules/documentPicker';
@@ -16,7 +16,7 @@ import { nativeSecureStore } from './nativeModules/secureStore';
 
 export const EXPORT_FILE_NAME = 'Passwords.csv';
 export const EXPORTED_PASSWORD = 'Summer2024';
-export const EXPORT_TEXT = formatLogins([buildLogin('Bank', EXPORTED_PASSWORD)]);
+export const EXPORT_TEXT = formatChromeExport([buildChromeRow('Bank', EXPORTED_PASSWORD)]);
 
 /** Long enough for the zero-delay timers with which the stores yield, and far below any timeout. */
 const SETTLE_DURATION_MS = 20;

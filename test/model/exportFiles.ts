@@ -1,83 +1,87 @@
 import { formatCsv, SAFARI_HEADER } from '../fixtures/exportFiles';
-import { buildLogin, formatLogins, getVault, type Login, type TestApp } from '../stores/testApp';
+import {
+  buildChromeRow,
+  formatChromeExport,
+  getVault,
+  type ChromeRow,
+  type TestApp,
+} from '../stores/testApp';
 import { listStoredPasswords } from './passwordModel';
 
 export const BREACHED_PASSWORD = 'password1';
 
-/** The logins whose URL contains this are one account. */
+/** The rows whose URL contains this are one account. */
 export const BANK_DOMAIN = 'bank.example';
 
-/** Has reuse, one account at three addresses, two passwords for one login and a login with no host. */
-const ORIGINAL_LOGINS: Login[] = [
-  buildLogin('Bank', 'Summer2024'),
-  buildLogin('Www.Bank', 'Summer2024'),
-  buildLogin('App.Bank', 'Summer2024'),
-  buildLogin('Shop', 'Summer2024'),
-  buildLogin('Mail', BREACHED_PASSWORD),
-  buildLogin('Mail', 'tK7$wq2Rm#xH9vLe'),
-  { ...buildLogin('Router', BREACHED_PASSWORD), url: '' },
+/** Has reuse, one account at three addresses, two passwords for one saved login and a row with no host. */
+const ORIGINAL_ROWS: ChromeRow[] = [
+  buildChromeRow('Bank', 'Summer2024'),
+  buildChromeRow('Www.Bank', 'Summer2024'),
+  buildChromeRow('App.Bank', 'Summer2024'),
+  buildChromeRow('Shop', 'Summer2024'),
+  buildChromeRow('Mail', BREACHED_PASSWORD),
+  buildChromeRow('Mail', 'tK7$wq2Rm#xH9vLe'),
+  { ...buildChromeRow('Router', BREACHED_PASSWORD), url: '' },
 ];
 
 export interface ExportFile {
   text: string;
   /** The rows that a browser holds, and its format. Absent for a file that the app saved. */
-  browser?: { source: 'chrome' | 'safari'; logins: Login[] };
+  browser?: { source: 'chrome' | 'safari'; rows: ChromeRow[] };
   /** True when the file can give the addresses of one account different passwords. */
   isInconsistent?: boolean;
 }
 
-function exportFromChrome(logins: Login[]): ExportFile {
-  return { text: formatLogins(logins), browser: { source: 'chrome', logins } };
+function exportFromChrome(rows: ChromeRow[]): ExportFile {
+  return { text: formatChromeExport(rows), browser: { source: 'chrome', rows } };
 }
 
-function exportFromSafari(logins: Login[]): ExportFile {
-  const rows = logins.map(({ name, url, username, password }) => [name, url, username, password, '', '']);
-  return { text: formatCsv([SAFARI_HEADER.split(','), ...rows]), browser: { source: 'safari', logins } };
+function exportFromSafari(rows: ChromeRow[]): ExportFile {
+  const cellsByRow = rows.map(({ name, url, username, password }) => [name, url, username, password, '', '']);
+  return { text: formatCsv([SAFARI_HEADER.split(','), ...cellsByRow]), browser: { source: 'safari', rows } };
 }
 
-/** Each bit of `variant` selects one of the original logins. */
-function changeLogins(variant: number, password: string): Login[] {
-  return ORIGINAL_LOGINS.map((login, index) =>
-    (variant >> index) % 2 === 1 ? { ...login, password } : login,
-  );
+/** Each bit of `variant` selects one of the original rows. */
+function changeRows(variant: number, password: string): ChromeRow[] {
+  return ORIGINAL_ROWS.map((row, index) => ((variant >> index) % 2 === 1 ? { ...row, password } : row));
 }
 
-function listStoredLogins(app: TestApp, selectPassword: (credential) => string): Login[] {
+function listStoredRows(app: TestApp, selectPassword: (credential) => string): ChromeRow[] {
   return getVault(app).credentials.flatMap((credential) =>
     credential.savedLogins
       .filter(({ source }) => source === 'chrome')
-      .map((login) => ({ ...login, password: selectPassword(credential) })),
+      .map((row) => ({ ...row, password: selectPassword(credential) })),
   );
 }
 
 /** `variant` is a non-negative integer. */
 export const FILE_BUILDERS = {
-  original: async () => exportFromChrome(ORIGINAL_LOGINS),
+  original: async () => exportFromChrome(ORIGINAL_ROWS),
 
   secondBrowser: async (_app, variant) => ({
-    ...exportFromSafari(changeLogins(variant, 'safari-only')),
+    ...exportFromSafari(changeRows(variant, 'safari-only')),
     isInconsistent: true,
   }),
 
   /** Older or newer than the original: the app cannot tell. */
   changed: async (_app, variant) => ({
-    ...exportFromChrome(changeLogins(variant, `changed-${variant % 3}`)),
+    ...exportFromChrome(changeRows(variant, `changed-${variant % 3}`)),
     isInconsistent: true,
   }),
 
   partial: async (_app, variant) =>
-    exportFromChrome(ORIGINAL_LOGINS.filter((_login, index) => (variant >> index) % 2 === 1)),
+    exportFromChrome(ORIGINAL_ROWS.filter((_login, index) => (variant >> index) % 2 === 1)),
 
   /** The browser saved every new password, also those of unfinished refreshes. */
   upToDate: async (app) =>
     exportFromChrome(
-      listStoredLogins(app, ({ pendingPassword, password }) => pendingPassword?.value ?? password),
+      listStoredRows(app, ({ pendingPassword, password }) => pendingPassword?.value ?? password),
     ),
 
-  /** Each login has one of the passwords that its credential ever had. */
+  /** Each row has one of the passwords that its credential ever had. */
   historical: async (app, variant) => ({
     ...exportFromChrome(
-      listStoredLogins(app, (credential) => {
+      listStoredRows(app, (credential) => {
         const passwords = listStoredPasswords(credential);
         return passwords[variant % passwords.length];
       }),

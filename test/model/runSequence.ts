@@ -66,8 +66,8 @@ function checkOutdatedExport({ app, model }: Run, { browser }: ExportFile): void
   const { credentials } = getVault(app);
   for (const credential of credentials.filter((other) => !isOutOfDateInBrowser(other))) {
     for (const { source, url, username } of credential.savedLogins) {
-      const exportedPasswords = (browser?.source === source ? browser.logins : [])
-        .filter((login) => url !== '' && login.url === url && login.username === username)
+      const exportedPasswords = (browser?.source === source ? browser.rows : [])
+        .filter((row) => url !== '' && row.url === url && row.username === username)
         .map(({ password }) => password);
       const isOld = (password: string) =>
         credentials.every(

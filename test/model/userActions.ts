@@ -56,7 +56,7 @@ export async function importFile(run: Run, file: ExportFile, choices: Partial<Im
   changeChoices(choices);
   const unsubscribe = app.vaultStore.subscribe(() => {
     // Recorded after the model has seen the change, so that the file cannot excuse what it displaces.
-    for (const { password } of file.browser?.logins ?? [])
+    for (const { password } of file.browser?.rows ?? [])
       queueMicrotask(() => model.recordBrowserPassword(password));
   });
   if (await offerUndo(run, confirmImport())) run.importedFiles.push(file);

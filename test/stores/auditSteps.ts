@@ -1,20 +1,20 @@
 import { isChecked } from '../../src/domain/credential/credential';
 import type { AuditPhase } from '../../src/stores/auditStore';
 import {
-  buildLogin,
+  buildChromeRow,
   getVault,
-  importLogins,
+  importChromeRows,
   setUpApp,
   waitUntilIdle,
-  type Login,
+  type ChromeRow,
   type TestApp,
 } from './testApp';
 
-export const BREACHED_LOGIN = buildLogin('Shop', 'password1');
+export const BREACHED_ROW = buildChromeRow('Shop', 'password1');
 
-/** Healthy logins with distinct hash prefixes, in queue order. */
-export const HEALTHY_LOGINS = Array.from({ length: 20 }, (_, index) =>
-  buildLogin(`Site${10 + index}`, `tK7$wq2Rm#x${index}H9vLe`),
+/** Healthy rows with distinct hash prefixes, in queue order. */
+export const HEALTHY_ROWS = Array.from({ length: 20 }, (_, index) =>
+  buildChromeRow(`Site${10 + index}`, `tK7$wq2Rm#x${index}H9vLe`),
 );
 
 export const getPhase = ({ auditStore }: TestApp): AuditPhase => auditStore.getState().phase;
@@ -24,12 +24,12 @@ export const countChecked = (app: TestApp): number => getVault(app).credentials.
 export const countRequests = ({ adapters }: TestApp): number =>
   adapters.breachSource.getRequestedPrefixes().length;
 
-/** Imports `logins` into an empty app whose breach responses are held. */
-export async function startHeldAudit(logins: Login[] = HEALTHY_LOGINS): Promise<TestApp> {
+/** Imports `rows` into an empty app whose breach responses are held. */
+export async function startHeldAudit(rows: ChromeRow[] = HEALTHY_ROWS): Promise<TestApp> {
   const app = await setUpApp();
-  app.adapters.breachSource.setBreachCount(BREACHED_LOGIN.password, 52);
+  app.adapters.breachSource.setBreachCount(BREACHED_ROW.password, 52);
   app.adapters.breachSource.holdResponses();
-  await importLogins(app, logins);
+  await importChromeRows(app, rows);
   return app;
 }
 

@@ -15,7 +15,7 @@ export interface TestApp extends Stores {
   adapters: FakeAdapters;
 }
 
-export interface Login {
+export interface ChromeRow {
   name: string;
   url: string;
   username: string;
@@ -50,26 +50,26 @@ export function restartApp({ adapters }: TestApp): Promise<TestApp> {
   return launchApp(adapters);
 }
 
-/** Launches the app on a new device and imports `logins`, if any. */
-export async function setUpApp(logins: Login[] = [], platform: FakePlatform = 'android'): Promise<TestApp> {
+/** Launches the app on a new device and imports `rows`, if any. */
+export async function setUpApp(rows: ChromeRow[] = [], platform: FakePlatform = 'android'): Promise<TestApp> {
   const app = await launchApp(createFakeAdapters({ platform }));
-  if (logins.length > 0) await importLogins(app, logins);
+  if (rows.length > 0) await importChromeRows(app, rows);
   return app;
 }
 
-export function buildLogin(name: string, password: string): Login {
+export function buildChromeRow(name: string, password: string): ChromeRow {
   return { name, url: `https://${name.toLowerCase()}.example/`, username: 'sam.k', password };
 }
 
-export function formatLogins(logins: Login[]): string {
-  const rows = logins.map(({ name, url, username, password, note = '' }) => [
+export function formatChromeExport(rows: ChromeRow[]): string {
+  const cellsByRow = rows.map(({ name, url, username, password, note = '' }) => [
     name,
     url,
     username,
     password,
     note,
   ]);
-  return formatCsv([CHROME_HEADER.split(','), ...rows]);
+  return formatCsv([CHROME_HEADER.split(','), ...cellsByRow]);
 }
 
 export function chooseCsv({ adapters, importStore }: TestApp, content: string): Promise<void> {
@@ -89,12 +89,12 @@ export async function importCsv(
   return result;
 }
 
-export function importLogins(
+export function importChromeRows(
   app: TestApp,
-  logins: Login[],
+  rows: ChromeRow[],
   choices?: Partial<ImportChoices>,
 ): Promise<ChangeResult> {
-  return importCsv(app, formatLogins(logins), choices);
+  return importCsv(app, formatChromeExport(rows), choices);
 }
 
 export function getVault({ vaultStore }: TestApp): Vault {

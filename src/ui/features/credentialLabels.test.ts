@@ -1,4 +1,4 @@
-import { APP_LOGIN, BANK } from '../../../test/app/sampleLogins';
+import { APP_CREDENTIAL, BANK } from '../../../test/app/sampleCredentials';
 import { getAddressLabel, getStatusLabel, getUsernameLabel } from './credentialLabels';
 
 describe('getUsernameLabel', () => {
@@ -13,7 +13,7 @@ describe('getUsernameLabel', () => {
 describe('getAddressLabel', () => {
   it.each([
     ['a website by its host', BANK, 'northbank.example'],
-    ['an app by its name', APP_LOGIN, 'Streamly app'],
+    ['an app by its name', APP_CREDENTIAL, 'Streamly app'],
     ['a login with no host by its name', { ...BANK, url: '', host: '' }, 'Northbank'],
   ])('labels %s', (_description, credential, expectedLabel) => {
     expect(getAddressLabel(credential)).toBe(expectedLabel);

@@ -1,4 +1,4 @@
-import { BANK } from '../../../test/app/sampleLogins';
+import { BANK } from '../../../test/app/sampleCredentials';
 import { buildCredential, type CredentialOverrides } from '../../../test/fixtures/buildCredential';
 import { buildQueue } from '../../domain/queue/buildQueue';
 import { listBadges } from './findingAppearance';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAdapters, launchApp, renderApp } from '../../../../test/app/renderApp';
-import { BANK, SHOP } from '../../../../test/app/sampleLogins';
+import { BANK, SHOP } from '../../../../test/app/sampleCredentials';
 import {
   getButton,
   listAnnouncements,

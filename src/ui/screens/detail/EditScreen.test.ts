@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../../../test/app/renderApp';
-import { REFRESHED_LOGIN } from '../../../../test/app/sampleLogins';
+import { REFRESHED_CREDENTIAL } from '../../../../test/app/sampleCredentials';
 import { isPrivateField, listAnnouncements } from '../../../../test/app/screenQueries';
 import { enterText, openQueueRow, pressButton } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
@@ -8,7 +8,7 @@ import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
 let adapters: FakeAdapters;
 
 beforeEach(async () => {
-  adapters = await launchApp([REFRESHED_LOGIN]);
+  adapters = await launchApp([REFRESHED_CREDENTIAL]);
   await openQueueRow('Railway');
   await pressButton('Edit');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAdapters, launchApp, renderApp } from '../../../../test/app/renderApp';
-import { INTERRUPTED_LOGIN, REFRESHED_LOGIN } from '../../../../test/app/sampleLogins';
+import { INTERRUPTED_CREDENTIAL, REFRESHED_CREDENTIAL } from '../../../../test/app/sampleCredentials';
 import { queryButton } from '../../../../test/app/screenQueries';
 import { openDetail, openQueueRow, pressButton, pressLastButton } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
@@ -12,7 +12,7 @@ const BREACHED_ENTRY: HistoryEntry = { ...buildHistoryEntry('Winter2023'), breac
 
 /** The device is offline, so a breach count can come only from the history. */
 async function launchHistory(history: HistoryEntry[] = [BREACHED_ENTRY]): Promise<FakeAdapters> {
-  const adapters = await createAdapters({ credentials: [{ ...REFRESHED_LOGIN, history }] });
+  const adapters = await createAdapters({ credentials: [{ ...REFRESHED_CREDENTIAL, history }] });
   adapters.networkMonitor.setOnline(false);
   await renderApp(adapters);
   await openQueueRow('Railway');
@@ -36,13 +36,13 @@ describe('list', () => {
   });
 
   it('copies the pending password', async () => {
-    const { clipboard } = await launchApp([INTERRUPTED_LOGIN]);
+    const { clipboard } = await launchApp([INTERRUPTED_CREDENTIAL]);
     await openDetail('Gymnasium');
     await pressButton(/^Password history/);
 
     await pressLastButton('Copy password');
 
-    expect(clipboard.getText()).toBe(INTERRUPTED_LOGIN.pendingPassword?.value);
+    expect(clipboard.getText()).toBe(INTERRUPTED_CREDENTIAL.pendingPassword?.value);
   });
 
   it.each([
@@ -85,14 +85,20 @@ describe('Restore', () => {
   it('changes nothing on Cancel', async () => {
     await pressButton('Cancel');
 
-    expect((await reopenVault(adapters)).credentials).toMatchObject([{ password: REFRESHED_LOGIN.password }]);
+    expect((await reopenVault(adapters)).credentials).toMatchObject([
+      { password: REFRESHED_CREDENTIAL.password },
+    ]);
   });
 
   it('retains the password that it replaces', async () => {
     await pressButton('Restore password');
 
     expect((await reopenVault(adapters)).credentials).toMatchObject([
-      { password: 'Winter2023', status: { kind: 'todo' }, history: [{ password: REFRESHED_LOGIN.password }] },
+      {
+        password: 'Winter2023',
+        status: { kind: 'todo' },
+        history: [{ password: REFRESHED_CREDENTIAL.password }],
+      },
     ]);
   });
 
@@ -102,7 +108,7 @@ describe('Restore', () => {
     await pressButton('Undo');
 
     expect((await reopenVault(adapters)).credentials).toMatchObject([
-      { password: REFRESHED_LOGIN.password, status: { kind: 'done' } },
+      { password: REFRESHED_CREDENTIAL.password, status: { kind: 'done' } },
     ]);
   });
 

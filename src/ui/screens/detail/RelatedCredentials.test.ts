@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, runAndSettle } from '../../../../test/app/renderApp';
-import { buildLogin } from '../../../../test/app/sampleLogins';
+import { buildNamedCredential } from '../../../../test/app/sampleCredentials';
 import { getButton, getHeading, listQueueNames } from '../../../../test/app/screenQueries';
 import { enterText, openDetail, pressButton, selectOption } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
@@ -9,9 +9,9 @@ import { reopenVault } from '../../../../test/fixtures/storedDataSetup';
 import type { Credential } from '../../../domain/credential/credential';
 
 const PASSWORD = 'Summer2024';
-const SHOP = buildLogin('Shop', { password: PASSWORD });
-const MOBILE_SHOP = buildLogin('Mobile', { url: 'https://m.shop.example/', password: PASSWORD });
-const FORUM = buildLogin('Forum', { password: PASSWORD });
+const SHOP = buildNamedCredential('Shop', { password: PASSWORD });
+const MOBILE_SHOP = buildNamedCredential('Mobile', { url: 'https://m.shop.example/', password: PASSWORD });
+const FORUM = buildNamedCredential('Forum', { password: PASSWORD });
 
 async function launchShopDetail(otherCredentials: Credential[]): Promise<FakeAdapters> {
   const adapters = await launchApp([SHOP, ...otherCredentials]);
@@ -49,7 +49,11 @@ describe('a row', () => {
 });
 
 it('does not continue the list of an earlier refresh from the Detail of another credential', async () => {
-  await launchApp([{ ...SHOP, status: SKIPPED_STATUS }, FORUM, buildLogin('News', { password: 'zq4kd' })]);
+  await launchApp([
+    { ...SHOP, status: SKIPPED_STATUS },
+    FORUM,
+    buildNamedCredential('News', { password: 'zq4kd' }),
+  ]);
   await selectOption(/^Skipped/);
   await openDetail('Shop');
   await pressButton(/forum\.example/);
@@ -121,7 +125,7 @@ it('closes the screens of a credential that was absorbed', async () => {
 describe('with many credentials that share the password', () => {
   beforeEach(() =>
     launchShopDetail(
-      Array.from({ length: 30 }, (_, index) => buildLogin(`Site${index}`, { password: PASSWORD })),
+      Array.from({ length: 30 }, (_, index) => buildNamedCredential(`Site${index}`, { password: PASSWORD })),
     ),
   );
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { launchApp, launchEmptyApp, runAndSettle } from '../../../../test/app/renderApp';
-import { BANK, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import { BANK, REFRESHED_CREDENTIAL, SHOP } from '../../../../test/app/sampleCredentials';
 import { getButton, listQueueNames, listShownPasswords } from '../../../../test/app/screenQueries';
 import {
   chooseChromeExport,
@@ -74,7 +74,7 @@ describe('the sample exports', () => {
 
 describe('a file with rows of many kinds', () => {
   beforeEach(async () => {
-    adapters = await launchApp([BANK, SHOP, REFRESHED_LOGIN]);
+    adapters = await launchApp([BANK, SHOP, REFRESHED_CREDENTIAL]);
     await chooseChromeExport(adapters, [
       NEW_ROW,
       ROW_WITHOUT_PASSWORD,
@@ -125,7 +125,7 @@ describe('a file with rows of many kinds', () => {
 
 describe('a row that conflicts with a refresh', () => {
   beforeEach(async () => {
-    adapters = await launchApp([REFRESHED_LOGIN]);
+    adapters = await launchApp([REFRESHED_CREDENTIAL]);
     await chooseChromeExport(adapters, [CONFLICTING_ROW]);
   });
 
@@ -138,7 +138,7 @@ describe('a row that conflicts with a refresh', () => {
   it('leaves the refreshed password current by default', async () => {
     await pressButton('Import and check');
 
-    expect(await getStoredPasswords()).toEqual({ Railway: REFRESHED_LOGIN.password });
+    expect(await getStoredPasswords()).toEqual({ Railway: REFRESHED_CREDENTIAL.password });
   });
 
   it('has both passwords masked', async () => {
@@ -152,7 +152,7 @@ describe('a row that conflicts with a refresh', () => {
 
     await pressButton('Show passwords for Railway');
 
-    expect(listShownPasswords()).toEqual([REFRESHED_LOGIN.password, 'Autumn2025']);
+    expect(listShownPasswords()).toEqual([REFRESHED_CREDENTIAL.password, 'Autumn2025']);
   });
 
   it('replaces the refreshed password once chosen', async () => {
@@ -168,7 +168,7 @@ describe('a row that conflicts with a refresh', () => {
 
 describe('Replace all', () => {
   beforeEach(async () => {
-    adapters = await launchApp([BANK, SHOP, REFRESHED_LOGIN]);
+    adapters = await launchApp([BANK, SHOP, REFRESHED_CREDENTIAL]);
     await chooseChromeExport(adapters, [NEW_ROW]);
     await selectOption('Replace all');
   });
@@ -188,7 +188,10 @@ describe('Replace all', () => {
     it('retains the refreshed credential by default', async () => {
       await pressButton('Replace and check');
 
-      expect(await getStoredPasswords()).toEqual({ Alder: 'sunshine', Railway: REFRESHED_LOGIN.password });
+      expect(await getStoredPasswords()).toEqual({
+        Alder: 'sunshine',
+        Railway: REFRESHED_CREDENTIAL.password,
+      });
     });
 
     it('removes the refreshed credential on request', async () => {
@@ -221,7 +224,7 @@ describe('Replace all', () => {
 it("makes no claim about the browser for the app's own file", async () => {
   const content = `${CHROME_HEADER},${OWN_FILE_COLUMN}\n${OUT_OF_DATE_ROW},`;
 
-  await chooseFile(await launchApp([REFRESHED_LOGIN]), { name: 'copy.csv', content });
+  await chooseFile(await launchApp([REFRESHED_CREDENTIAL]), { name: 'copy.csv', content });
 
   expect(screen.getByText('Saved by this app')).toBeOnTheScreen();
   expect(listCountTitles()).toEqual(['1 out of date in this file']);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, runAndSettle } from '../../../../test/app/renderApp';
-import { BANK, HEALTHY_LOGIN, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import { BANK, HEALTHY_CREDENTIAL, REFRESHED_CREDENTIAL, SHOP } from '../../../../test/app/sampleCredentials';
 import {
   getButton,
   getHeading,
@@ -58,7 +58,7 @@ describe('the counts', () => {
   it.each([
     ['Nothing to track yet', []],
     ['Start with one', [BANK]],
-    ['All clear', [REFRESHED_LOGIN]],
+    ['All clear', [REFRESHED_CREDENTIAL]],
   ])('have the title "%s"', async (expectedTitle, credentials) => {
     await launchProgress(credentials);
 
@@ -92,13 +92,13 @@ describe('the counts', () => {
 
 describe('the offer to keep the strong credentials', () => {
   it('waits for the end of the plan', async () => {
-    await launchProgress([SHOP, HEALTHY_LOGIN]);
+    await launchProgress([SHOP, HEALTHY_CREDENTIAL]);
 
     expect(queryButton(/^Keep \d/)).toBeNull();
   });
 
   it('completes the ring without starting a streak', async () => {
-    await launchProgress([REFRESHED_LOGIN, HEALTHY_LOGIN]);
+    await launchProgress([REFRESHED_CREDENTIAL, HEALTHY_CREDENTIAL]);
 
     await pressButton('Keep 1 strong password');
 
@@ -107,7 +107,7 @@ describe('the offer to keep the strong credentials', () => {
   });
 
   it('is reverted by one Undo', async () => {
-    await launchProgress([HEALTHY_LOGIN, buildStepCredential('etsy.com', { breachCount: 0 })]);
+    await launchProgress([HEALTHY_CREDENTIAL, buildStepCredential('etsy.com', { breachCount: 0 })]);
     await pressButton('Keep 2 strong passwords');
 
     await pressButton('Undo');

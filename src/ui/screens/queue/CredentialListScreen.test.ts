@@ -1,5 +1,5 @@
 import { launchApp } from '../../../../test/app/renderApp';
-import { BANK, buildLogin, HEALTHY_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import { BANK, buildNamedCredential, HEALTHY_CREDENTIAL, SHOP } from '../../../../test/app/sampleCredentials';
 import { getHeading, listQueueNames } from '../../../../test/app/screenQueries';
 import { copyAndMarkAsUpdated, openQueueRow, pressButton, selectTab } from '../../../../test/app/userSteps';
 import { KEPT_STATUS } from '../../../../test/fixtures/buildCredential';
@@ -8,9 +8,12 @@ describe('the list of a finding', () => {
   beforeEach(async () => {
     await launchApp([
       BANK,
-      buildLogin('PayPal', { url: 'https://www.paypal.com/', password: 'xv7pw' }),
-      buildLogin('Forum', { breachCount: 3 }),
-      buildLogin('Lock', { breachCount: 3, status: { ...KEPT_STATUS, acceptedRisks: ['breached'] } }),
+      buildNamedCredential('PayPal', { url: 'https://www.paypal.com/', password: 'xv7pw' }),
+      buildNamedCredential('Forum', { breachCount: 3 }),
+      buildNamedCredential('Lock', {
+        breachCount: 3,
+        status: { ...KEPT_STATUS, acceptedRisks: ['breached'] },
+      }),
     ]);
     await selectTab('Progress');
     await pressButton(/^Breached\D*2$/);
@@ -35,7 +38,7 @@ describe('the list of a finding', () => {
 
 describe('the list of strong passwords', () => {
   it('is empty after its main action keeps them', async () => {
-    await launchApp([SHOP, HEALTHY_LOGIN]);
+    await launchApp([SHOP, HEALTHY_CREDENTIAL]);
     await pressButton(/^Already strong/);
 
     await pressButton('Keep 1 strong password');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../../../test/app/renderApp';
-import { BANK, buildLogin, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import {
+  BANK,
+  buildNamedCredential,
+  REFRESHED_CREDENTIAL,
+  SHOP,
+} from '../../../../test/app/sampleCredentials';
 import {
   getButton,
   getHeading,
@@ -23,11 +28,14 @@ import { buildSavedLogin, KEPT_STATUS, SKIPPED_STATUS } from '../../../../test/f
 import * as siteIconModule from '../../features/SiteIcon';
 
 const SEARCH_LABEL = 'Search sites and usernames';
-const SKIPPED_LOGIN = buildLogin('Airline', { password: 'k2j9d8s7f6g5h4', status: SKIPPED_STATUS });
+const SKIPPED_CREDENTIAL = buildNamedCredential('Airline', {
+  password: 'k2j9d8s7f6g5h4',
+  status: SKIPPED_STATUS,
+});
 
 describe('rows', () => {
   it('reads the name, status, username and badges to a screen reader', async () => {
-    await launchApp([buildLogin('Northbank', { password: 'password1', breachCount: 52_300_000 })]);
+    await launchApp([buildNamedCredential('Northbank', { password: 'password1', breachCount: 52_300_000 })]);
 
     expect(getQueueRow('Northbank')).toHaveAccessibleName(
       'Northbank, Breached ×52M, sam.k, To do, Weak, Short, No special',
@@ -39,7 +47,7 @@ describe('rows', () => {
     ['skipped', 'Airline', 'Copy & Open site'],
     ['done', 'Railway', 'Show password'],
   ])('opens the screen of a %s credential', async (_status, name, expectedButton) => {
-    await launchApp([BANK, SKIPPED_LOGIN, REFRESHED_LOGIN]);
+    await launchApp([BANK, SKIPPED_CREDENTIAL, REFRESHED_CREDENTIAL]);
 
     await openQueueRow(name);
 
@@ -50,7 +58,7 @@ describe('rows', () => {
     ['to-do', 'Northbank', ['Skip', 'Delete']],
     ['done', 'Railway', ['Delete']],
   ])('offers the actions of a %s credential without a swipe', async (_status, name, expectedLabels) => {
-    await launchApp([BANK, REFRESHED_LOGIN]);
+    await launchApp([BANK, REFRESHED_CREDENTIAL]);
 
     expect(getQueueRow(name).props.accessibilityActions).toMatchObject(
       expectedLabels.map((label) => ({ label })),
@@ -74,7 +82,7 @@ describe('rows', () => {
 
   it('shortens a long host at its start', async () => {
     const host = `${'portal.'.repeat(12)}trailhead.example`;
-    await launchApp([buildLogin(host, { url: `https://${host}/` })]);
+    await launchApp([buildNamedCredential(host, { url: `https://${host}/` })]);
 
     expect(screen.getByText(/^…(portal\.)*trailhead\.example$/)).toBeOnTheScreen();
   });
@@ -112,7 +120,7 @@ describe('rows', () => {
   });
 
   it('undoes two consecutive deletions', async () => {
-    await launchApp([BANK, SHOP, SKIPPED_LOGIN]);
+    await launchApp([BANK, SHOP, SKIPPED_CREDENTIAL]);
     await runRowAction('Northbank', 'delete');
     await runRowAction('Shopwell', 'delete');
 
@@ -123,7 +131,7 @@ describe('rows', () => {
   });
 
   it('asks before deleting a password that exists only in this app', async () => {
-    await launchApp([REFRESHED_LOGIN]);
+    await launchApp([REFRESHED_CREDENTIAL]);
 
     await runRowAction('Railway', 'delete');
 
@@ -143,7 +151,7 @@ describe('rows', () => {
 });
 
 describe('filters and search', () => {
-  beforeEach(() => launchApp([REFRESHED_LOGIN, SKIPPED_LOGIN, SHOP, BANK]));
+  beforeEach(() => launchApp([REFRESHED_CREDENTIAL, SKIPPED_CREDENTIAL, SHOP, BANK]));
 
   it('opens on All, by risk, with done credentials last', () => {
     expect(listQueueNames()).toEqual(['Northbank', 'Shopwell', 'Airline', 'Railway']);
@@ -218,7 +226,11 @@ describe('after a merge', () => {
 });
 
 describe('the credential after a refresh', () => {
-  const credentials = [buildLogin('Forum', { breachCount: 3, status: SKIPPED_STATUS }), SHOP, SKIPPED_LOGIN];
+  const credentials = [
+    buildNamedCredential('Forum', { breachCount: 3, status: SKIPPED_STATUS }),
+    SHOP,
+    SKIPPED_CREDENTIAL,
+  ];
 
   it.each([
     ['All', 'Shopwell'],
@@ -236,7 +248,7 @@ describe('the credential after a refresh', () => {
 
 describe('empty filters', () => {
   it.each([
-    ['To do', REFRESHED_LOGIN, 'Nothing to do'],
+    ['To do', REFRESHED_CREDENTIAL, 'Nothing to do'],
     ['Skipped', BANK, 'Nothing skipped'],
     ['Done', BANK, 'Nothing done yet'],
   ])('explains an empty %s filter', async (filter, credential, expectedTitle) => {
@@ -249,7 +261,9 @@ describe('empty filters', () => {
 });
 
 describe('with 2,000 credentials', () => {
-  const credentials = Array.from({ length: 2_000 }, (_, index) => buildLogin(`Site${1000 + index}`));
+  const credentials = Array.from({ length: 2_000 }, (_, index) =>
+    buildNamedCredential(`Site${1000 + index}`),
+  );
 
   afterEach(() => jest.restoreAllMocks());
 

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createAdapters, launchApp, renderApp, restartApp } from '../../../../test/app/renderApp';
 import {
   BANK,
-  buildLogin,
-  HEALTHY_LOGIN,
-  INTERRUPTED_LOGIN,
-  REFRESHED_LOGIN,
-} from '../../../../test/app/sampleLogins';
+  buildNamedCredential,
+  HEALTHY_CREDENTIAL,
+  INTERRUPTED_CREDENTIAL,
+  REFRESHED_CREDENTIAL,
+} from '../../../../test/app/sampleCredentials';
 import {
   getButton,
   getQueueRow,
@@ -18,9 +18,14 @@ import { advanceClock, openQueueRow, pressButton, selectOption } from '../../../
 import type { Credential } from '../../../domain/credential/credential';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const AWAITING_EMAIL = buildLogin('Airline', { status: { kind: 'skipped', reason: 'awaitingEmail' } });
-const UNCHECKED = buildLogin('Unchecked', { breachState: 'pending' });
-const OVERDUE = buildLogin('Archive', { password: 'zq4kd', breachCheckedAt: '2026-11-01T12:00:00.000Z' });
+const AWAITING_EMAIL = buildNamedCredential('Airline', {
+  status: { kind: 'skipped', reason: 'awaitingEmail' },
+});
+const UNCHECKED = buildNamedCredential('Unchecked', { breachState: 'pending' });
+const OVERDUE = buildNamedCredential('Archive', {
+  password: 'zq4kd',
+  breachCheckedAt: '2026-11-01T12:00:00.000Z',
+});
 const PLAINTEXT_FILES = [{ kind: 'imported' as const, name: 'passwords.csv', uri: null }];
 
 async function launchOfflineApp(credentials: Credential[]) {
@@ -31,20 +36,20 @@ async function launchOfflineApp(credentials: Credential[]) {
 
 describe('priority', () => {
   it('shows only the most urgent suggestion', async () => {
-    await launchApp([OVERDUE, HEALTHY_LOGIN, REFRESHED_LOGIN], { plaintextFiles: PLAINTEXT_FILES });
+    await launchApp([OVERDUE, HEALTHY_CREDENTIAL, REFRESHED_CREDENTIAL], { plaintextFiles: PLAINTEXT_FILES });
 
     expect(screen.getByTestId('queue-suggestion')).toHaveTextContent(/^Bring 1 password to your browser/);
   });
 
   it('shows the retry banner instead of a suggestion', async () => {
-    await launchOfflineApp([UNCHECKED, REFRESHED_LOGIN]);
+    await launchOfflineApp([UNCHECKED, REFRESHED_CREDENTIAL]);
 
     expect(getButton('Retry breach check')).toBeOnTheScreen();
     expect(screen.queryByTestId('queue-suggestion')).toBeNull();
   });
 
   it('shows an unfinished refresh instead of the retry banner', async () => {
-    await launchOfflineApp([UNCHECKED, INTERRUPTED_LOGIN]);
+    await launchOfflineApp([UNCHECKED, INTERRUPTED_CREDENTIAL]);
 
     expect(getButton(/^Continue with Gymnasium/)).toBeOnTheScreen();
     expect(queryButton('Retry breach check')).toBeNull();
@@ -53,11 +58,11 @@ describe('priority', () => {
 
 describe('unfinished refreshes', () => {
   it('continues with the copied password', async () => {
-    await launchApp([BANK, INTERRUPTED_LOGIN]);
+    await launchApp([BANK, INTERRUPTED_CREDENTIAL]);
 
     await pressButton(/^Continue with Gymnasium/);
 
-    expect(getShownPassword()).toBe(INTERRUPTED_LOGIN.pendingPassword?.value);
+    expect(getShownPassword()).toBe(INTERRUPTED_CREDENTIAL.pendingPassword?.value);
   });
 
   it('omits a refresh with no copied password', async () => {
@@ -70,13 +75,13 @@ describe('unfinished refreshes', () => {
   });
 
   it('has no dismiss button', async () => {
-    await launchApp([INTERRUPTED_LOGIN]);
+    await launchApp([INTERRUPTED_CREDENTIAL]);
 
     expect(queryButton(/^(No thanks|Hide until tomorrow)$/)).toBeNull();
   });
 
   it('opens the list of all of them, with a wait for a reset email first', async () => {
-    await launchApp([BANK, INTERRUPTED_LOGIN, AWAITING_EMAIL]);
+    await launchApp([BANK, INTERRUPTED_CREDENTIAL, AWAITING_EMAIL]);
 
     await pressButton('See all 2 unfinished');
 
@@ -86,7 +91,7 @@ describe('unfinished refreshes', () => {
 
 describe('reminders', () => {
   it('shows the next suggestion after a dismissal', async () => {
-    await launchApp([REFRESHED_LOGIN], { plaintextFiles: PLAINTEXT_FILES });
+    await launchApp([REFRESHED_CREDENTIAL], { plaintextFiles: PLAINTEXT_FILES });
 
     await pressButton('Hide until tomorrow');
 
@@ -94,7 +99,7 @@ describe('reminders', () => {
   });
 
   it('shows a dismissed reminder again on the next day', async () => {
-    const adapters = await launchApp([REFRESHED_LOGIN]);
+    const adapters = await launchApp([REFRESHED_CREDENTIAL]);
     await pressButton('Hide until tomorrow');
 
     await advanceClock(adapters, DAY_MS);
@@ -127,7 +132,11 @@ describe('an overdue check', () => {
 });
 
 describe('keeping the strong passwords', () => {
-  const credentials = [BANK, HEALTHY_LOGIN, buildLogin('Letters', { password: 'JubeN3gBg8uAeb8' })];
+  const credentials = [
+    BANK,
+    HEALTHY_CREDENTIAL,
+    buildNamedCredential('Letters', { password: 'JubeN3gBg8uAeb8' }),
+  ];
 
   it('keeps the healthy ones and those with only No special', async () => {
     await launchApp(credentials);

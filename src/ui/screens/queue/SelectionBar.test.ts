@@ -1,12 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { launchApp, runAndSettle } from '../../../../test/app/renderApp';
-import { BANK, buildLogin, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import {
+  BANK,
+  buildNamedCredential,
+  REFRESHED_CREDENTIAL,
+  SHOP,
+} from '../../../../test/app/sampleCredentials';
 import { getButton, getHeading, getQueueRow, listQueueNames } from '../../../../test/app/screenQueries';
 import { enterText, pressButton, pressLastButton } from '../../../../test/app/userSteps';
 
 const SEARCH_LABEL = 'Search sites and usernames';
-const FORUMS = Array.from({ length: 50 }, (_, index) => buildLogin(`Forum${index}`, { password: 'zq4kd' }));
+const FORUMS = Array.from({ length: 50 }, (_, index) =>
+  buildNamedCredential(`Forum${index}`, { password: 'zq4kd' }),
+);
 
 function toggleRow(name: string) {
   return runAndSettle(() =>
@@ -92,7 +99,7 @@ describe('actions', () => {
   });
 
   it('warns before it deletes a password that exists only in this app', async () => {
-    await launchApp([BANK, REFRESHED_LOGIN]);
+    await launchApp([BANK, REFRESHED_CREDENTIAL]);
     await selectAllRows();
 
     await pressButton('Delete');

@@ -1,13 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { createAdapters, launchApp, renderApp } from '../../../../test/app/renderApp';
-import { BANK, buildLogin, HEALTHY_LOGIN, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import {
+  BANK,
+  buildNamedCredential,
+  HEALTHY_CREDENTIAL,
+  REFRESHED_CREDENTIAL,
+  SHOP,
+} from '../../../../test/app/sampleCredentials';
 import { getButton, getHeading, listQueueNames } from '../../../../test/app/screenQueries';
 import { copyAndMarkAsUpdated, pressButton } from '../../../../test/app/userSteps';
 import { KEPT_STATUS, REFRESHED_STATUS, SKIPPED_STATUS } from '../../../../test/fixtures/buildCredential';
 
-const PAYPAL = buildLogin('PayPal', { url: 'https://www.paypal.com/', password: 'xv7pw' });
-const REFRESHED_CHASE = buildLogin('Chase', { url: 'https://chase.com/', status: REFRESHED_STATUS });
-const FORUM = buildLogin('Forum', { password: 'password1', breachCount: 52 });
+const PAYPAL = buildNamedCredential('PayPal', { url: 'https://www.paypal.com/', password: 'xv7pw' });
+const REFRESHED_CHASE = buildNamedCredential('Chase', {
+  url: 'https://chase.com/',
+  status: REFRESHED_STATUS,
+});
+const FORUM = buildNamedCredential('Forum', { password: 'password1', breachCount: 52 });
 const KEPT_BREACHED = { ...FORUM, status: { ...KEPT_STATUS, acceptedRisks: ['breached' as const] } };
 
 describe('during a stage', () => {
@@ -48,7 +57,7 @@ describe('after the plan', () => {
 
   it('does not show "All clear" while a check is pending', async () => {
     const adapters = await createAdapters({
-      credentials: [buildLogin('Railway', { status: REFRESHED_STATUS, breachState: 'pending' })],
+      credentials: [buildNamedCredential('Railway', { status: REFRESHED_STATUS, breachState: 'pending' })],
     });
     adapters.networkMonitor.setOnline(false);
 
@@ -58,7 +67,7 @@ describe('after the plan', () => {
   });
 
   it('shows "All clear" once the remaining strong passwords are kept', async () => {
-    await launchApp([HEALTHY_LOGIN, REFRESHED_LOGIN]);
+    await launchApp([HEALTHY_CREDENTIAL, REFRESHED_CREDENTIAL]);
 
     await pressButton('Keep 1 strong password');
 
@@ -67,7 +76,7 @@ describe('after the plan', () => {
   });
 
   it('shows the warning of kept breached passwords first, and no "All clear"', async () => {
-    await launchApp([KEPT_BREACHED, REFRESHED_LOGIN]);
+    await launchApp([KEPT_BREACHED, REFRESHED_CREDENTIAL]);
 
     expect(screen.getAllByText(/still breached|every login|All clear/)).toMatchObject([
       { children: ['1 kept password is', ' still breached'] },
@@ -76,7 +85,7 @@ describe('after the plan', () => {
   });
 
   it('opens the kept breached passwords from their warning', async () => {
-    await launchApp([KEPT_BREACHED, REFRESHED_LOGIN]);
+    await launchApp([KEPT_BREACHED, REFRESHED_CREDENTIAL]);
 
     await pressButton('1 kept password is still breached');
 

@@ -5,7 +5,7 @@ import {
   readStoredCredential,
   toggleCheckbox,
 } from '../../../../test/app/refreshSteps';
-import { buildLogin, SHOP } from '../../../../test/app/sampleLogins';
+import { buildNamedCredential, SHOP } from '../../../../test/app/sampleCredentials';
 import { getHeading, getShownPassword, listShownPasswords } from '../../../../test/app/screenQueries';
 import { copyAndMarkAsUpdated, openQueueRow, pressButton } from '../../../../test/app/userSteps';
 import { buildRefreshedCredential } from '../../../../test/fixtures/buildCredential';
@@ -14,16 +14,16 @@ import { reopenVault } from '../../../../test/fixtures/storedDataSetup';
 const QUESTION = 'Is this one account?';
 const OLD_PASSWORD = 'Tabby1958!';
 
-function buildShopLogin(label: string, password = OLD_PASSWORD) {
-  return buildLogin(`Shop ${label}`, { url: `https://${label}.riverside.example/`, password });
+function buildShopCredential(label: string, password = OLD_PASSWORD) {
+  return buildNamedCredential(`Shop ${label}`, { url: `https://${label}.riverside.example/`, password });
 }
 
-const WWW = buildShopLogin('www');
-const LOGIN = buildShopLogin('login');
-const MOBILE = buildShopLogin('m');
+const WWW = buildShopCredential('www');
+const SIGN_IN = buildShopCredential('login');
+const MOBILE = buildShopCredential('m');
 
 it('comes before any password is generated', async () => {
-  const adapters = await launchRefresh([WWW, LOGIN]);
+  const adapters = await launchRefresh([WWW, SIGN_IN]);
 
   expect(getHeading(QUESTION)).toBeOnTheScreen();
   expect(listShownPasswords()).toEqual([]);
@@ -31,12 +31,12 @@ it('comes before any password is generated', async () => {
 });
 
 it('shows all six addresses', async () => {
-  const app = buildLogin('Riverside', {
+  const app = buildNamedCredential('Riverside', {
     url: 'android://c2ln@example.riverside.android/',
     password: OLD_PASSWORD,
   });
 
-  await launchRefresh([WWW, LOGIN, MOBILE, buildShopLogin('help'), buildShopLogin('pay'), app]);
+  await launchRefresh([WWW, SIGN_IN, MOBILE, buildShopCredential('help'), buildShopCredential('pay'), app]);
 
   expect(screen.getByText(/^This login is for riverside\.example\./)).toBeOnTheScreen();
   expect(
@@ -45,9 +45,9 @@ it('shows all six addresses', async () => {
 });
 
 it.each([
-  ['www.', [WWW, LOGIN, MOBILE]],
-  ['login.', [LOGIN, MOBILE, WWW]],
-  ['m.', [MOBILE, WWW, LOGIN]],
+  ['www.', [WWW, SIGN_IN, MOBILE]],
+  ['login.', [SIGN_IN, MOBILE, WWW]],
+  ['m.', [MOBILE, WWW, SIGN_IN]],
 ])('gives the three addresses one password when starting on %s', async (_label, credentials) => {
   const adapters = await launchRefresh(credentials);
   await pressButton('Change these 3 together');
@@ -59,7 +59,7 @@ it.each([
 });
 
 it('leaves an unticked address as its own account', async () => {
-  const adapters = await launchRefresh([WWW, LOGIN, MOBILE]);
+  const adapters = await launchRefresh([WWW, SIGN_IN, MOBILE]);
 
   await toggleCheckbox('m.riverside.example');
   await pressButton('Change these 2 together');
@@ -69,7 +69,7 @@ it('leaves an unticked address as its own account', async () => {
 });
 
 it('is not asked of the other address after They’re all separate', async () => {
-  await launchRefresh([WWW, LOGIN]);
+  await launchRefresh([WWW, SIGN_IN]);
 
   await pressButtons('They’re all separate', 'Back to queue');
   await openQueueRow('Shop login');
@@ -78,7 +78,7 @@ it('is not asked of the other address after They’re all separate', async () =>
 });
 
 it('is asked again after Undo', async () => {
-  await launchRefresh([WWW, LOGIN]);
+  await launchRefresh([WWW, SIGN_IN]);
 
   await pressButtons('Change these 2 together', 'Undo');
 
@@ -86,7 +86,10 @@ it('is asked again after Undo', async () => {
 });
 
 it('says so when the combined credential is strong', async () => {
-  await launchRefresh([buildShopLogin('www', 'Qd4nVu8sX!e2Lm7p'), buildShopLogin('m', 'Qd4nVu8sX!e2Lm7p')]);
+  await launchRefresh([
+    buildShopCredential('www', 'Qd4nVu8sX!e2Lm7p'),
+    buildShopCredential('m', 'Qd4nVu8sX!e2Lm7p'),
+  ]);
 
   await pressButton('Change these 2 together');
 
@@ -95,8 +98,8 @@ it('says so when the combined credential is strong', async () => {
 
 it('does not claim the same password for a shared sign-in that has another', async () => {
   await launchRefresh([
-    buildLogin('Apple', { url: 'https://idmsa.apple.com/', password: OLD_PASSWORD }),
-    buildLogin('iCloud', { url: 'https://www.icloud.com/', password: 'zq4kd' }),
+    buildNamedCredential('Apple', { url: 'https://idmsa.apple.com/', password: OLD_PASSWORD }),
+    buildNamedCredential('iCloud', { url: 'https://www.icloud.com/', password: 'zq4kd' }),
   ]);
 
   expect(screen.getByText(/The same username is saved/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchRefresh, pressButtons } from '../../../../test/app/refreshSteps';
 import { restartApp } from '../../../../test/app/renderApp';
-import { APP_LOGIN, BANK, buildLogin } from '../../../../test/app/sampleLogins';
+import { APP_CREDENTIAL, BANK, buildNamedCredential } from '../../../../test/app/sampleCredentials';
 import {
   getHeading,
   getShownPassword,
@@ -27,7 +27,9 @@ describe('Copy & Open site', () => {
       'https://secure.customer-self-service.eu-west.shop.example/',
     ],
   ])('for %s shows %s, copies and opens %s', async (url, expectedHost, expectedUrl) => {
-    const { clipboard, urlOpener } = await launchRefresh([buildLogin('Shop', { url, password: 'zq4kd' })]);
+    const { clipboard, urlOpener } = await launchRefresh([
+      buildNamedCredential('Shop', { url, password: 'zq4kd' }),
+    ]);
     expect(screen.getByText(expectedHost)).toBeOnTheScreen();
 
     await pressButton('Copy & Open site');
@@ -166,16 +168,16 @@ describe('a credential without a website', () => {
   it.each([
     ['', 'No website saved'],
     ['javascript:alert(1)', 'No website saved'],
-    [APP_LOGIN.savedLogins[0]!.url, 'Change it in the Streamly app'],
+    [APP_CREDENTIAL.savedLogins[0]!.url, 'Change it in the Streamly app'],
   ])('with the URL "%s" says "%s"', async (url, expectedTitle) => {
-    await launchRefresh([buildLogin('Streamly', { url })]);
+    await launchRefresh([buildNamedCredential('Streamly', { url })]);
 
     expect(getHeading(expectedTitle)).toBeOnTheScreen();
     expect(queryButton(/Open site/)).toBeNull();
   });
 
   it('copies the password of an app and opens nothing', async () => {
-    const { clipboard, urlOpener } = await launchRefresh([APP_LOGIN]);
+    const { clipboard, urlOpener } = await launchRefresh([APP_CREDENTIAL]);
 
     await pressButton('Copy new password');
 
@@ -184,7 +186,7 @@ describe('a credential without a website', () => {
   });
 
   it('offers to add a website', async () => {
-    await launchRefresh([buildLogin('Northbank', { url: '' })]);
+    await launchRefresh([buildNamedCredential('Northbank', { url: '' })]);
 
     await pressButton('Add a website');
     await enterText('Website', 'northbank.example');

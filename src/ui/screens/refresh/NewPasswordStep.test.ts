@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { launchRefresh, pressButtons, readStoredCredential } from '../../../../test/app/refreshSteps';
 import { launchApp, restartApp } from '../../../../test/app/renderApp';
-import { BANK, buildLogin, INTERRUPTED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import {
+  BANK,
+  buildNamedCredential,
+  INTERRUPTED_CREDENTIAL,
+  SHOP,
+} from '../../../../test/app/sampleCredentials';
 import { getHeading, getShownPassword, listShownPasswords } from '../../../../test/app/screenQueries';
 import {
   enterText,
@@ -127,7 +132,7 @@ describe('Other options', () => {
   });
 
   it('does not apply to the next credential', async () => {
-    await launchRefresh([SHOP, buildLogin('Cedar', { password: 'k9#Vq2!mZ' })]);
+    await launchRefresh([SHOP, buildNamedCredential('Cedar', { password: 'k9#Vq2!mZ' })]);
 
     await pressButtons('Other options', /^Easy to type/, 'Skip for now');
 
@@ -135,7 +140,9 @@ describe('Other options', () => {
   });
 
   it('suggests easy to type for a password that is typed on devices', async () => {
-    await launchRefresh([buildLogin('Apple', { url: 'https://idmsa.apple.com/', password: 'zq4kd' })]);
+    await launchRefresh([
+      buildNamedCredential('Apple', { url: 'https://idmsa.apple.com/', password: 'zq4kd' }),
+    ]);
 
     await pressButton('Make it easy to type');
 
@@ -144,10 +151,10 @@ describe('Other options', () => {
 });
 
 describe('It refused the new one', () => {
-  const REFUSED_PASSWORD = INTERRUPTED_LOGIN.pendingPassword!.value;
+  const REFUSED_PASSWORD = INTERRUPTED_CREDENTIAL.pendingPassword!.value;
 
   async function refusePassword(passwordPolicy: PasswordPolicy | null): Promise<FakeAdapters> {
-    const adapters = await launchRefresh([{ ...INTERRUPTED_LOGIN, passwordPolicy }]);
+    const adapters = await launchRefresh([{ ...INTERRUPTED_CREDENTIAL, passwordPolicy }]);
     await pressButton('It refused the new one');
     return adapters;
   }
@@ -193,7 +200,7 @@ describe('It refused the new one', () => {
     await selectOption(spellPassword(REFUSED_PASSWORD));
     await pressButton('Save and mark as updated');
 
-    expect(await readStoredCredential(adapters, INTERRUPTED_LOGIN)).toMatchObject({
+    expect(await readStoredCredential(adapters, INTERRUPTED_CREDENTIAL)).toMatchObject({
       password: REFUSED_PASSWORD,
       status: { outcome: 'refreshed' },
     });

@@ -2,13 +2,13 @@ import '../../../../test/stores/mockDictionary';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchRefresh, pressButtons, readStoredCredential } from '../../../../test/app/refreshSteps';
 import { runAndSettle } from '../../../../test/app/renderApp';
-import { buildLogin } from '../../../../test/app/sampleLogins';
+import { buildNamedCredential } from '../../../../test/app/sampleCredentials';
 import { getButton, getShownPassword, isPrivateField } from '../../../../test/app/screenQueries';
 import { copyAndMarkAsUpdated, enterText, pressButton } from '../../../../test/app/userSteps';
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
 
-const CLUB = buildLogin('Clubhouse', { password: 'Tabby1958!' });
-const RAILWAY = buildLogin('Railway', { password: 'Qd4nVu8sX!e2Lm7p' });
+const CLUB = buildNamedCredential('Clubhouse', { password: 'Tabby1958!' });
+const RAILWAY = buildNamedCredential('Railway', { password: 'Qd4nVu8sX!e2Lm7p' });
 const GOOD_PASSWORD = 'wexqoz-4dibfu-Rynhak';
 
 let adapters: FakeAdapters;

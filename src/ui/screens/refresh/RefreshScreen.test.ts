@@ -12,7 +12,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../../test/app/renderApp';
-import { buildLogin } from '../../../../test/app/sampleLogins';
+import { buildNamedCredential } from '../../../../test/app/sampleCredentials';
 import { getHeading, getShownPassword, queryButton } from '../../../../test/app/screenQueries';
 import {
   copyAndMarkAsUpdated,
@@ -24,11 +24,11 @@ import {
 import type { FakeAdapters } from '../../../../test/fakes/createFakeAdapters';
 import { KEPT_STATUS, SKIPPED_STATUS } from '../../../../test/fixtures/buildCredential';
 
-// In the plan's order. `KEY_LOGIN` is alone in its stage.
-const KEY_LOGIN = buildLogin('Payroll', { password: 'hq7wd', importanceOverride: 'key' });
-const FIRST = buildLogin('Alder', { password: 'password1', breachCount: 52 });
-const SECOND = buildLogin('Birch', { password: 'zq4kd' });
-const THIRD = buildLogin('Cedar', { password: 'k9#Vq2!mZ' });
+// In the plan's order. `KEY_CREDENTIAL` is alone in its stage.
+const KEY_CREDENTIAL = buildNamedCredential('Payroll', { password: 'hq7wd', importanceOverride: 'key' });
+const FIRST = buildNamedCredential('Alder', { password: 'password1', breachCount: 52 });
+const SECOND = buildNamedCredential('Birch', { password: 'zq4kd' });
+const THIRD = buildNamedCredential('Cedar', { password: 'k9#Vq2!mZ' });
 
 const FINISHING_STEPS: [string, (string | RegExp)[]][] = [
   ['Mark as Updated', ['Copy & Open site', 'Mark as Updated']],
@@ -69,7 +69,7 @@ describe.each(FINISHING_STEPS)('%s', (_name, buttonNames) => {
 
 describe('the destination', () => {
   it('is the milestone at the end of a stage', async () => {
-    await launchRefresh([KEY_LOGIN, FIRST]);
+    await launchRefresh([KEY_CREDENTIAL, FIRST]);
 
     await copyAndMarkAsUpdated();
 
@@ -85,7 +85,7 @@ describe('the destination', () => {
   });
 
   it('is Progress after the plan, although a strong credential is still to do', async () => {
-    await launchRefresh([FIRST, buildLogin('Tidepool')]);
+    await launchRefresh([FIRST, buildNamedCredential('Tidepool')]);
 
     await copyAndMarkAsUpdated();
 
@@ -93,8 +93,8 @@ describe('the destination', () => {
   });
 
   it.each<[string, Parameters<typeof launchRefresh>[0], string[]]>([
-    ['the milestone', [KEY_LOGIN, FIRST], []],
-    ['Progress', [KEY_LOGIN], []],
+    ['the milestone', [KEY_CREDENTIAL, FIRST], []],
+    ['Progress', [KEY_CREDENTIAL], []],
     ['the queue', [FIRST, SECOND], ['Back to queue']],
     ['Detail', [FIRST, SECOND], ['Details']],
   ])('is left on Undo from %s', async (_description, credentials, buttonNames) => {
@@ -318,7 +318,7 @@ describe('the reason', () => {
 
   it('does not call an unchecked password strong', async () => {
     const adapters = await createAdapters({
-      credentials: [buildLogin('Tidepool', { breachState: 'pending' })],
+      credentials: [buildNamedCredential('Tidepool', { breachState: 'pending' })],
     });
     adapters.networkMonitor.setOnline(false);
     await renderApp(adapters);
@@ -333,8 +333,8 @@ describe('the reason', () => {
     ['Keep this password', 'todo'],
     ['Keep all 2 strong passwords', 'done'],
   ])('offers "%s" for a strong password, which leaves the other one %s', async (buttonName, kind) => {
-    const other = buildLogin('Fitloop', { password: 'r7Kp2mWq9ZxT4vB' });
-    const adapters = await launchRefresh([buildLogin('Tidepool'), other, FIRST]);
+    const other = buildNamedCredential('Fitloop', { password: 'r7Kp2mWq9ZxT4vB' });
+    const adapters = await launchRefresh([buildNamedCredential('Tidepool'), other, FIRST]);
 
     await pressButton(buttonName);
 

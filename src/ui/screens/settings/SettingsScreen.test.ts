@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createAdapters, launchApp, launchEmptyApp, renderApp } from '../../../../test/app/renderApp';
-import { BANK, INTERRUPTED_LOGIN, REFRESHED_LOGIN, SHOP } from '../../../../test/app/sampleLogins';
+import {
+  BANK,
+  INTERRUPTED_CREDENTIAL,
+  REFRESHED_CREDENTIAL,
+  SHOP,
+} from '../../../../test/app/sampleCredentials';
 import { getButton, getQueueRow } from '../../../../test/app/screenQueries';
 import {
   enterText,
@@ -37,8 +42,8 @@ describe('Re-run breach check', () => {
   });
 
   it('reopens a done login that is newly breached', async () => {
-    const { breachSource } = await launchSettings([REFRESHED_LOGIN]);
-    breachSource.setBreachCount(REFRESHED_LOGIN.password, 4);
+    const { breachSource } = await launchSettings([REFRESHED_CREDENTIAL]);
+    breachSource.setBreachCount(REFRESHED_CREDENTIAL.password, 4);
 
     await pressButton(/^Re-run breach check/);
     await selectTab('Queue');
@@ -114,7 +119,7 @@ describe('Delete all data', () => {
   let adapters: FakeAdapters;
 
   beforeEach(async () => {
-    adapters = await launchSettings([BANK, REFRESHED_LOGIN, INTERRUPTED_LOGIN]);
+    adapters = await launchSettings([BANK, REFRESHED_CREDENTIAL, INTERRUPTED_CREDENTIAL]);
     await pressButton('Delete all data');
   });
 

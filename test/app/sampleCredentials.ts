@@ -7,20 +7,20 @@ import {
 } from '../fixtures/buildCredential';
 
 /** Returns a healthy credential at `<name>.example`, changed by `overrides`. */
-export function buildLogin(name: string, overrides: CredentialOverrides = {}): Credential {
+export function buildNamedCredential(name: string, overrides: CredentialOverrides = {}): Credential {
   return buildCredential({ name, url: `https://${name.toLowerCase()}.example/login`, ...overrides });
 }
 
 /** Breached and weak, so it sorts before every other sample. */
-export const BANK = buildLogin('Northbank', { password: 'password1', breachCount: 52 });
+export const BANK = buildNamedCredential('Northbank', { password: 'password1', breachCount: 52 });
 
 /** Weak, but not breached. */
-export const SHOP = buildLogin('Shopwell', { username: 'kim.shops', password: 'zq4kd' });
+export const SHOP = buildNamedCredential('Shopwell', { username: 'kim.shops', password: 'zq4kd' });
 
-export const HEALTHY_LOGIN = buildLogin('Tidepool');
+export const HEALTHY_CREDENTIAL = buildNamedCredential('Tidepool');
 
 /** Refreshed in the app, so its password exists nowhere else. */
-export const REFRESHED_LOGIN = buildLogin('Railway', {
+export const REFRESHED_CREDENTIAL = buildNamedCredential('Railway', {
   password: 'Qd4nVu8sX!e2Lm7pWz9c',
   passwordOrigin: 'local',
   status: REFRESHED_STATUS,
@@ -29,7 +29,7 @@ export const REFRESHED_LOGIN = buildLogin('Railway', {
 });
 
 /** Has a new password that was copied but not marked as updated. */
-export const INTERRUPTED_LOGIN = buildLogin('Gymnasium', {
+export const INTERRUPTED_CREDENTIAL = buildNamedCredential('Gymnasium', {
   password: 'xv7pw',
   pendingPassword: {
     kind: 'generated',
@@ -39,4 +39,6 @@ export const INTERRUPTED_LOGIN = buildLogin('Gymnasium', {
   },
 });
 
-export const APP_LOGIN = buildLogin('Streamly', { url: 'android://c2lnbmF0dXJl@com.streamly.app/' });
+export const APP_CREDENTIAL = buildNamedCredential('Streamly', {
+  url: 'android://c2lnbmF0dXJl@com.streamly.app/',
+});
