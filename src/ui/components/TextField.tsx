@@ -1,5 +1,12 @@
 import { createContext, useContext, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
 import {
@@ -11,6 +18,7 @@ import {
   TYPOGRAPHY,
 } from '../theme/tokens';
 import { Column } from './Stack';
+import { TapGuardOverlay } from './TapGuardOverlay';
 import { Text } from './Text';
 
 /** Keeps typed text out of the keyboard's dictionary, its suggestions and autofill. */
@@ -66,26 +74,29 @@ export function TextField({ label, error, isMonospaced, autoFocus, ...inputProps
       <Text variant="footnoteStrong" color="textMuted">
         {label}
       </Text>
-      <TextInput
-        {...PRIVATE_INPUT_PROPS}
-        {...cursorColors}
-        {...inputProps}
-        ref={input}
-        autoFocus={autoFocus && modalState === 'none'}
-        aria-label={label}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        placeholderTextColor={colors.textMuted}
-        style={[
-          styles.input,
-          {
-            fontFamily,
-            color: colors.text,
-            backgroundColor: colors.inset,
-            borderColor: error ? colors.danger : idleBorderColor,
-          },
-        ]}
-      />
+      <View>
+        <TextInput
+          {...PRIVATE_INPUT_PROPS}
+          {...cursorColors}
+          {...inputProps}
+          ref={input}
+          autoFocus={autoFocus && modalState === 'none'}
+          aria-label={label}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          placeholderTextColor={colors.textMuted}
+          style={[
+            styles.input,
+            {
+              fontFamily,
+              color: colors.text,
+              backgroundColor: colors.inset,
+              borderColor: error ? colors.danger : idleBorderColor,
+            },
+          ]}
+        />
+        <TapGuardOverlay onPress={() => input.current?.focus()} />
+      </View>
       {!!error && (
         <Text variant="footnote" color="danger">
           {error}

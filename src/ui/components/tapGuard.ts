@@ -1,4 +1,5 @@
 import type { GestureResponderEvent } from 'react-native';
+import { create } from 'zustand';
 
 /** The second tap of a double tap follows within about 600 ms. A deliberate one takes a second. */
 export const DOUBLE_TAP_INTERVAL_MS = 700;
@@ -16,6 +17,16 @@ export interface Tap {
 
 /** Shared by all controls, because the second tap reaches whichever one has appeared at that position. */
 let previousTap: Tap | null = null;
+
+/** True for `DOUBLE_TAP_INTERVAL_MS` after an accepted tap on a control that is not repeatable. */
+export const useIsSecondTapPossible = create<boolean>(() => false);
+let intervalTimer: ReturnType<typeof setTimeout> | undefined;
+
+function startDoubleTapInterval(): void {
+  clearTimeout(intervalTimer);
+  useIsSecondTapPossible.setState(true);
+  intervalTimer = setTimeout(() => useIsSecondTapPossible.setState(false), DOUBLE_TAP_INTERVAL_MS);
+}
 
 /**
  * Returns null for an activation by a screen reader or a keyboard. That event has no position on Android,
@@ -42,5 +53,6 @@ function isDoubleTap(first: Tap, second: Tap): boolean {
 export function acceptTap(tap: Tap): boolean {
   if (previousTap && isDoubleTap(previousTap, tap)) return false;
   previousTap = tap;
+  if (!tap.isRepeatable) startDoubleTapInterval();
   return true;
 }

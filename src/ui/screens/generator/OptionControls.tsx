@@ -1,8 +1,9 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../components/Stack';
 import { Stepper, type StepperProps } from '../../components/Stepper';
+import { TapGuardOverlay } from '../../components/TapGuardOverlay';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
@@ -15,22 +16,25 @@ export function RangeOption(props: StepperProps): ReactElement {
   return (
     <Column style={styles.range}>
       <Stepper {...props} />
-      <Slider
-        // The native slider reads only `accessibility` props, and the web's only `aria-` values.
-        accessibilityLabel={label}
-        accessibilityValue={{ ...range, now: value }}
-        aria-valuenow={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={1}
-        value={value}
-        onValueChange={(newValue) => newValue !== value && onChange(newValue)}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.divider}
-        thumbTintColor={colors.accent}
-        tapToSeek
-        style={styles.slider}
-      />
+      <View>
+        <Slider
+          // The native slider reads only `accessibility` props, and the web's only `aria-` values.
+          accessibilityLabel={label}
+          accessibilityValue={{ ...range, now: value }}
+          aria-valuenow={value}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={1}
+          value={value}
+          onValueChange={(newValue) => newValue !== value && onChange(newValue)}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.divider}
+          thumbTintColor={colors.accent}
+          tapToSeek
+          style={styles.slider}
+        />
+        <TapGuardOverlay />
+      </View>
     </Column>
   );
 }

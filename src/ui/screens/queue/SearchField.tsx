@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputInstance } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
+import { TapGuardOverlay } from '../../components/TapGuardOverlay';
 import { PRIVATE_INPUT_PROPS, useCursorColors } from '../../components/TextField';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useColors } from '../../theme/colors';
@@ -20,20 +21,25 @@ export function SearchField({
   const colors = useColors();
   const cursorColors = useCursorColors();
   const isNarrowLayout = useIsNarrowLayout();
+  const input = useRef<TextInputInstance>(null);
   return (
     <Row style={[styles.field, { backgroundColor: colors.inset }]}>
       <Icon name="search" color="textMuted" size={18} />
-      <TextInput
-        {...PRIVATE_INPUT_PROPS}
-        aria-label={LABEL}
-        placeholder={isNarrowLayout ? 'Search' : LABEL}
-        placeholderTextColor={colors.textMuted}
-        {...cursorColors}
-        enterKeyHint="search"
-        value={query}
-        onChangeText={onChange}
-        style={[styles.input, { color: colors.text }]}
-      />
+      <View style={styles.inputContainer}>
+        <TextInput
+          {...PRIVATE_INPUT_PROPS}
+          ref={input}
+          aria-label={LABEL}
+          placeholder={isNarrowLayout ? 'Search' : LABEL}
+          placeholderTextColor={colors.textMuted}
+          {...cursorColors}
+          enterKeyHint="search"
+          value={query}
+          onChangeText={onChange}
+          style={[styles.input, { color: colors.text }]}
+        />
+        <TapGuardOverlay onPress={() => input.current?.focus()} />
+      </View>
       {query !== '' && (
         <IconButton icon="close" label="Clear search" color="textMuted" onPress={() => onChange('')} />
       )}
@@ -43,9 +49,8 @@ export function SearchField({
 
 const styles = StyleSheet.create({
   field: { paddingLeft: SPACING.lg, borderRadius: RADIUS.capsule },
+  inputContainer: { flex: 1 },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
