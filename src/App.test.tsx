@@ -68,7 +68,8 @@ describe('app lock', () => {
   async function lockAppWithOpenSheet(): Promise<FakeAdapters> {
     const adapters = await launchApp([BANK], { isLockEnabled: true });
     await openQueueRow('Northbank');
-    await pressButton('Use my own');
+    await pressButton('Other options');
+    await pressButton(/^Use my own/);
     await enterText('New password', 'typed before the lock');
     await lockApp(adapters);
     return adapters;

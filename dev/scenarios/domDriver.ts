@@ -6,24 +6,27 @@ import type { ControlQuery, Driver } from './scenario';
 const POINTER_INTERVAL_MS = 20;
 const SWIPE_OFFSETS = [20, 50, 90, 130, 170];
 
-configure({ asyncUtilTimeout: 20_000 });
+// The default error serializes the document on every failed attempt of a wait.
+configure({ asyncUtilTimeout: 20_000, getElementError: (message) => new Error(message ?? undefined) });
 
 /** Covered screens and inactive tabs stay in the document. */
-const HIDDEN_TEXT_SELECTOR = 'script, style, #preview-panel *, [aria-hidden="true"] *';
+const HIDDEN_SELECTOR = 'script, style, #preview-panel *, [aria-hidden="true"] *';
 
 /** Returns the last match, which is the one in an open sheet when there is one. */
 function findControl(...[role, name]: ControlQuery): Promise<HTMLElement> {
   return waitFor(() => {
+    // Testing Library's own test for hidden elements computes the style of every ancestor, which is slow.
     const control = screen
-      .getAllByRole(role, { name: (accessibleName) => accessibleName.startsWith(name) })
-      .at(-1);
-    if (!control || control.ariaDisabled === 'true') throw new Error(`The ${role} "${name}" is disabled`);
+      .queryAllByRole(role, { hidden: true, name: (accessibleName) => accessibleName.startsWith(name) })
+      .findLast((element) => !element.matches(HIDDEN_SELECTOR));
+    if (!control) throw new Error(`No ${role} has a name that starts with "${name}"`);
+    if (control.ariaDisabled === 'true') throw new Error(`The ${role} "${name}" is disabled`);
     return control;
   });
 }
 
 async function findText(text: string | RegExp): Promise<HTMLElement | undefined> {
-  return (await screen.findAllByText(text, { ignore: HIDDEN_TEXT_SELECTOR })).at(0);
+  return (await screen.findAllByText(text, { ignore: HIDDEN_SELECTOR })).at(0);
 }
 
 /** Resolves once a layout transition has stopped moving `element`. */
@@ -58,10 +61,7 @@ async function dragPointer(element: HTMLElement, offsets: readonly number[]): Pr
 }
 
 async function pressControl(...query: ControlQuery): Promise<void> {
-  const control = await findControl(...query);
-  // Gesture Handler's controls respond to pointer events, and React Native's to a click.
-  await dragPointer(control, []);
-  control.click();
+  (await findControl(...query)).click();
 }
 
 export function createDomDriver({ filePicker }: FakeAdapters): Driver {

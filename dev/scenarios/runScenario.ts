@@ -1,4 +1,5 @@
-import type { Adapters } from '../../src/ports';
+import type { Adapters, CryptoProvider } from '../../src/ports';
+import type { Vault } from '../../src/domain/vault/vault';
 import { createVaultRepository } from '../../src/services/storage/vaultRepository';
 import { createFakeDevice, type FakeAdapters } from '../../test/fakes/createFakeDevice';
 import { createSampleBreachSource } from '../standIns/sampleBreaches';
@@ -10,20 +11,27 @@ import { SCENARIO_CONTEXT } from './vaultVariants';
 
 const CLOCK_TICK_MS = 100;
 
-async function prepareDevice({
-  platform = 'ios',
-  sampleFileName = 'safari-passwords.csv',
-  buildVault,
-  configureDevice,
-}: Scenario): Promise<FakeAdapters> {
+/** Auditing the large sample takes seconds, and one page can run many scenarios. */
+const sampleVaultsByFileName = new Map<string, Vault>();
+
+async function getSampleVault(fileName: string): Promise<Vault> {
+  const vault = sampleVaultsByFileName.get(fileName) ?? (await loadSampleVault(fileName, SCENARIO_CONTEXT));
+  sampleVaultsByFileName.set(fileName, vault);
+  return vault;
+}
+
+async function prepareDevice(
+  { platform = 'ios', sampleFileName = 'safari-passwords.csv', buildVault, configureDevice }: Scenario,
+  cryptoProvider: CryptoProvider,
+): Promise<FakeAdapters> {
   const device = {
-    ...createFakeDevice(platform, createWebCryptoProvider()),
+    ...createFakeDevice(platform, cryptoProvider),
     breachSource: createSampleBreachSource(),
   };
   if (buildVault) {
     const repository = createVaultRepository(device);
     await repository.loadVault();
-    await repository.saveVault(buildVault(await loadSampleVault(sampleFileName, SCENARIO_CONTEXT)));
+    await repository.saveVault(buildVault(await getSampleVault(sampleFileName)));
   }
   configureDevice?.(device);
   return device;
@@ -36,17 +44,23 @@ async function prepareDevice({
 export async function runScenario(
   scenario: Scenario,
   mountApp: (adapters: Adapters) => void,
-  { isClockPaused }: { isClockPaused: boolean },
-): Promise<void> {
+  {
+    isClockPaused,
+    cryptoProvider = createWebCryptoProvider(),
+  }: { isClockPaused: boolean; cryptoProvider?: CryptoProvider },
+): Promise<FakeAdapters> {
   const { dataset } = document.documentElement;
   try {
-    const device = await prepareDevice(scenario);
+    const device = await prepareDevice(scenario, cryptoProvider);
     const driver = createDomDriver(device);
     mountApp(device);
+    // React removes the previous app in a microtask; until then the driver would find its controls.
+    await Promise.resolve();
     await scenario.runSteps?.(driver, device);
     await driver.waitForText(scenario.expectedText);
     if (!isClockPaused) setInterval(() => device.clock.advanceTime(CLOCK_TICK_MS), CLOCK_TICK_MS);
     dataset.scenario = 'ready';
+    return device;
   } catch (error) {
     dataset.scenario = `failed: ${String(error).split('\n')[0]}`;
     throw error;
