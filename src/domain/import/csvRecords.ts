@@ -93,6 +93,22 @@ export function splitLine(line: string, { separator, isPadded }: CsvDialect): st
   return line.includes('"') ? cells.map((cell) => cell.replace(SIMPLE_QUOTED_CELL_PATTERN, '$1')) : cells;
 }
 
+/**
+ * Returns a function that lists the lines of a text with at least `cellCount` cells between any of `separators`.
+ * One match passes over the other lines, of which a note can hold millions.
+ */
+export function createLineFinder(
+  separators: readonly string[],
+  cellCount: number,
+): (text: string) => string[] {
+  const characters = separators.join('');
+  const pattern = new RegExp(
+    `^(?:[^${characters}\\r\\n]*[${characters}]){${Math.max(0, cellCount - 1)}}[^\\r\\n]*`,
+    'gm',
+  );
+  return (text) => text.match(pattern) ?? [];
+}
+
 function createPatterns(
   { separator, isPadded }: CsvDialect,
   columnCount: number,

@@ -1,4 +1,4 @@
-import { LINE_BREAK_PATTERN, SEPARATORS, splitLine } from './csvRecords';
+import { createLineFinder, LINE_BREAK_PATTERN, SEPARATORS, splitLine } from './csvRecords';
 import { type ExportHeader, readField, resemblesUrl } from './exportHeader';
 import { EXTRA_URLS_PREFIX, findPossiblyAlteredRows, readExportRow } from './exportRow';
 import type { ExportRow, NoteWithLogins, ParsedExport } from './parsedExport';
@@ -8,12 +8,14 @@ const MIN_CELL_COUNT = 4;
 /** A password, and a URL or a name. */
 const MIN_VALUE_COUNT = 2;
 
+const listLinesWithCells = createLineFinder(SEPARATORS, MIN_CELL_COUNT);
+
 /**
  * True when a line of `note` looks like a row of any export, and so may hold another account's password.
  * It needs no header, and is true for every note in `ParsedExport.notesWithLogins`.
  */
 export function containsLoginRows(note: string): boolean {
-  return note.split(LINE_BREAK_PATTERN).some(resemblesExportRow);
+  return listLinesWithCells(note).some(resemblesExportRow);
 }
 
 /**
@@ -66,6 +68,7 @@ export function findNotesWithLogins(
 
   return rows
     .filter(({ note }) => note.includes(header.dialect.separator) && LINE_BREAK_PATTERN.test(note))
+    .filter(({ note }) => containsLoginRows(note))
     .map(({ rowNumber, name, note }) => {
       const lines = note.split(LINE_BREAK_PATTERN);
       const rowsByLine = lines.map((line) => readLine(line, rowNumber));

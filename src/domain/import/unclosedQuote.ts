@@ -1,6 +1,8 @@
 import { getSiteHost } from '../site/site';
-import { LINE_BREAK_PATTERN, parseCells, splitLine } from './csvRecords';
+import { createLineFinder, LINE_BREAK_PATTERN, parseCells, splitLine } from './csvRecords';
 import { type ExportHeader, readField } from './exportHeader';
+
+const FIRST_LINE_PATTERN = /^[^\r\n]*/;
 
 /**
  * Returns a check for the well-formed multi-line records of `bodyText`. It is true when an unclosed quote has
@@ -16,11 +18,12 @@ export function createUnclosedQuoteCheck(
   const { dialect, fieldIndexes } = header;
   const lastLoginColumnIndex = Math.max(...fieldIndexes.url, ...fieldIndexes.password);
   const cellBoundaryAtEndPattern = new RegExp(`[${dialect.separator}\\r\\n] ?$`);
+  const listLinesWithCells = createLineFinder([dialect.separator], getMinCellCount(header));
   let hasUnpairedQuote: boolean | undefined;
 
   function containsLoginRow(text: string): boolean {
-    const continuationLines = text.split(LINE_BREAK_PATTERN).slice(1);
-    return continuationLines.some((line) => resemblesLoginRow(line, header));
+    const continuationText = text.replace(FIRST_LINE_PATTERN, '');
+    return listLinesWithCells(continuationText).some((line) => resemblesLoginRow(line, header));
   }
 
   function isClosedNote(cell: string, columnIndex: number): boolean {
@@ -51,10 +54,15 @@ function countQuotes(text: string): number {
   return text.length - text.replaceAll('"', '').length;
 }
 
+function getMinCellCount({ columnNames }: ExportHeader): number {
+  return columnNames.length - 2;
+}
+
 /** True when `line` has about as many cells as the header, a URL in the URL column, and a password. */
-function resemblesLoginRow(line: string, { dialect, columnNames, fieldIndexes }: ExportHeader): boolean {
+function resemblesLoginRow(line: string, header: ExportHeader): boolean {
+  const { dialect, fieldIndexes } = header;
   const cells = splitLine(line, dialect);
-  if (cells.length < columnNames.length - 2) return false;
+  if (cells.length < getMinCellCount(header)) return false;
   const url = readField(cells, fieldIndexes.url);
   return !url.startsWith(' ') && getSiteHost(url) !== '' && readField(cells, fieldIndexes.password) !== '';
 }
