@@ -10,12 +10,11 @@ const GENERIC_PACKAGE_PARTS = new Set(['android', 'app', 'apps', 'client', 'mobi
 /** What the addresses of one credential have in common with those of the same account. */
 interface SiteIdentity {
   /** The registrable domains of its websites. */
-  domains: string[];
+  domains: Set<string>;
   /** Those domains without their public suffix. */
-  domainLabels: string[];
+  domainLabels: Set<string>;
   /** The identifying parts of the package names of its apps. */
-  packageLabels: string[];
-  signInIds: string[];
+  packageLabels: Set<string>;
 }
 
 /** A package name cannot contain a hyphen, so one in a label is dropped or becomes an underscore. */
@@ -29,22 +28,21 @@ function identifySites(logins: readonly LoginFields[]): SiteIdentity {
   const websites = sites
     .filter(({ kind }) => kind === 'web')
     .map(({ host }) => parse(host, { allowPrivateDomains: true }));
+  const packageParts = sites.flatMap(({ kind, host }) => (kind === 'app' ? host.split('.').slice(1) : []));
   return {
-    domains: websites.flatMap(({ domain }) => domain ?? []),
-    domainLabels: websites
-      .flatMap(({ domainWithoutSuffix }) => domainWithoutSuffix ?? [])
-      .map(removeSeparators),
-    packageLabels: sites
-      .flatMap(({ kind, host }) => (kind === 'app' ? host.split('.').slice(1) : []))
-      .filter((part) => !GENERIC_PACKAGE_PARTS.has(part))
-      .map(removeSeparators),
-    signInIds: logins.flatMap((login) => getSharedSignInId(login) ?? []),
+    domains: new Set(websites.flatMap(({ domain }) => domain ?? [])),
+    domainLabels: new Set(
+      websites.flatMap(({ domainWithoutSuffix }) => domainWithoutSuffix ?? []).map(removeSeparators),
+    ),
+    packageLabels: new Set(
+      packageParts.filter((part) => !GENERIC_PACKAGE_PARTS.has(part)).map(removeSeparators),
+    ),
   };
 }
 
-function hasCommonElement(left: readonly string[], right: readonly string[]): boolean {
-  const rightElements = new Set(right);
-  return left.some((element) => rightElements.has(element));
+/** Takes time in proportion to `right`. */
+function hasCommonElement(left: ReadonlySet<string>, right: ReadonlySet<string>): boolean {
+  return [...right].some((element) => left.has(element));
 }
 
 function isSameSite(left: SiteIdentity, right: SiteIdentity): boolean {
@@ -55,13 +53,10 @@ function isSameSite(left: SiteIdentity, right: SiteIdentity): boolean {
   );
 }
 
-/** True when `credential` has `password`, or had it before a refresh. */
-function hasOrReplacedPassword(credential: Credential, password: string): boolean {
-  if (credential.password === password) return true;
-  return (
-    credential.passwordOrigin === 'local' &&
-    credential.history.some((entry) => entry.kind === 'previous' && entry.password === password)
-  );
+/** Returns the password of `credential`, and those that it had before a refresh. */
+function listUsedPasswords({ password, passwordOrigin, history }: Credential): string[] {
+  if (passwordOrigin !== 'local') return [password];
+  return [password, ...history.filter(({ kind }) => kind === 'previous').map((entry) => entry.password)];
 }
 
 /**
@@ -74,15 +69,17 @@ export function findAccountMatches(credentials: readonly Credential[], credentia
   const logins = credential.savedLogins.map(getLoginFields);
   const usernames = new Set(logins.map(getUsername));
   const identity = identifySites(logins);
+  const signInIds = new Set<string | null>(logins.flatMap((login) => getSharedSignInId(login) ?? []));
+  const usedPasswords = new Set(listUsedPasswords(credential));
 
+  // The costlier a step, the later it runs: this is called for each change while the refresh screen shows.
   return credentials.filter((other) => {
-    const otherLogins = other.savedLogins.map(getLoginFields);
-    if (other === credential || !otherLogins.some((login) => usernames.has(getUsername(login)))) return false;
-    if (otherLogins.some((login) => identity.signInIds.some((id) => id === getSharedSignInId(login))))
-      return true;
-    // Parsing the sites is the costly step, so it runs last.
     const hasSamePassword =
-      hasOrReplacedPassword(other, credential.password) || hasOrReplacedPassword(credential, other.password);
+      usedPasswords.has(other.password) || listUsedPasswords(other).includes(credential.password);
+    if (other === credential || (!hasSamePassword && signInIds.size === 0)) return false;
+    const otherLogins = other.savedLogins.map(getLoginFields);
+    if (!otherLogins.some((login) => usernames.has(getUsername(login)))) return false;
+    if (otherLogins.some((login) => signInIds.has(getSharedSignInId(login)))) return true;
     return hasSamePassword && isSameSite(identity, identifySites(otherLogins));
   });
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import { parseSite } from '../site/site';
 import type { Credential, LoginFields, SavedLogin } from './credential';
 
@@ -29,19 +30,22 @@ export function getSavedLoginKey(login: Omit<SavedLogin, 'note' | 'browserPasswo
   return `${login.source}\0${origin}\0${login.httpRealm}\0${login.username}`;
 }
 
-/** Returns `storedNote` followed by the lines of `addedNote` that it lacks. */
-function joinNotes(storedNote: string, addedNote: string): string {
-  if (storedNote === '' || storedNote === addedNote) return addedNote;
-  const storedLines = new Set(storedNote.split(LINE_BREAK_PATTERN));
-  const newLines = addedNote
-    .split(LINE_BREAK_PATTERN)
-    .filter((line) => line !== '' && !storedLines.has(line));
-  return [storedNote, ...newLines].join('\n');
+/** Returns the first of `notes` that is not empty, followed by the lines of the later ones that are new. */
+function joinNotes(notes: readonly string[]): string {
+  const [firstNote = '', ...laterNotes] = new Set(notes.filter((note) => note !== ''));
+  if (laterNotes.length === 0) return firstNote;
+  const knownLines = new Set(firstNote.split(LINE_BREAK_PATTERN));
+  const newLines = laterNotes.flatMap((note) => {
+    const lines = note.split(LINE_BREAK_PATTERN).filter((line) => line !== '' && !knownLines.has(line));
+    for (const line of lines) knownLines.add(line);
+    return lines;
+  });
+  return [firstNote, ...newLines].join('\n');
 }
 
 /** Returns the notes of all saved logins of `credential`, with no line repeated from an earlier one. */
 export function joinAllNotes({ savedLogins }: Credential): string {
-  return [...new Set(savedLogins.map(({ note }) => note))].reduce(joinNotes);
+  return joinNotes(savedLogins.map(({ note }) => note));
 }
 
 /**
@@ -50,17 +54,10 @@ export function joinAllNotes({ savedLogins }: Credential): string {
  */
 export function joinSavedLogins(savedLogins: SavedLogin[]): SavedLogin[] {
   if (savedLogins.length === 1) return savedLogins;
-  const loginByKey = new Map<string, SavedLogin>();
-  for (const login of savedLogins) {
-    const key = getSavedLoginKey(login);
-    const firstLogin = loginByKey.get(key);
-    const { browserPassword, note } = login;
-    loginByKey.set(
-      key,
-      firstLogin ? { ...firstLogin, browserPassword, note: joinNotes(firstLogin.note, note) } : login,
-    );
-  }
-  return [...loginByKey.values()];
+  return Array.from(groupByKey(savedLogins, getSavedLoginKey).values(), (logins) => {
+    const note = joinNotes(logins.map((login) => login.note));
+    return logins.reduce((firstLogin, { browserPassword }) => ({ ...firstLogin, browserPassword, note }));
+  });
 }
 
 /** A URL may be empty, a website, or left as it was (that of an app, for example). */

@@ -34,8 +34,9 @@ export function applyBrowserFile(credential: Credential, { contents }: BrowserFi
   const { id, password, updatedAt } = credential;
   const content = contents[id];
   if (content?.updatedAt !== updatedAt) return credential;
+  const savedLoginKeys = new Set(content.savedLoginKeys);
   const savedLogins = credential.savedLogins.map((login) =>
-    login.browserPassword !== password && content.savedLoginKeys.includes(getSavedLoginKey(login))
+    login.browserPassword !== password && savedLoginKeys.has(getSavedLoginKey(login))
       ? { ...login, browserPassword: password }
       : login,
   );
