@@ -104,6 +104,8 @@ export function createImportStore(
     await clock.yieldToEventLoop();
     const result = readExportFile(bytes);
     if (result.kind === 'refused') return result;
+    // The simulation of a large file blocks the thread too.
+    await clock.yieldToEventLoop();
     const isOwnFile = result.parsedExport.isOwnFile || OWN_FILE_NAME_PATTERN.test(file.name);
     const parsedExport = { ...result.parsedExport, isOwnFile };
     return {

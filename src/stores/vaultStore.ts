@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Credential } from '../domain/credential/credential';
 import { buildPlan, type Plan } from '../domain/plan/buildPlan';
+import { analyzeCredential } from '../domain/queue/analyzeCredential';
 import { buildQueue, type QueueItem } from '../domain/queue/buildQueue';
 import { summarizeQueue, type QueueSummary } from '../domain/queue/summarizeQueue';
 import { revertChange } from '../domain/vault/revertChange';
@@ -13,6 +14,7 @@ import {
   type StoragePorts,
   type UnreadableReason,
 } from '../services/storage/vaultRepository';
+import { mapInTimeSlices } from '../services/timeSlices';
 import type { NoticeStore, Undo } from './noticeStore';
 
 export type { ReadMode, UnreadableReason };
@@ -73,9 +75,15 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
   let eraseCount = 0;
 
   return createStore<VaultState>((set, get) => {
-    function publishVault(vault: Vault, loadState: VaultState['loadState'] = 'loaded'): void {
-      const hasSameCredentials = vault.credentials === get().vault.credentials;
-      set({ vault, loadState, ...(hasSameCredentials ? {} : deriveState(vault.credentials)) });
+    async function publishVault(vault: Vault, loadState: VaultState['loadState'] = 'loaded'): Promise<void> {
+      const previousCredentials = get().vault.credentials;
+      if (vault.credentials === previousCredentials) return set({ vault, loadState });
+      // `buildQueue` would analyze these in one task. `analyzeCredential` retains its results.
+      const changedCredentials = vault.credentials.filter(
+        (credential, index) => credential !== previousCredentials[index],
+      );
+      await mapInTimeSlices(adapters.clock, changedCredentials, analyzeCredential);
+      set({ vault, loadState, ...deriveState(vault.credentials) });
     }
 
     return {
@@ -86,8 +94,8 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
       loadVault: (mode) =>
         runSerially(async () => {
           const result = await repository.loadVault(mode);
-          if (result.kind === 'loaded') publishVault(result.vault);
-          else publishVault(EMPTY_VAULT, result.reason);
+          if (result.kind === 'loaded') await publishVault(result.vault);
+          else await publishVault(EMPTY_VAULT, result.reason);
         }),
 
       updateVault: (change, { isSilent = false } = {}) =>
@@ -97,7 +105,7 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
           if (vault === get().vault) return true;
 
           const isSaved = (await repository.saveVault(vault)) === 'saved';
-          if (isSaved) publishVault(vault);
+          if (isSaved) await publishVault(vault);
           else if (!isSilent) noticeStore.getState().showWarning('saveFailed');
           return isSaved && suspensionCount === 0;
         }),
@@ -133,7 +141,7 @@ export function createVaultStore(adapters: StoragePorts, noticeStore: NoticeStor
         runSerially(async () => {
           eraseCount += 1;
           const isErased = (await repository.eraseVault()) === 'erased';
-          publishVault(EMPTY_VAULT, isErased ? 'loaded' : 'unfinishedErase');
+          await publishVault(EMPTY_VAULT, isErased ? 'loaded' : 'unfinishedErase');
           return isErased;
         }),
     };

@@ -1,4 +1,3 @@
-import { listFindingKinds } from '../audit/findings';
 import { isChecked, isSetAside } from '../credential/credential';
 import { isRefreshUnfinished } from '../credential/passwords';
 import type { QueueItem } from '../queue/buildQueue';
@@ -34,7 +33,8 @@ export interface Plan {
 
 /** True when `item` has any finding other than No special. */
 export function needsChange({ findings }: QueueItem): boolean {
-  return listFindingKinds(findings).some((kind) => kind !== 'noSpecial');
+  const { breachCount, reusedCount, weak, guessable, short } = findings;
+  return breachCount > 0 || reusedCount > 0 || weak || guessable || short;
 }
 
 function getStage({ credential }: QueueItem, category: SiteCategory | null): Stage {

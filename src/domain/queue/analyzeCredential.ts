@@ -2,7 +2,7 @@ import { findAccountTermReason } from '../audit/accountTerms';
 import { extractBaseWord } from '../audit/baseWord';
 import type { GuessableReason } from '../audit/findings';
 import { assessPasswordStrength, type PasswordStrength } from '../audit/passwordStrength';
-import type { Credential, LoginFields } from '../credential/credential';
+import type { Credential, LoginFields, PasswordChecks } from '../credential/credential';
 import { getLoginFields, getPrimaryLogin } from '../credential/savedLogins';
 import { foldText } from '../removeAccents';
 import { findService, type Service } from '../site/catalogue';
@@ -10,13 +10,20 @@ import { isAppAddress } from '../site/siteAddress';
 import type { SiteCategory } from '../site/siteCategory';
 import { inferCategory } from '../site/siteRules';
 
-/** The part of a queue item that depends on one credential alone. */
-interface CredentialAnalysis {
+/** The part of a queue item that depends on the saved logins alone. */
+interface SiteAnalysis {
   login: LoginFields;
   displayName: string;
   service: Service | null;
   category: SiteCategory | null;
   searchKey: string;
+}
+
+/** The part of a queue item that depends on one credential alone, with the inputs that it is valid for. */
+interface CredentialAnalysis {
+  password: string;
+  patternResult: PasswordChecks['patternResult'];
+  site: SiteAnalysis;
   strength: PasswordStrength;
   /** Null while the pattern check is pending. */
   baseWord: string | null;
@@ -25,10 +32,7 @@ interface CredentialAnalysis {
 }
 
 /** Keyed by the immutable `savedLogins`, so that a breach result or a re-run repeats no analysis. */
-const lastAnalysisBySavedLogins = new WeakMap<
-  Credential['savedLogins'],
-  { password: string; patternResult: Credential['checks']['patternResult']; analysis: CredentialAnalysis }
->();
+const lastAnalysisBySavedLogins = new WeakMap<Credential['savedLogins'], CredentialAnalysis>();
 
 /** A title that the user wrote wins. Browsers name a login by its host, its domain or its reversed package. */
 function getDisplayName(login: LoginFields, service: Service | null): string {
@@ -50,47 +54,38 @@ function createSearchKey(displayName: string, { savedLogins }: Credential): stri
   return searchKey;
 }
 
-function createAnalysis(credential: Credential): CredentialAnalysis {
-  const { password, checks } = credential;
+function analyzeSite(credential: Credential): SiteAnalysis {
   const login = getLoginFields(getPrimaryLogin(credential));
   const service = findService(login);
   const category = service?.category ?? inferCategory(login);
   const displayName = getDisplayName(login, service);
-  const searchKey = createSearchKey(displayName, credential);
-  const strength = assessPasswordStrength(password);
-  // All Guessable work waits for the pattern check, so that it never delays the first queue.
-  if (checks.patternResult === 'pending') {
-    return {
-      login,
-      displayName,
-      service,
-      category,
-      searchKey,
-      strength,
-      baseWord: null,
-      guessableReason: null,
-    };
-  }
-  const patternReason = checks.patternResult === 'none' ? null : checks.patternResult;
-  const guessableReason = strength.weak ? null : (findAccountTermReason(password, login) ?? patternReason);
-  return {
-    login,
-    displayName,
-    service,
-    category,
-    searchKey,
-    strength,
-    baseWord: extractBaseWord(password),
-    guessableReason,
-  };
+  return { login, displayName, service, category, searchKey: createSearchKey(displayName, credential) };
 }
 
 export function analyzeCredential(credential: Credential): CredentialAnalysis {
   const { password, savedLogins } = credential;
   const { patternResult } = credential.checks;
   const last = lastAnalysisBySavedLogins.get(savedLogins);
-  if (last?.password === password && last.patternResult === patternResult) return last.analysis;
-  const analysis = createAnalysis(credential);
-  lastAnalysisBySavedLogins.set(savedLogins, { password, patternResult, analysis });
+  if (last?.password === password && last.patternResult === patternResult) return last;
+
+  const site = last?.site ?? analyzeSite(credential);
+  const strength = last?.password === password ? last.strength : assessPasswordStrength(password);
+  const analysis: CredentialAnalysis = {
+    password,
+    patternResult,
+    site,
+    strength,
+    baseWord: null,
+    guessableReason: null,
+  };
+  // All Guessable work waits for the pattern check, so that it never delays the first queue.
+  if (patternResult !== 'pending') {
+    const patternReason = patternResult === 'none' ? null : patternResult;
+    analysis.baseWord = extractBaseWord(password);
+    analysis.guessableReason = strength.weak
+      ? null
+      : (findAccountTermReason(password, site.login) ?? patternReason);
+  }
+  lastAnalysisBySavedLogins.set(savedLogins, analysis);
   return analysis;
 }

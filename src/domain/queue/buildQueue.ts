@@ -46,7 +46,8 @@ function createQueueItem(
   countByBaseWord: ReadonlyMap<string, number>,
 ): QueueItem {
   const analysis = analyzeCredential(credential);
-  const { login, displayName, service, category, searchKey, baseWord } = analysis;
+  const { baseWord } = analysis;
+  const { login, displayName, service, category, searchKey } = analysis.site;
   const { weak, short, noSpecial, entropyBits } = analysis.strength;
   const holderCount = countByPassword.get(credential.password) ?? 1;
   // Identical passwords share the base word too, so only a higher count implies a different password.

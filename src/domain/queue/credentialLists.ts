@@ -24,44 +24,44 @@ function hasOutcome({ status, credential }: QueueItem, outcome: 'refreshed' | 'k
   return status === 'done' && credential.status.kind === 'done' && credential.status.outcome === outcome;
 }
 
-/** Returns every item: the plan's open steps, then its done ones, then the rest in the queue's order. */
-function listInPlanOrder({ queue, plan }: ListSource): QueueItem[] {
+/** Returns the items that satisfy `isListed`: the plan's open steps, its done ones, then the queue's others. */
+function filterInPlanOrder({ queue, plan }: ListSource, isListed: (item: QueueItem) => boolean): QueueItem[] {
+  const items = queue.filter(isListed);
+  if (items.length <= 1) return items;
   const planItems = plan.steps.concat(plan.doneSteps).map(({ item }) => item);
-  return [...new Set(planItems.concat(queue))];
+  return [...new Set(planItems.filter(isListed).concat(items))];
 }
 
 /** Returns the items of a list in the plan's order, except that a wait for a reset email comes first. */
 export function listCredentialItems(source: ListSource, params: CredentialListParams): QueueItem[] {
-  const items = listInPlanOrder(source);
   switch (params.kind) {
     case 'finding':
-      return items.filter(
+      return filterInPlanOrder(
+        source,
         ({ status, findings }) => status !== 'done' && listFindingKinds(findings).includes(params.finding),
       );
     case 'sharedPassword': {
       const password = findQueueItem(source.queue, params.credentialId)?.credential.password;
-      return items.filter(
+      return filterInPlanOrder(
+        source,
         ({ credential }) => credential.password === password && credential.id !== params.credentialId,
       );
     }
     case 'strong':
       return source.plan.strongItems;
     case 'unfinished':
-      return items
-        .filter(({ credential }) => isRefreshUnfinished(credential))
-        .sort(
-          (left, right) =>
-            Number(isAwaitingEmail(right.credential)) - Number(isAwaitingEmail(left.credential)),
-        );
+      return filterInPlanOrder(source, ({ credential }) => isRefreshUnfinished(credential)).sort(
+        (left, right) => Number(isAwaitingEmail(right.credential)) - Number(isAwaitingEmail(left.credential)),
+      );
     case 'refreshed':
-      return items.filter((item) => hasOutcome(item, 'refreshed'));
+      return filterInPlanOrder(source, (item) => hasOutcome(item, 'refreshed'));
     case 'kept':
-      return items.filter((item) => hasOutcome(item, 'kept'));
+      return filterInPlanOrder(source, (item) => hasOutcome(item, 'kept'));
     case 'keptBreached':
-      return items.filter((item) => hasOutcome(item, 'kept') && item.findings.breachCount > 0);
+      return filterInPlanOrder(source, (item) => hasOutcome(item, 'kept') && item.findings.breachCount > 0);
     case 'setAside':
-      return items.filter(({ credential }) => isSetAside(credential));
+      return filterInPlanOrder(source, ({ credential }) => isSetAside(credential));
     case 'skipped':
-      return items.filter(({ status }) => status === 'skipped');
+      return filterInPlanOrder(source, ({ status }) => status === 'skipped');
   }
 }

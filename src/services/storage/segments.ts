@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { compareText } from '../../domain/compareText';
 import { EMPTY_VAULT, type Vault, vaultSchema } from '../../domain/vault/vault';
 import type { Clock } from '../../ports';
+import { mapInTimeSlices } from '../timeSlices';
 import { parseJson } from './storedFormat';
 
 /** The values of each segment by segment name. A segment is the unit of encryption and of rewriting. */
@@ -18,8 +19,6 @@ const BUCKET_COUNTS = { credentials: 61, events: 13 } as const;
 
 /** Every save hashes every id, so the hash reads only the end of the id, which is random in a UUID. */
 const HASHED_CHARACTER_COUNT = 3;
-
-const TIME_SLICE_MS = 30;
 
 type ListName = keyof typeof BUCKET_COUNTS;
 
@@ -70,23 +69,6 @@ export function parseList<Item>(
 
 export function sortEvents(events: Vault['events']): Vault['events'] {
   return events.sort((left, right) => compareText(left.occurredAt, right.occurredAt));
-}
-
-/** As `items.map(mapItem)`, but lets input and rendering run whenever a time slice has elapsed. */
-export async function mapInTimeSlices<Item, Result>(
-  clock: Clock,
-  items: readonly Item[],
-  mapItem: (item: Item) => Result,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  let sliceStart = clock.getMonotonicTime();
-  for (const item of items) {
-    results.push(mapItem(item));
-    if (clock.getMonotonicTime() - sliceStart < TIME_SLICE_MS) continue;
-    await clock.yieldToEventLoop();
-    sliceStart = clock.getMonotonicTime();
-  }
-  return results;
 }
 
 function splitSettings(vault: Vault): [string, unknown[]][] {

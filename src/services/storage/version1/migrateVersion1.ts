@@ -5,7 +5,8 @@ import type { Credential } from '../../../domain/credential/credential';
 import { countByKey, groupByKey } from '../../../domain/groupByKey';
 import { EMPTY_VAULT, type Vault } from '../../../domain/vault/vault';
 import type { Clock } from '../../../ports';
-import { mapInTimeSlices, sortEvents, type SegmentTexts } from '../segments';
+import { mapInTimeSlices } from '../../timeSlices';
+import { sortEvents, type SegmentTexts } from '../segments';
 import { inferLocalPasswords } from './localPasswords';
 import { upgradeCredential } from './upgradeCredential';
 import {

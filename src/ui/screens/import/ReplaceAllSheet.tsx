@@ -21,7 +21,7 @@ interface Props {
 function listNames(credentials: readonly Credential[]): string {
   const names = credentials
     .slice(0, MAX_LISTED_NAMES)
-    .map((credential) => analyzeCredential(credential).displayName);
+    .map((credential) => analyzeCredential(credential).site.displayName);
   const unlistedCount = credentials.length - names.length;
   return names.join(', ') + (unlistedCount > 0 ? ` and ${formatNumber(unlistedCount)} more` : '');
 }

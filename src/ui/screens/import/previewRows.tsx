@@ -32,12 +32,12 @@ export function ExportListRow({ row }: { row: ExportRow }): ReactElement {
 }
 
 export function CredentialListRow({ credential }: { credential: Credential }): ReactElement {
-  const analysis = analyzeCredential(credential);
+  const { site } = analyzeCredential(credential);
   return (
     <ListRow
-      leading={<SiteIcon item={analysis} />}
-      title={analysis.displayName}
-      subtitle={`${getAddressLabel(analysis.login)}\n${getUsernameLabel(analysis.login)}`}
+      leading={<SiteIcon item={site} />}
+      title={site.displayName}
+      subtitle={`${getAddressLabel(site.login)}\n${getUsernameLabel(site.login)}`}
     />
   );
 }
@@ -50,12 +50,12 @@ export function OutcomeListRow({
   trailing?: ReactElement;
 }): ReactElement {
   const { row, credential } = outcome;
-  const analysis = analyzeCredential(credential);
+  const { site } = analyzeCredential(credential);
   const rowLine = `Row ${row.rowNumber} · ${describeOutcome(outcome) ?? getAddressLabel(row)}`;
   return (
     <ListRow
-      leading={<SiteIcon item={analysis} />}
-      title={analysis.displayName}
+      leading={<SiteIcon item={site} />}
+      title={site.displayName}
       subtitle={`${getUsernameLabel(row)}\n${rowLine}`}
       trailing={trailing}
     />
@@ -71,7 +71,7 @@ interface ChoiceProps {
 /** Compares the password of a credential with that of its row, and lets the user choose either. */
 export function PasswordChoiceRow({ outcome, isFileChosen, onChoose }: ChoiceProps): ReactElement {
   const { isRevealed, toggleReveal } = useRevealState();
-  const { displayName } = analyzeCredential(outcome.credential);
+  const { displayName } = analyzeCredential(outcome.credential).site;
 
   function renderOption(label: string, password: string, isFileOption: boolean): ReactElement {
     const isChecked = isFileOption === isFileChosen;
