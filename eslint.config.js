@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
+const noImportCycleRule = require('./scripts/noImportCycleRule');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
@@ -27,10 +28,9 @@ function restrictImports(files, layers, modules) {
           patterns: [
             {
               regex: `^\\.{1,2}/(.*/)?(${directories.join('|')})/`,
-              message:
-                'Imports run one way: ui, stores, services, domain. Only entry points import adapters.',
+              message: 'This layer may not import from this directory; see docs/architecture.md.',
             },
-            { group: modules, message: 'This layer may not import this module; use a port.' },
+            { group: modules, message: 'This layer may not import this module; see docs/architecture.md.' },
             {
               regex: '^(lucide-react-native|date-fns)$',
               message: 'Import the subpath; the root bundles everything.',
@@ -55,7 +55,9 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
+    plugins: { local: { rules: { 'no-import-cycle': noImportCycleRule } } },
     rules: {
+      'local/no-import-cycle': 'error',
       // tsc resolves every import, including package subpaths that this rule cannot.
       'import/no-unresolved': 'off',
       'no-empty': 'error',
@@ -95,6 +97,11 @@ module.exports = defineConfig([
   },
   restrictImports('src/*', ['adapters'], DEVICE_MODULES),
   restrictImports('src/ui/**', ['adapters', 'services'], DEVICE_MODULES),
+  restrictImports(
+    'src/ui/{components,theme}/**',
+    ['adapters', 'services', 'stores', 'domain', 'features', 'hooks', 'navigation', 'screens'],
+    [...DEVICE_MODULES, '@react-navigation/*', 'zustand'],
+  ),
   restrictImports('src/stores/**', ['adapters', 'ui'], [...DEVICE_MODULES, ...VIEW_MODULES]),
   restrictImports(
     'src/services/**',

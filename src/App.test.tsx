@@ -13,7 +13,7 @@ import {
 } from '../test/app/userSteps';
 import type { FakeAdapters } from '../test/fakes/createFakeAdapters';
 import { listRowKeys, reopenVault } from '../test/fixtures/storedDataSetup';
-import { CLIPBOARD_TIMEOUT_MS } from './domain/clipboard/clipboardTimeout';
+import { CLIPBOARD_TIMEOUT_MS } from './domain/clipboard';
 import { MANIFEST_KEY } from './services/storage/storedFormat';
 
 const LOCK_TIMEOUT_MS = 60_000;

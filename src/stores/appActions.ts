@@ -1,6 +1,22 @@
 import type { Adapters, LifecycleEvent } from '../ports';
-import type { StateStores } from './createStores';
-import type { ReadMode } from './vaultStore';
+import type { AuditStore } from './auditStore';
+import type { ClipboardStore } from './clipboardStore';
+import type { GeneratorStore } from './generatorStore';
+import type { ImportStore } from './importStore';
+import type { LockStore } from './lockStore';
+import type { NoticeStore } from './noticeStore';
+import type { ReadMode, VaultStore } from './vaultStore';
+
+/** Each holds state that the UI subscribes to. */
+export interface StateStores {
+  auditStore: AuditStore;
+  clipboardStore: ClipboardStore;
+  generatorStore: GeneratorStore;
+  importStore: ImportStore;
+  lockStore: LockStore;
+  noticeStore: NoticeStore;
+  vaultStore: VaultStore;
+}
 
 export interface AppActions {
   /** Loads the stored data and resumes what a restart interrupted. Also the Retry for unreadable data. */

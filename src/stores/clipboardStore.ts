@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../domain/clipboard/clipboardTimeout';
-import { isStoredPassword } from '../domain/clipboard/isStoredPassword';
+import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime, isStoredPassword } from '../domain/clipboard';
 import type { ClipboardDeadline, Vault } from '../domain/vault/vault';
 import type { Adapters } from '../ports';
 import type { NoticeStore } from './noticeStore';

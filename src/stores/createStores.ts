@@ -1,27 +1,16 @@
 import type { Adapters, Clock } from '../ports';
-import { createAppActions, type AppActions } from './appActions';
-import { createAuditStore, type AuditStore } from './auditStore';
-import { createClipboardStore, type ClipboardStore } from './clipboardStore';
+import { createAppActions, type AppActions, type StateStores } from './appActions';
+import { createAuditStore } from './auditStore';
+import { createClipboardStore } from './clipboardStore';
 import { createCredentialActions, type CredentialActions } from './credentialActions';
 import { createExportActions, type ExportActions } from './exportActions';
 import { createExportStepsStore, type ExportStepsStore } from './exportStepsStore';
-import { createGeneratorStore, type GeneratorStore } from './generatorStore';
-import { createImportStore, type ImportStore } from './importStore';
-import { createLockStore, type LockStore } from './lockStore';
-import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { createGeneratorStore } from './generatorStore';
+import { createImportStore } from './importStore';
+import { createLockStore } from './lockStore';
+import { createNoticeStore } from './noticeStore';
 import { createRefreshActions, type RefreshActions } from './refreshActions';
-import { createVaultStore, type VaultStore } from './vaultStore';
-
-/** Each holds state that the UI subscribes to. */
-export interface StateStores {
-  auditStore: AuditStore;
-  clipboardStore: ClipboardStore;
-  generatorStore: GeneratorStore;
-  importStore: ImportStore;
-  lockStore: LockStore;
-  noticeStore: NoticeStore;
-  vaultStore: VaultStore;
-}
+import { createVaultStore } from './vaultStore';
 
 /** Actions hold no such state; they coordinate the stores. */
 export interface Stores extends StateStores {

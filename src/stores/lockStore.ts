@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { hasLockTimeoutElapsed, type ClockReading } from '../domain/lock/lockTimeout';
+import { hasLockTimeoutElapsed, type ClockReading } from '../domain/lockTimeout';
 import type { Adapters, AuthenticationResult } from '../ports';
 import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { listUnconfirmedMatches } from '../../src/domain/credential/accountMatches';
 import { isOutOfDateInBrowser } from '../../src/domain/credential/passwords';
-import { LOCK_TIMEOUT_MS } from '../../src/domain/lock/lockTimeout';
+import { LOCK_TIMEOUT_MS } from '../../src/domain/lockTimeout';
 import type { Vault } from '../../src/domain/vault/vault';
 import { createVaultRepository } from '../../src/services/storage/vaultRepository';
 import { createFakeDevice, type FakeAdapters } from '../fakes/createFakeDevice';

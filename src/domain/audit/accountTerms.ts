@@ -2,8 +2,7 @@ import type { LoginFields } from '../credential/credential';
 import { splitPassphrase } from './entropy';
 import type { GuessableReason } from './findings';
 import { hasRandomCase, hasSafariForm } from './generatedForm';
-import { normalizeSpelling } from './normalizeSpelling';
-import { truncateForAnalysis } from './truncateForAnalysis';
+import { normalizeSpelling, truncateForAnalysis } from './normalizeText';
 
 const TERM_PATTERN = /[a-z\u00C0-\uFFFF]{4,}/g;
 /** Captures the part of an address before `@`, or a handle without its leading `@`. */

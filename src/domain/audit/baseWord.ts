@@ -1,5 +1,4 @@
-import { normalizeSpelling } from './normalizeSpelling';
-import { truncateForAnalysis } from './truncateForAnalysis';
+import { normalizeSpelling, truncateForAnalysis } from './normalizeText';
 
 /** Matches from the first letter to the last. Every character from U+00C0 on counts as a letter. */
 const STEM_PATTERN = /[A-Za-z\u00C0-\uFFFF](?:.*[A-Za-z\u00C0-\uFFFF])?/;

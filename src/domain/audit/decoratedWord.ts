@@ -1,5 +1,5 @@
 import { extractStem } from './baseWord';
-import { normalizeSpelling } from './normalizeSpelling';
+import { normalizeSpelling } from './normalizeText';
 import { containsKnownWord, isCompound, isNonLatinWord, isPlainWord, isSubstitutedWord } from './wordForms';
 
 const MIN_WORD_LENGTH = 3;

@@ -1,15 +1,14 @@
 import type { PasswordChecks } from '../credential/credential';
-import { removeAccents } from '../removeAccents';
+import { removeAccents } from '../text';
 import { getPassphraseWords } from '../wordLists/wordLists';
 import { extractStem } from './baseWord';
 import { isWordBased, type Vocabulary } from './decoratedWord';
 import { splitPassphrase } from './entropy';
 import { hasRandomCase, hasSafariForm } from './generatedForm';
 import { collectKeyRuns, isKeyboardWalk, type KeyboardGraph } from './keyboardWalk';
-import { normalizeSpelling } from './normalizeSpelling';
+import { normalizeSpelling, truncateForAnalysis } from './normalizeText';
 import { assessPasswordStrength } from './passwordStrength';
 import { collectTrigrams, countUnknownTrigrams } from './trigrams';
-import { truncateForAnalysis } from './truncateForAnalysis';
 
 const MAX_GUESSABLE_SCORE = 2;
 /** These add the spelling of names and keyboard walks, which the passphrase words lack. */

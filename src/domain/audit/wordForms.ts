@@ -1,4 +1,4 @@
-import { normalizeSpelling } from './normalizeSpelling';
+import { normalizeSpelling } from './normalizeText';
 import { countUnknownTrigrams } from './trigrams';
 
 /** Names have rare spellings, so a word may have one unknown trigram per this many letters. */

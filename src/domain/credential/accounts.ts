@@ -1,5 +1,5 @@
-import { compareText } from '../compareText';
 import { absorbPasswords, adoptImportedPassword } from '../refresh/transitions';
+import { compareText } from '../text';
 import type { ChangeContext, Vault } from '../vault/vault';
 import { createCredential, type Credential, type SavedLogin } from './credential';
 import { getSavedLoginKey, joinSavedLogins } from './savedLogins';

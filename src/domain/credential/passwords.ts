@@ -53,6 +53,15 @@ export function isOutOfDateInBrowser({ password, savedLogins }: Credential): boo
   return savedLogins.some(({ browserPassword }) => browserPassword !== password);
 }
 
+/** True when an imported password that no browser has any longer replaced one that was made here. */
+export function isRestoredPassword({ password, passwordOrigin, history, savedLogins }: Credential): boolean {
+  return (
+    passwordOrigin === 'imported' &&
+    history.find(({ kind }) => kind === 'previous')?.origin === 'local' &&
+    savedLogins.every(({ browserPassword }) => browserPassword !== password)
+  );
+}
+
 /** True when a refreshed, copied or entered password of `credential` exists only in this app. */
 export function hasUnsavedPassword(credential: Credential): boolean {
   return isOnlyOnPhone(credential) || listCandidates(credential).length > 0;

@@ -1,8 +1,8 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Credential, SavedLogin } from '../credential/credential';
+import { isRestoredPassword } from '../credential/passwords';
 import { containsLoginRows } from '../import/noteLogins';
 import { getChangePasswordUrl } from '../site/site';
-import { isRestoredPassword } from './checklist';
 import type { FileRow, TargetDescription } from './exportTargets';
 import { containsFormula } from './spreadsheetFormula';
 

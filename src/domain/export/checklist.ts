@@ -8,15 +8,6 @@ export function hasChangedPassword({ passwordOrigin, history }: Credential): boo
   return passwordOrigin === 'local' || history.some(({ kind }) => kind === 'previous');
 }
 
-/** True when an imported password that no browser has any longer replaced one that was made here. */
-export function isRestoredPassword({ password, passwordOrigin, history, savedLogins }: Credential): boolean {
-  return (
-    passwordOrigin === 'imported' &&
-    history.find(({ kind }) => kind === 'previous')?.origin === 'local' &&
-    savedLogins.every(({ browserPassword }) => browserPassword !== password)
-  );
-}
-
 /** Returns the sources that are known to hold another password than the current one of `credential`. */
 export function listOutOfDateSources({ password, savedLogins }: Credential): ExportFormat[] {
   const outOfDateLogins = savedLogins.filter(

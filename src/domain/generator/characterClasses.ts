@@ -1,8 +1,8 @@
-import type { GeneratorSettings } from './generatorSettings';
-
 const CHARACTER_CLASSES = ['lower', 'upper', 'digits', 'symbols'] as const;
 
 export type CharacterClass = (typeof CHARACTER_CLASSES)[number];
+
+type ClassSettings = Record<CharacterClass, boolean>;
 
 export const SYMBOL_SETS = {
   /** The symbols that sites with restrictive password rules accept most often. */
@@ -17,11 +17,11 @@ export const ALPHANUMERIC_ALPHABETS = {
   digits: '0123456789',
 } as const;
 
-export function getEnabledClasses(settings: GeneratorSettings): CharacterClass[] {
+export function getEnabledClasses(settings: ClassSettings): CharacterClass[] {
   return CHARACTER_CLASSES.filter((characterClass) => settings[characterClass]);
 }
 
-export function isLastEnabledClass(settings: GeneratorSettings, characterClass: CharacterClass): boolean {
+export function isLastEnabledClass(settings: ClassSettings, characterClass: CharacterClass): boolean {
   return settings[characterClass] && getEnabledClasses(settings).length === 1;
 }
 

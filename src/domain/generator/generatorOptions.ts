@@ -1,7 +1,6 @@
 import type { PasswordPolicy } from '../credential/credential';
 import { ALPHANUMERIC_ALPHABETS, extractSymbols, getEnabledClasses, SYMBOL_SETS } from './characterClasses';
-import { clampToRange } from './clampToRange';
-import type { GeneratorSettings } from './generatorSettings';
+import { clampToRange, type GeneratorSettings } from './generatorSettings';
 import { DIGIT_COUNT_RANGE, POLICY_LENGTH_RANGE } from './passwordPolicy';
 
 const LOOK_ALIKE_PATTERN = /[0O1lI|]/g;

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { getEnabledClasses } from './characterClasses';
-import { clampToRange } from './clampToRange';
 
 export const LENGTH_RANGE = { min: 8, max: 64 } as const;
 export const WORD_COUNT_RANGE = { min: 3, max: 10 } as const;
@@ -56,4 +55,9 @@ export function changeSettings(
     length: clampToRange(changed.length, LENGTH_RANGE),
     words: clampToRange(changed.words, WORD_COUNT_RANGE),
   };
+}
+
+/** Returns the integer in [min, max] that is nearest to `value`. */
+export function clampToRange(value: number, { min, max }: { min: number; max: number }): number {
+  return Math.min(max, Math.max(min, Math.round(value)));
 }

@@ -4,11 +4,11 @@ import type { GuessableReason } from '../audit/findings';
 import { assessPasswordStrength, type PasswordStrength } from '../audit/passwordStrength';
 import type { Credential, LoginFields, PasswordChecks } from '../credential/credential';
 import { getLoginFields, getPrimaryLogin } from '../credential/savedLogins';
-import { foldText } from '../removeAccents';
 import { findService, type Service } from '../site/catalogue';
 import { isAppAddress } from '../site/siteAddress';
 import type { SiteCategory } from '../site/siteCategory';
 import { inferCategory } from '../site/siteRules';
+import { foldText } from '../text';
 
 /** The part of a queue item that depends on the saved logins alone. */
 interface SiteAnalysis {

@@ -1,6 +1,5 @@
 import { listRisks, type Findings } from '../audit/findings';
 import { computeRiskScore } from '../audit/riskScore';
-import { compareText } from '../compareText';
 import {
   isChecked,
   isSetAside,
@@ -12,6 +11,7 @@ import {
 import { countByKey } from '../groupByKey';
 import type { Service } from '../site/catalogue';
 import type { SiteCategory } from '../site/siteCategory';
+import { compareText } from '../text';
 import { analyzeCredential } from './analyzeCredential';
 
 export type QueueStatus = RefreshStatus['kind'];

@@ -1,6 +1,6 @@
-import { foldText } from '../removeAccents';
 import { getSiteHost } from '../site/site';
-import type { QueueItem } from './buildQueue';
+import { foldText } from '../text';
+import type { QueueItem, QueueStatus } from './buildQueue';
 
 const URL_WORD_PATTERN = /\/|^www\./;
 
@@ -20,4 +20,15 @@ export function searchQueue(queue: readonly QueueItem[], query: string): readonl
     matches = matches.filter(({ searchKey }) => searchKey.includes(term));
   }
   return matches;
+}
+
+export const QUEUE_FILTERS = ['all', 'todo', 'skipped', 'done'] as const;
+
+export type QueueFilter = 'all' | QueueStatus;
+
+/** Returns, for each filter, those of `items` that it shows, in the same order. */
+export function groupByFilter(items: readonly QueueItem[]): Record<QueueFilter, readonly QueueItem[]> {
+  const itemsByStatus: Record<QueueStatus, QueueItem[]> = { todo: [], skipped: [], done: [] };
+  for (const item of items) itemsByStatus[item.status].push(item);
+  return { all: items, ...itemsByStatus };
 }

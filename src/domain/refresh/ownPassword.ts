@@ -1,10 +1,9 @@
 import { findAccountTermReason } from '../audit/accountTerms';
 import { extractBaseWord } from '../audit/baseWord';
 import type { GuessableReason } from '../audit/findings';
-import { normalizeSpelling } from '../audit/normalizeSpelling';
+import { normalizeSpelling, truncateForAnalysis } from '../audit/normalizeText';
 import { assessPasswordStrength } from '../audit/passwordStrength';
 import { collectTrigrams } from '../audit/trigrams';
-import { truncateForAnalysis } from '../audit/truncateForAnalysis';
 import type { Credential, PasswordChecks } from '../credential/credential';
 import { analyzeCredential } from '../queue/analyzeCredential';
 import type { QueueItem } from '../queue/buildQueue';

@@ -1,8 +1,8 @@
 // The recovery file is a second encrypted copy of what an import cannot bring back. It exists from the first
 // save on, so it also tells a lost database from a new installation.
 import * as v from 'valibot';
-import { compareText } from '../../domain/compareText';
 import { hasLocalPassword } from '../../domain/credential/passwords';
+import { compareText } from '../../domain/text';
 import { vaultSchema, type Vault } from '../../domain/vault/vault';
 import {
   buildAssociatedData,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { compareText } from '../../domain/compareText';
+import { compareText } from '../../domain/text';
 import { EMPTY_VAULT, type Vault, vaultSchema } from '../../domain/vault/vault';
 import type { Clock } from '../../ports';
 import { mapInTimeSlices } from '../timeSlices';

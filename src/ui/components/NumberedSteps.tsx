@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useColors, type ColorName } from '../theme/colors';
 import { MOTION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { Card, ListCard } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnimatedNumber } from './useAnimatedNumber';
 
 export type StepState = 'upcoming' | 'active' | 'complete';
 

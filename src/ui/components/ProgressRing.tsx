@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useColors, type ColorName } from '../theme/colors';
+import { useAnimatedNumber } from './useAnimatedNumber';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

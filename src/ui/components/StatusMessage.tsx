@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { TONE_COLORS, useColors, type Tone } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface StatusMessageProps {
   icon: IconName;

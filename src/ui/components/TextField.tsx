@@ -7,7 +7,6 @@ import {
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/colors';
 import {
   INPUT_MONOSPACE_FONT_FAMILY,
@@ -20,6 +19,7 @@ import {
 import { Column } from './Stack';
 import { TapGuardOverlay } from './TapGuardOverlay';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Keeps typed text out of the keyboard's dictionary, its suggestions and autofill. */
 export const PRIVATE_INPUT_PROPS = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useColors } from '../theme/colors';
 import { MOTION_MS, RADIUS } from '../theme/tokens';
+import { useAnimatedNumber } from './useAnimatedNumber';
 
 const THUMB_TRAVEL = 20;
 

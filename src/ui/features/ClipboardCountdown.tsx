@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../../domain/clipboard/clipboardTimeout';
+import { CLIPBOARD_TIMEOUT_MS, getRemainingClipboardTime } from '../../domain/clipboard';
 import type { CopyStatus } from '../../stores/clipboardStore';
 import { Badge, type BadgeProps } from '../components/Badge';
 import { ProgressRing } from '../components/ProgressRing';

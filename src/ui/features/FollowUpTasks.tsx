@@ -5,8 +5,7 @@ import { listWithoutTwoStep } from '../../domain/progress/progress';
 import { ListCard, SectionLabel } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { formatCount, formatNumber } from '../formatCount';
-import { useNotInBrowserCount } from '../hooks/useNotInBrowserCount';
-import { useVaultState } from '../hooks/useStores';
+import { useNotInBrowserCount, useVaultState } from '../hooks/useStores';
 
 function SavePasswordsTask({ notInBrowserCount }: { notInBrowserCount: number }): ReactElement {
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useAnimatedNumber } from '../components/useAnimatedNumber';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, MOTION_MS, RADIUS, SPACING } from '../theme/tokens';

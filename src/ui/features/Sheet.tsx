@@ -6,7 +6,7 @@ import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
 import { ModalStateContext } from '../components/TextField';
 import { Touchable } from '../components/Touchable';
-import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useAnimatedNumber } from '../components/useAnimatedNumber';
 import { useIsContentHidden } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, MOTION_MS, SPACING } from '../theme/tokens';

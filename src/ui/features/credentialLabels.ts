@@ -2,6 +2,7 @@ import type { DoneOutcome, LoginFields } from '../../domain/credential/credentia
 import type { Stage } from '../../domain/plan/buildPlan';
 import type { QueueItem } from '../../domain/queue/buildQueue';
 import { parseSite } from '../../domain/site/site';
+import type { IconName } from '../components/icons';
 import { formatCount } from '../formatCount';
 
 export const STAGE_LABELS: Record<Stage, string> = {
@@ -37,3 +38,10 @@ export function getStatusLabel({ status, credential }: QueueItem): string {
 export function getItemsLabel(items: readonly QueueItem[]): string {
   return (items.length === 1 && items[0]?.displayName) || formatCount(items.length, 'login');
 }
+
+/** `noun` names one credential of the stage, and `shortLabel` fits a third of a small phone's width. */
+export const STAGE_APPEARANCE: Record<Stage, { icon: IconName; noun: string; shortLabel: string }> = {
+  key: { icon: 'keyAccount', noun: 'key account', shortLabel: 'Key' },
+  everyday: { icon: 'everyday', noun: 'everyday account', shortLabel: 'Everyday' },
+  other: { icon: 'setAside', noun: 'other account', shortLabel: 'Other' },
+};

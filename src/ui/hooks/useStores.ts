@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { isOutOfDateInBrowser } from '../../domain/credential/passwords';
 import { findQueueItem, type QueueItem } from '../../domain/queue/buildQueue';
 import type { Stores } from '../../stores/createStores';
 import type { VaultState } from '../../stores/vaultStore';
@@ -27,4 +28,9 @@ export function useIsContentHidden(): boolean {
     useStores().lockStore,
     ({ lockStatus, isInBackground }) => lockStatus === 'locked' || isInBackground,
   );
+}
+
+/** Returns the number of credentials on the checklist of Save updated passwords. */
+export function useNotInBrowserCount(): number {
+  return useVaultState(({ vault }) => vault.credentials).filter(isOutOfDateInBrowser).length;
 }

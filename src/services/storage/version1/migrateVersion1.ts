@@ -1,8 +1,8 @@
 import { listRisks } from '../../../domain/audit/findings';
-import { compareText } from '../../../domain/compareText';
 import { joinCredentials } from '../../../domain/credential/accounts';
 import type { Credential } from '../../../domain/credential/credential';
 import { countByKey, groupByKey } from '../../../domain/groupByKey';
+import { compareText } from '../../../domain/text';
 import { EMPTY_VAULT, type Vault } from '../../../domain/vault/vault';
 import type { Clock } from '../../../ports';
 import { mapInTimeSlices } from '../../timeSlices';

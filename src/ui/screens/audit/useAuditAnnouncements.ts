@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { listNewBreaches } from '../../../domain/audit/audit';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { describeResult, PHASE_MESSAGES } from '../../features/auditMessages';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 
 /** Announces the start and the end of an audit, on whichever screen the user is by then. */

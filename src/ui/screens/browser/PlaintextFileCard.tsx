@@ -6,8 +6,8 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { useUndoOffer } from '../../hooks/useUndoOffer';
 

@@ -9,9 +9,9 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { Sheet } from '../../features/Sheet';
 import { formatCount, formatNumber } from '../../formatCount';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { OMISSION_LABELS, TARGET_LABELS } from './browserMessages';
 

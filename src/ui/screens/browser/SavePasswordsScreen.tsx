@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { compareText } from '../../../domain/compareText';
 import { isOutOfDateInBrowser } from '../../../domain/credential/passwords';
 import { buildPasswordFile } from '../../../domain/export/buildPasswordFile';
 import { countSources, getDefaultTarget, hasChangedPassword } from '../../../domain/export/checklist';
 import { isUpdatedByFile } from '../../../domain/export/exportTargets';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { compareText } from '../../../domain/text';
 import { Button } from '../../components/Button';
 import { ListCard, ListCardSegment, SectionLabel } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';

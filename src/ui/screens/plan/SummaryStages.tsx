@@ -8,10 +8,9 @@ import { ListRow } from '../../components/ListRow';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { STAGE_LABELS } from '../../features/credentialLabels';
+import { STAGE_APPEARANCE, STAGE_LABELS } from '../../features/credentialLabels';
 import { SITE_ICON_SIZE } from '../../features/SiteIcon';
 import { SiteIconRow } from '../../features/SiteIconRow';
-import { STAGE_APPEARANCE } from '../../features/stageAppearance';
 import { formatCount } from '../../formatCount';
 import { describeOpenCount } from './summaryMessages';
 

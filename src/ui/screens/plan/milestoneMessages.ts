@@ -2,7 +2,7 @@ import type { Plan, PlanStep, Stage } from '../../../domain/plan/buildPlan';
 import { countUndecided, listStageSteps } from '../../../domain/progress/progress';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { summarizeQueue, type QueueSummary } from '../../../domain/queue/summarizeQueue';
-import { STAGE_APPEARANCE } from '../../features/stageAppearance';
+import { STAGE_APPEARANCE } from '../../features/credentialLabels';
 import { formatCount, formatNumber } from '../../formatCount';
 
 export interface Milestone {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useAnimatedNumber } from '../../components/useAnimatedNumber';
 import { useColors, type ColorName } from '../../theme/colors';
 
 const PIECE_COUNT = 26;

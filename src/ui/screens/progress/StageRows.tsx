@@ -7,8 +7,7 @@ import { ListCard, SectionLabel } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ProgressRing } from '../../components/ProgressRing';
-import { STAGE_LABELS } from '../../features/credentialLabels';
-import { STAGE_APPEARANCE } from '../../features/stageAppearance';
+import { STAGE_APPEARANCE, STAGE_LABELS } from '../../features/credentialLabels';
 import { formatNumber } from '../../formatCount';
 import { useVaultState } from '../../hooks/useStores';
 

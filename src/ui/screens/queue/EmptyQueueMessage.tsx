@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { QUEUE_FILTERS, type QueueFilter } from '../../../domain/queue/filterQueue';
+import { QUEUE_FILTERS, type QueueFilter } from '../../../domain/queue/searchQueue';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusMessage, type StatusMessageProps } from '../../components/StatusMessage';

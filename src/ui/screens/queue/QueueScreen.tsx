@@ -2,7 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, type FlatList } from 'react-native';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { QUEUE_FILTERS } from '../../../domain/queue/filterQueue';
+import { QUEUE_FILTERS } from '../../../domain/queue/searchQueue';
 import { Chips } from '../../components/Chips';
 import { Column } from '../../components/Stack';
 import { TabHeader } from '../../features/Headers';

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { TapGuardOverlay } from '../../components/TapGuardOverlay';
 import { PRIVATE_INPUT_PROPS, useCursorColors } from '../../components/TextField';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { useColors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { MAX_HEADER_FONT_SCALE } from '../../features/Headers';
 import { formatNumber } from '../../formatCount';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SPACING } from '../../theme/tokens';
 
 interface Props {

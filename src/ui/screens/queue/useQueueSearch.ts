@@ -1,7 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { groupByFilter, type QueueFilter } from '../../../domain/queue/filterQueue';
-import { searchQueue } from '../../../domain/queue/searchQueue';
+import { groupByFilter, searchQueue, type QueueFilter } from '../../../domain/queue/searchQueue';
 
 interface QueueSearch {
   query: string;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { compareText } from '../../../domain/compareText';
 import { selectPasswordSource } from '../../../domain/credential/accounts';
 import type { Credential } from '../../../domain/credential/credential';
 import { getLoginFields, getPrimaryLogin } from '../../../domain/credential/savedLogins';
 import { findQueueItem } from '../../../domain/queue/buildQueue';
+import { compareText } from '../../../domain/text';
 import type { ChangeResult } from '../../../stores/vaultStore';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';

@@ -8,7 +8,7 @@ import { Link } from '../../components/Link';
 import { PasswordText } from '../../components/PasswordText';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { useStores } from '../../hooks/useStores';
 import { describePolicy } from './refreshMessages';
 import { StepCard } from './StepCard';

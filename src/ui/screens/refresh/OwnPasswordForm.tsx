@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Column, Row } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { describeProblem } from './ownPasswordMessages';
 import { useOwnPasswordCheck } from './useOwnPasswordCheck';
 

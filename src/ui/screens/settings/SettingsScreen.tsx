@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { CLIPBOARD_TIMEOUT_MS } from '../../../domain/clipboard/clipboardTimeout';
+import { CLIPBOARD_TIMEOUT_MS } from '../../../domain/clipboard';
 import { ListCard, SectionLabel } from '../../components/Card';
 import { SwitchRow } from '../../components/ChoiceRows';
 import { Link } from '../../components/Link';
@@ -11,8 +11,7 @@ import { DeleteAllDataSheet } from '../../features/DeleteAllDataSheet';
 import { TabHeader } from '../../features/Headers';
 import { SavePasswordsRow } from '../../features/SavePasswordsRow';
 import { Screen, ScrollContent } from '../../features/Screen';
-import { useNotInBrowserCount } from '../../hooks/useNotInBrowserCount';
-import { useStores, useVaultState } from '../../hooks/useStores';
+import { useNotInBrowserCount, useStores, useVaultState } from '../../hooks/useStores';
 import { BreachCheckRow } from './BreachCheckRow';
 import { PrivacyCard } from './PrivacyCard';
 

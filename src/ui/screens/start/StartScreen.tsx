@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusMessage, type StatusMessageProps } from '../../components/StatusMessage';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { ScreenFrame, ScrollContent } from '../../features/Screen';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** The layout of the screens that stand in for the navigator. */
 export function StartScreen({
