@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from './ports';
 import { createStores, type Stores } from './stores/createStores';
+import { AUTHENTICATION_PROMPTS } from './ui/authenticationPrompts';
 import { StoresContext, useStores } from './ui/hooks/useStores';
 import { Root } from './ui/Root';
 import { UnexpectedErrorScreen } from './ui/screens/start/UnexpectedErrorScreen';
@@ -20,7 +21,7 @@ const storesByAdapters = new WeakMap<Adapters, Stores>();
 function getStores(adapters: Adapters): Stores {
   let stores = storesByAdapters.get(adapters);
   if (!stores) {
-    stores = createStores(adapters);
+    stores = createStores(adapters, AUTHENTICATION_PROMPTS);
     stores.appActions.subscribeToLifecycle();
     storesByAdapters.set(adapters, stores);
   }

@@ -7,7 +7,7 @@ import { createExportActions, type ExportActions } from './exportActions';
 import { createExportStepsStore, type ExportStepsStore } from './exportStepsStore';
 import { createGeneratorStore } from './generatorStore';
 import { createImportStore } from './importStore';
-import { createLockStore } from './lockStore';
+import { createLockStore, type AuthenticationPrompts } from './lockStore';
 import { createNoticeStore } from './noticeStore';
 import { createRefreshActions, type RefreshActions } from './refreshActions';
 import { createVaultStore } from './vaultStore';
@@ -22,12 +22,12 @@ export interface Stores extends StateStores {
   clock: Clock;
 }
 
-export function createStores(adapters: Adapters): Stores {
+export function createStores(adapters: Adapters, prompts: AuthenticationPrompts): Stores {
   const noticeStore = createNoticeStore(adapters);
   const vaultStore = createVaultStore(adapters, noticeStore);
   const auditStore = createAuditStore(adapters, vaultStore);
   const clipboardStore = createClipboardStore(adapters, vaultStore, noticeStore);
-  const lockStore = createLockStore(adapters, vaultStore, noticeStore);
+  const lockStore = createLockStore(adapters, vaultStore, noticeStore, prompts);
   const generatorStore = createGeneratorStore(adapters, vaultStore, clipboardStore);
   const importStore = createImportStore(adapters, { lockStore, noticeStore, vaultStore });
   const stores = {

@@ -37,7 +37,7 @@ export function createExportActions(
 
   return {
     async savePasswordFile(target) {
-      const isAuthenticated = await lockStore.getState().authenticateUser('Save your updated passwords');
+      const isAuthenticated = await lockStore.getState().authenticateUser('savePasswordFile');
       if (!isAuthenticated) return { kind: 'cancelled' };
       const { credentials } = vaultStore.getState().vault;
       const savedAt = clock.getTime();

@@ -160,7 +160,7 @@ describe.each(PLATFORMS)('the app lock on %s', (platform) => {
 
   it('does not count the time in a prompt that succeeded', async () => {
     const app = await setUpApp(ROWS, platform);
-    await Promise.all([app.lockStore.getState().authenticateUser('Save passwords'), leaveApp(app, 60_000)]);
+    await Promise.all([app.lockStore.getState().authenticateUser('savePasswordFile'), leaveApp(app, 60_000)]);
     app.adapters.authenticator.setResult('cancelled');
 
     await returnToApp(app);

@@ -4,6 +4,11 @@ import type { Adapters, AuthenticationResult } from '../ports';
 import type { NoticeStore } from './noticeStore';
 import type { VaultStore } from './vaultStore';
 
+type AuthenticationPurpose = 'unlockApp' | 'enableLock' | 'disableLock' | 'savePasswordFile';
+
+/** The message of the system's prompt, by purpose. */
+export type AuthenticationPrompts = Record<AuthenticationPurpose, string>;
+
 interface LockState {
   /** `undetermined` until `lockAtLaunch` has decided, so that no content shows before it. */
   lockStatus: 'undetermined' | 'locked' | 'unlocked';
@@ -16,7 +21,7 @@ interface LockState {
   /** Both directions need authentication: turning the lock on proves that the user can pass it. */
   setLockEnabled(isLockEnabled: boolean): Promise<void>;
   /** Resolves to true after authentication, or when the device has no screen lock to ask for. */
-  authenticateUser(promptMessage: string): Promise<boolean>;
+  authenticateUser(purpose: AuthenticationPurpose): Promise<boolean>;
   handleBackground(): void;
   handleForeground(): Promise<void>;
 }
@@ -27,6 +32,7 @@ export function createLockStore(
   { authenticator, clock }: Pick<Adapters, 'authenticator' | 'clock'>,
   vaultStore: VaultStore,
   noticeStore: NoticeStore,
+  prompts: AuthenticationPrompts,
 ): LockStore {
   const { showWarning, withdrawWarning } = noticeStore.getState();
   /** When the lock timeout started. Null in the foreground. */
@@ -55,8 +61,8 @@ export function createLockStore(
       void updateVault((latestVault) => ({ ...latestVault, isLockEnabled: true }), { isSilent: true });
     }
 
-    async function authenticateWithPrompt(promptMessage: string): Promise<AuthenticationResult> {
-      const result = await authenticator.authenticate(promptMessage);
+    async function authenticateWithPrompt(purpose: AuthenticationPurpose): Promise<AuthenticationResult> {
+      const result = await authenticator.authenticate(prompts[purpose]);
       if (result === 'succeeded') {
         withdrawWarning('authenticationFailed');
         // Android can show its passcode entry as another activity; that time does not count.
@@ -80,7 +86,7 @@ export function createLockStore(
         if (get().lockStatus !== 'locked') return;
         isPromptDeferred = get().isInBackground;
         if (isPromptDeferred) return;
-        const result = await authenticateWithPrompt('Unlock your passwords');
+        const result = await authenticateWithPrompt('unlockApp');
         if (result === 'cancelled' || result === 'failed') {
           set({ hasAuthenticationFailed: result === 'failed' });
           return;
@@ -94,12 +100,12 @@ export function createLockStore(
       },
 
       async setLockEnabled(isEnabled) {
-        if (!(await get().authenticateUser(isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
+        if (!(await get().authenticateUser(isEnabled ? 'enableLock' : 'disableLock'))) return;
         await vaultStore.getState().updateVault((vault) => ({ ...vault, isLockEnabled: isEnabled }));
       },
 
-      async authenticateUser(promptMessage) {
-        const result = await authenticateWithPrompt(promptMessage);
+      async authenticateUser(purpose) {
+        const result = await authenticateWithPrompt(purpose);
         if (result === 'failed') showWarning('authenticationFailed');
         return result === 'succeeded' || result === 'unavailable';
       },

@@ -5,6 +5,7 @@ import { createDeviceAdapters } from '../../src/adapters/createDeviceAdapters';
 import { createDeviceRecoveryFile } from '../../src/adapters/deviceRecoveryFile';
 import type { Adapters } from '../../src/ports';
 import { createStores, type Stores } from '../../src/stores/createStores';
+import { AUTHENTICATION_PROMPTS } from '../../src/ui/authenticationPrompts';
 import { createFakeBreachSource } from '../fakes/fakeBreachSource';
 import { assertFiniteNumber } from '../fakes/fakeClock';
 import { buildChromeRow, formatChromeExport, waitUntilIdle } from '../stores/testApp';
@@ -51,11 +52,8 @@ export function createNativeApp(overrides: Partial<Adapters> = {}, initialState?
   nativeAppState.startProcess(initialState);
   nativeAuthentication.startProcess();
   nativeDocumentPicker.startProcess();
-  const stores = createStores({
-    ...createDeviceAdapters(),
-    breachSource: createFakeBreachSource(),
-    ...overrides,
-  });
+  const deviceAdapters = { ...createDeviceAdapters(), breachSource: createFakeBreachSource(), ...overrides };
+  const stores = createStores(deviceAdapters, AUTHENTICATION_PROMPTS);
   stores.appActions.subscribeToLifecycle();
   return stores;
 }

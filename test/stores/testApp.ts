@@ -6,6 +6,7 @@ import type { Vault } from '../../src/domain/vault/vault';
 import { createStores, type Stores } from '../../src/stores/createStores';
 import { getVisibleNotice, type WarningCode } from '../../src/stores/noticeStore';
 import type { ChangeResult } from '../../src/stores/vaultStore';
+import { AUTHENTICATION_PROMPTS } from '../../src/ui/authenticationPrompts';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
 import type { FakePlatform } from '../fakes/fakePlatform';
 import { CHROME_HEADER, formatCsv } from '../fixtures/exportFiles';
@@ -33,7 +34,7 @@ export async function waitForMicrotasks(microtaskCount: number): Promise<void> {
 }
 
 export function createApp(adapters: FakeAdapters): TestApp {
-  const stores = createStores(adapters);
+  const stores = createStores(adapters, AUTHENTICATION_PROMPTS);
   stores.appActions.subscribeToLifecycle();
   return { ...stores, adapters };
 }

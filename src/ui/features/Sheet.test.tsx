@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { createStores } from '../../stores/createStores';
+import { AUTHENTICATION_PROMPTS } from '../authenticationPrompts';
 import { TextField } from '../components/TextField';
 import { StoresContext } from '../hooks/useStores';
 import { Sheet } from './Sheet';
@@ -16,7 +17,7 @@ const waitForAnimation = () => act(async () => jest.advanceTimersByTime(1_000));
 beforeEach(async () => {
   focusInput.mockClear();
   await render(
-    <StoresContext value={createStores(createFakeAdapters({ platform: 'android' }))}>
+    <StoresContext value={createStores(createFakeAdapters({ platform: 'android' }), AUTHENTICATION_PROMPTS)}>
       <Sheet title="Use my own" onClose={() => undefined}>
         <TextField label="New password" autoFocus />
       </Sheet>
