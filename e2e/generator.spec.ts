@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { openScenario } from './openScenario';
-import { getButton, getText, readShownPassword, tapControl, tapRepeatedly } from './userSteps';
+import { getButton, getText, readShownPassword, selectTab, tapControl, tapRepeatedly } from './userSteps';
 
 const readClipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
@@ -40,7 +40,7 @@ test.describe('the clipboard of the preview', () => {
   test.beforeEach(async ({ page }) => {
     await page.clock.install();
     await page.goto('/');
-    await page.getByRole('tab', { name: 'Generator' }).click();
+    await selectTab(page, 'Generator');
     await tapControl(getButton(page, 'Copy'));
     await expect(getText(page, /^Clears in/)).toBeVisible();
   });

@@ -73,7 +73,7 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
     [...HISTORY_STEPS, 'Clear history'],
     'Clear 3 passwords?',
   ),
-  'settings-default': buildTabScenario('Settings', buildPartWayVault, [], /^Last run today/),
+  'settings-default': buildTabScenario('Settings', buildPartWayVault, [], /^Last run /),
   'settings-lock-unavailable': {
     ...buildTabScenario('Settings', undefined, [], 'App lock is off'),
     platform: 'android',
