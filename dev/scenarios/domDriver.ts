@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen, waitFor } from '@testing-library/dom';
+import { configure, fireEvent, getDefaultNormalizer, screen, waitFor } from '@testing-library/dom';
 import type { FakeAdapters } from '../../test/fakes/createFakeDevice';
 import { fetchSampleExport } from './sampleVault';
 import type { ControlQuery, Driver } from './scenario';
@@ -12,12 +12,20 @@ configure({ asyncUtilTimeout: 20_000, getElementError: (message) => new Error(me
 /** Covered screens and inactive tabs stay in the document. */
 const HIDDEN_SELECTOR = 'script, style, #preview-panel *, [aria-hidden="true"] *';
 
+/** Removes the zero-width spaces at which a long host wraps. */
+function removeLineBreaks(text: string): string {
+  return text.replaceAll('\u200b', '');
+}
+
 /** Returns the last match, which is the one in an open sheet when there is one. */
 function findControl(...[role, name]: ControlQuery): Promise<HTMLElement> {
   return waitFor(() => {
     // Testing Library's own test for hidden elements computes the style of every ancestor, which is slow.
     const control = screen
-      .queryAllByRole(role, { hidden: true, name: (accessibleName) => accessibleName.startsWith(name) })
+      .queryAllByRole(role, {
+        hidden: true,
+        name: (accessibleName) => removeLineBreaks(accessibleName).startsWith(name),
+      })
       .findLast((element) => !element.matches(HIDDEN_SELECTOR));
     if (!control) throw new Error(`No ${role} has a name that starts with "${name}"`);
     if (control.ariaDisabled === 'true') throw new Error(`The ${role} "${name}" is disabled`);
@@ -26,7 +34,8 @@ function findControl(...[role, name]: ControlQuery): Promise<HTMLElement> {
 }
 
 async function findText(text: string | RegExp): Promise<HTMLElement | undefined> {
-  return (await screen.findAllByText(text, { ignore: HIDDEN_SELECTOR })).at(0);
+  const normalizer = (content: string): string => getDefaultNormalizer()(removeLineBreaks(content));
+  return (await screen.findAllByText(text, { ignore: HIDDEN_SELECTOR, normalizer })).at(0);
 }
 
 /** Resolves once a layout transition has stopped moving `element`. */

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/useIsNarrowLayout';
 import { useColors, type ColorName } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WrappingText } from './WrappingText';
 
 const VARIANTS = {
   filled: { background: 'accent', foreground: 'onAccent' },
@@ -47,6 +48,7 @@ export function Button({
   isRepeatable,
 }: Props): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -63,10 +65,10 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} size={isLarge ? 20 : 17} />}
-      <Text variant={isLarge ? 'headline' : 'bodyStrong'} color={foreground} isCentered>
+      {icon && !isBusy && !hasLargeText && <Icon name={icon} color={foreground} size={isLarge ? 20 : 17} />}
+      <WrappingText variant={isLarge ? 'headline' : 'bodyStrong'} color={foreground} isCentered>
         {label}
-      </Text>
+      </WrappingText>
     </Touchable>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../hooks/useIsNarrowLayout';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { WrappingText } from './WrappingText';
 
 interface Props {
   tone: Tone;
@@ -19,19 +20,20 @@ interface Props {
 
 export function Callout({ tone, icon, title, message, children }: Props): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
+  const hasLargeText = useHasLargeText();
   return (
     <Card background={background} style={styles.callout}>
-      <Row gap="md">
-        <Icon name={icon} color={foreground} />
+      <Row gap="md" style={title !== undefined && styles.titledRow}>
+        {!hasLargeText && <Icon name={icon} color={foreground} />}
         <Column isFlexible>
           {title !== undefined && (
-            <Text variant="bodyStrong" color={foreground}>
+            <WrappingText variant="bodyStrong" color={foreground}>
               {title}
-            </Text>
+            </WrappingText>
           )}
-          <Text variant="footnote" color={foreground}>
+          <WrappingText variant="footnote" color={foreground}>
             {message}
-          </Text>
+          </WrappingText>
         </Column>
       </Row>
       {children}
@@ -39,4 +41,7 @@ export function Callout({ tone, icon, title, message, children }: Props): ReactE
   );
 }
 
-const styles = StyleSheet.create({ callout: { paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  callout: { paddingVertical: SPACING.md },
+  titledRow: { alignItems: 'flex-start' },
+});

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useHasLargeText } from '../hooks/useIsNarrowLayout';
 import type { ColorName, Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WrappingText } from './WrappingText';
 
 export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   title: string;
@@ -35,17 +36,18 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !hasLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <Column isFlexible>
-        <Text variant="headline" color={titleColor} numberOfLines={4}>
+        <WrappingText variant="headline" color={titleColor} numberOfLines={4}>
           {title}
-        </Text>
+        </WrappingText>
         {!!subtitle && (
-          <Text variant="footnote" color="textMuted">
+          <WrappingText variant="footnote" color="textMuted">
             {subtitle}
-          </Text>
+          </WrappingText>
         )}
       </Column>
       {trailing}

@@ -11,6 +11,14 @@ interface Props extends TextProps {
   isCounter?: boolean;
 }
 
+/** As in the system's own text styles, large styles grow less than body text, and remain larger at 200%. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  largeTitle: 1.4,
+  title: 1.7,
+  password: 1.7,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -22,6 +30,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,
@@ -37,7 +46,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   // Left alignment keeps a right-to-left name beside its monogram.
-  text: { flexShrink: 1, textAlign: 'left' },
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   centered: { textAlign: 'center' },
   counter: { fontVariant: ['tabular-nums'] },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { QueueItem } from '../../domain/queue/buildQueue';
 import { Column, Row } from '../components/Stack';
 import { Text } from '../components/Text';
+import { WrappingText } from '../components/WrappingText';
 import { SPACING } from '../theme/tokens';
 import { isHostName, shortenHostTo } from './shortNames';
 import { SiteIcon } from './SiteIcon';
@@ -28,12 +29,12 @@ export function CredentialHeading({ item, overline, subtitle }: Props): ReactEle
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={isHost ? undefined : 3}>
+        <WrappingText role="heading" variant="title" numberOfLines={isHost ? undefined : 3}>
           {isHost ? shortenHostTo(item.displayName, TITLE_LINE_LENGTH) : item.displayName}
-        </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={3}>
+        </WrappingText>
+        <WrappingText variant="footnote" color="textMuted" numberOfLines={3}>
           {subtitle}
-        </Text>
+        </WrappingText>
       </Column>
     </Row>
   );

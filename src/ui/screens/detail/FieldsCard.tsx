@@ -5,6 +5,7 @@ import { parseSite } from '../../../domain/site/site';
 import { ListCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { WrappingText } from '../../components/WrappingText';
 import { getUsernameLabel } from '../../features/credentialLabels';
 import { CopyButton, FieldRow, PasswordRow } from '../../features/FieldRow';
 import { useStores } from '../../hooks/useStores';
@@ -18,7 +19,7 @@ function WebAddress({ openUrl }: { openUrl: string }): ReactElement {
   const path = openUrl.slice(origin.length);
   return (
     <>
-      <Text variant="value">{origin.replace('https://', '')}</Text>
+      <WrappingText variant="value">{origin.replace('https://', '')}</WrappingText>
       {path.length > 1 && (
         <Text variant="footnote" color="textMuted" numberOfLines={1}>
           {path}
@@ -38,9 +39,9 @@ function AddressRow({ url }: { url: string }): ReactElement {
     <FieldRow label={site.kind === 'app' ? 'Android app' : 'Website'} actions={openButton}>
       {site.kind === 'web' && <WebAddress openUrl={site.openUrl} />}
       {site.kind !== 'web' && url !== '' && (
-        <Text variant="value" numberOfLines={3}>
+        <WrappingText variant="value" numberOfLines={3}>
           {site.kind === 'app' ? site.packageName : url}
-        </Text>
+        </WrappingText>
       )}
       {site.kind === 'other' && (
         <Text variant={url === '' ? 'value' : 'footnote'} color="textMuted">
@@ -61,9 +62,9 @@ export function FieldsCard({ item: { credential, login } }: { item: QueueItem })
         label="Username"
         actions={username !== '' && <CopyButton text={username} subject="Username" />}
       >
-        <Text variant="value" color={username ? 'text' : 'textMuted'} numberOfLines={3}>
+        <WrappingText variant="value" color={username ? 'text' : 'textMuted'} numberOfLines={3}>
           {getUsernameLabel(login)}
-        </Text>
+        </WrappingText>
       </FieldRow>
       <PasswordRow label="Password" password={credential.password} />
       {note !== '' && <NoteRow note={note} />}

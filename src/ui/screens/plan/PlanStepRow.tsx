@@ -6,8 +6,8 @@ import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { WrappingText } from '../../components/WrappingText';
 import { DisplayName } from '../../features/DisplayName';
 import { FINDING_APPEARANCE } from '../../features/findingAppearance';
 import { isHostName } from '../../features/shortNames';
@@ -47,9 +47,9 @@ export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLine
           <DisplayName item={item} />
         </Row>
         <Row gap="xs" isWrapping isSpread>
-          <Text variant="footnote" color="textMuted" numberOfLines={4}>
+          <WrappingText variant="footnote" color="textMuted" numberOfLines={4}>
             {detailLines.join('\n')}
-          </Text>
+          </WrappingText>
           {badge && isBadgeBelowName && <Badge {...badge} />}
         </Row>
       </Column>

@@ -38,7 +38,7 @@ describe('rows', () => {
     await launchApp([buildNamedCredential('Northbank', { password: 'password1', breachCount: 52_300_000 })]);
 
     expect(getQueueRow('Northbank')).toHaveAccessibleName(
-      'Northbank, Breached ×52M, sam.k, To do, Weak, Short, No special',
+      'Northbank, To do, sam.k, Breached ×52M, Weak, Short, No special',
     );
   });
 
@@ -71,7 +71,7 @@ describe('rows', () => {
     );
     await launchApp([{ ...BANK, savedLogins }]);
 
-    expect(getQueueRow('Northbank')).toHaveTextContent(/sam\.k · 2 addresses/);
+    expect(getQueueRow('Northbank')).toHaveTextContent(/sam\.k\(2 addresses\)/);
   });
 
   it('says why a credential is reopened', async () => {

@@ -145,7 +145,7 @@ describe('keeping the strong passwords', () => {
 
     await selectOption(/^Done/);
     expect(listQueueNames()).toEqual(['Letters', 'Tidepool']);
-    expect(getQueueRow('Tidepool')).toHaveAccessibleName('Tidepool, Healthy, sam.k, Kept');
+    expect(getQueueRow('Tidepool')).toHaveAccessibleName('Tidepool, Kept, sam.k, Healthy');
   });
 
   it('returns all of them to To do on one Undo', async () => {

@@ -20,14 +20,12 @@ export function getRowNote({ credential, reopeningRisks }: QueueItem): string | 
 
 /** Has the order of the row's visible text, so that voice control can match it. */
 export function getRowAccessibilityLabel(item: QueueItem): string {
-  const [badgeLabel = null, ...otherFindingLabels] = listBadges(item).map(({ label }) => label);
   return [
     item.displayName,
-    badgeLabel,
+    getStatusLabel(item),
     getUsernameLabel(item.login),
     getAddressCountLabel(item),
-    getStatusLabel(item),
-    ...otherFindingLabels,
+    ...listBadges(item).map(({ label }) => label),
     getRowNote(item),
   ]
     .filter((label) => label !== null)

@@ -48,7 +48,7 @@ describe('Re-run breach check', () => {
     await pressButton(/^Re-run breach check/);
     await selectTab('Queue');
 
-    expect(getQueueRow('Railway')).toHaveAccessibleName(/^Railway, Breached ×4, sam.k, To do/);
+    expect(getQueueRow('Railway')).toHaveAccessibleName(/^Railway, To do, sam.k, Breached ×4/);
   });
 
   it('says that the device is offline', async () => {
