@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../formatCount';
+import { useHasLargeText } from '../hooks/useIsNarrowLayout';
 import { useColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,6 +22,37 @@ interface Props<Value> {
 
 export function Chips<Value>({ label, options, selectedValue, onSelect }: Props<Value>): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const chips = options.map((option) => {
+    const isSelected = option.value === selectedValue;
+    return (
+      <Touchable
+        key={option.label}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect(option.value)}
+      >
+        <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.card }]}>
+          <Text variant="footnoteStrong" color={isSelected ? 'background' : 'text'}>
+            {option.label}
+          </Text>
+          {option.count !== undefined && (
+            <Text variant="footnote" color={isSelected ? 'divider' : 'textMuted'} isCounter>
+              {formatNumber(option.count)}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    );
+  });
+  // With large text, most chips would be off screen, possibly the selected one.
+  if (hasLargeText) {
+    return (
+      <Row isWrapping role="radiogroup" aria-label={label}>
+        {chips}
+      </Row>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -30,28 +63,7 @@ export function Chips<Value>({ label, options, selectedValue, onSelect }: Props<
       style={styles.group}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => {
-        const isSelected = option.value === selectedValue;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-          >
-            <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.card }]}>
-              <Text variant="footnoteStrong" color={isSelected ? 'background' : 'text'}>
-                {option.label}
-              </Text>
-              {option.count !== undefined && (
-                <Text variant="footnote" color={isSelected ? 'divider' : 'textMuted'} isCounter>
-                  {formatNumber(option.count)}
-                </Text>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
+      {chips}
     </ScrollView>
   );
 }

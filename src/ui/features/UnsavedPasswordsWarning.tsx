@@ -17,7 +17,7 @@ export function UnsavedPasswordsWarning({
       tone="danger"
       icon="alert"
       title={`${formatCount(unsavedCount, 'new password exists', 'new passwords exist')} only in this app`}
-      message="Unless your browser saved what you refreshed or copied, deleting it could lock you out."
+      message={`Unless your browser saved ${unsavedCount === 1 ? 'it' : 'them'} too, deleting could lock you out.`}
     />
   );
 }

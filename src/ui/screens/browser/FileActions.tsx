@@ -13,7 +13,7 @@ import { SaveFileSheet } from './SaveFileSheet';
 
 const CHECK_ADVICE: Partial<Record<ExportTarget, string>> = {
   chrome:
-    'Chrome reports success even when it kept old passwords. Go on once importing the file again lists no existing ones.',
+    'Chrome reports success even when it kept old passwords. Import the file again, and say yes once it lists nothing to replace.',
   firefox: 'Go on if Firefox’s summary counted them as updated or added, with no errors.',
 };
 

@@ -77,7 +77,7 @@ export function describeChecklist(credentials: readonly Credential[]): { title: 
     message:
       onlyOnPhoneCount === 0
         ? advice
-        : `${formatNumber(onlyOnPhoneCount)} may be only on this phone. ${advice}`,
+        : `${advice} ${formatNumber(onlyOnPhoneCount)} of them may be only on this phone.`,
   };
 }
 

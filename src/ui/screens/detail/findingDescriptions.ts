@@ -42,6 +42,6 @@ export function describeEntropy({ breachCount, entropyBits, guessable, weak }: F
     title: `${isOverstated ? 'At most' : 'About'} ${formatCount(entropyBits, 'bit')} of strength`,
     subtitle: isOverstated
       ? 'Bits measure only length and variety. This password is much easier to guess than that.'
-      : 'Each extra bit doubles the guesses needed. 70 or more is strong.',
+      : 'The more bits, the harder it is to guess. 70 or more is strong.',
   };
 }

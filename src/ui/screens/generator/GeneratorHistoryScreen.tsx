@@ -48,7 +48,7 @@ export function GeneratorHistoryScreen(): ReactElement {
       }
     >
       <ScrollContent>
-        <SectionLabel>The last 20 that you copied, newest first</SectionLabel>
+        <SectionLabel>Newest first. The last 20 are kept.</SectionLabel>
         <ListCard>
           {history.map(({ password, createdAt }) => (
             <PasswordRow key={password} label={`Copied ${formatTime(createdAt)}`} password={password} />

@@ -73,7 +73,7 @@ export function describeList(
           preview.choices.mode === 'merge'
             ? formatCount(count, 'new login')
             : `${formatCount(count, 'login')} from this file`,
-        explanation: 'These start in To do, and their passwords are checked right after the import.',
+        explanation: 'New logins start in To do, and are checked right after the import.',
       };
     case 'changed':
       return {
@@ -108,7 +108,7 @@ export function describeList(
         title: formatCount(count, 'duplicate'),
         subtitle: summarizeDuplicates(lists.duplicate),
         explanation:
-          'Each has the same site, username and password as another login, so it isn’t added twice.',
+          'A duplicate has the same site, username and password as another login, so it isn’t added twice.',
       };
     case 'combined':
       return {
@@ -117,7 +117,7 @@ export function describeList(
         title: `${formatCount(count, 'address', 'addresses')} combined`,
         subtitle: 'The same account as another row',
         explanation:
-          'Each shares its sign-in, username and password with another row, so you change that password once. You can separate them later in the login’s details.',
+          'Addresses with the same sign-in, username and password are one account, so you change its password once. You can separate them later in its Details.',
       };
     case 'skipped':
       return {
@@ -126,7 +126,7 @@ export function describeList(
         title: `${number} skipped`,
         subtitle: summarizeSkippedRows(lists.skipped),
         explanation:
-          'These rows are left out. The numbers are the ones a spreadsheet shows, with the headings as a row.',
+          'Skipped rows aren’t imported. Row numbers count from the top of the file, as in a spreadsheet.',
       };
     case 'missing':
       return {
@@ -134,7 +134,7 @@ export function describeList(
         tone: 'neutral',
         title: `${number} not in this file`,
         subtitle: `From an earlier ${getFormatLabel(format)} export`,
-        explanation: `You may have deleted these in ${source}, or this file may be from another profile. They stay in this app either way.`,
+        explanation: `You may have deleted ${count === 1 ? 'it' : 'these'} in ${source}, or this file may be from another profile. Either way, nothing is removed from this app.`,
       };
     case 'removed':
       return {
@@ -143,7 +143,7 @@ export function describeList(
         title: `${number} removed`,
         subtitle: 'Those in the file come back as To do',
         explanation:
-          'These leave this app, with their progress, edits and password history. Those in the file come back as To do.',
+          'A removed login loses its progress, edits and password history. If it’s in the file, it comes back as To do.',
       };
     case 'retained':
       return {
@@ -152,7 +152,7 @@ export function describeList(
         title: `${formatCount(count, 'stays', 'stay')} in this app`,
         subtitle: count === 1 ? 'It has a password made here' : 'They have passwords made here',
         explanation:
-          'Each has a password that was made or entered in this app, so it keeps its progress and its history.',
+          'A login whose password was made or entered in this app keeps its progress and its history.',
       };
     case 'noteLogins':
       return {
@@ -161,7 +161,7 @@ export function describeList(
         title: `${formatCount(count, 'login')} found inside a note`,
         subtitle: 'A stray quotation mark can cause this',
         explanation:
-          'These lines of a note look like rows of the file. If you import them, they become logins and leave the note. Otherwise they stay in the note, unchecked.',
+          'These lines of a note look like rows of the file. If you import them, they become logins and leave the note. Otherwise they stay in the note, and their passwords aren’t checked.',
       };
     case 'altered':
       return {

@@ -195,3 +195,12 @@ describe('a credential without a website', () => {
     expect(screen.getByText('northbank.example')).toBeOnTheScreen();
   });
 });
+
+it('replaces the sign-in instruction while a reset email is awaited', async () => {
+  await launchRefresh([BANK]);
+  await pressButtons('I can’t change it', /^Waiting for a reset email/);
+
+  await openQueueRow('Northbank');
+
+  expect(screen.getByText('Open the link in the reset email.')).toBeOnTheScreen();
+});

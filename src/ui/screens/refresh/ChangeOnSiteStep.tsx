@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { PendingPassword } from '../../../domain/credential/credential';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { isAwaitingEmail } from '../../../domain/queue/credentialLists';
 import { findChangeSite } from '../../../domain/refresh/changeSite';
 import type { Site } from '../../../domain/site/site';
 import { Button } from '../../components/Button';
@@ -28,10 +29,19 @@ function describeSite(site: Site, item: QueueItem): string {
   }
 }
 
-function Instructions({ site }: { site: Site }): ReactElement {
-  const oldWord = <Text variant="footnoteStrong">old</Text>;
+function describeSignIn(site: Site, { credential }: QueueItem): ReactNode {
+  if (isAwaitingEmail(credential)) return 'Open the link in the reset email.';
+  if (site.kind === 'other') return 'Go to where you use this login.';
+  return (
+    <>
+      Sign in with your <Text variant="footnoteStrong">old</Text> password.
+    </>
+  );
+}
+
+function Instructions({ site, item }: { site: Site; item: QueueItem }): ReactElement {
   const lines = {
-    a: site.kind === 'other' ? 'Go to where you use this login.' : <>Sign in with your {oldWord} password.</>,
+    a: describeSignIn(site, item),
     b: 'Paste the new one where it asks.',
     c: 'Come back here.',
   };
@@ -118,7 +128,7 @@ export function ChangeOnSiteStep({
       subtitle={site.kind === 'web' ? shortenHost(site.host) : undefined}
       trailing={isCopied && (isOnClipboard || !isCopying) && <ClipboardCountdown password={value} />}
     >
-      {!isCopied && <Instructions site={site} />}
+      {!isCopied && <Instructions site={site} item={item} />}
       {isOnClipboard && <ClipboardLimitNote />}
       <Column style={styles.buttons}>
         {isCopied ? repeatButtons : primaryButton}

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { StepMarker, type StepState } from '../../components/NumberedSteps';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { WrappingText } from '../../components/WrappingText';
 import { SPACING } from '../../theme/tokens';
 
 interface Props {
@@ -35,9 +36,9 @@ export function StepCard({
             {trailing}
           </Row>
           {subtitle !== undefined && (
-            <Text variant="footnote" color="textMuted">
+            <WrappingText variant="footnote" color="textMuted">
               {subtitle}
-            </Text>
+            </WrappingText>
           )}
         </Column>
       </Row>

@@ -10,12 +10,12 @@ export function describeProblem(problem: OwnPasswordProblem): { title: string; m
     case 'breached':
       return {
         title: 'It’s in known leaks',
-        message: `It appears there ${formatCount(problem.breachCount, 'time')}, so attackers will try it. With it, this login returns to To do.`,
+        message: `It appears there ${formatCount(problem.breachCount, 'time')}, so attackers will try it. If you use it, this login goes back to To do.`,
       };
     case 'reused':
       return {
         title: `You already use it for ${problem.otherName}`,
-        message: 'One leak would open both. With it, this login stays in To do.',
+        message: 'One leak would open both. If you use it here, this login stays in To do.',
       };
     case 'previous':
       return { title: 'You used it here before', message: `Old passwords turn up in leaks. ${ADVICE}` };
