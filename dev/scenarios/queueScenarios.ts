@@ -157,7 +157,7 @@ const SUGGESTION_SCENARIOS: Record<string, Scenario> = {
   'queue-retry-banner': {
     buildVault: markUnchecked,
     configureDevice: ({ networkMonitor }) => networkMonitor.setOnline(false),
-    expectedText: 'Retry',
+    expectedText: 'Retry breach check',
   },
   'queue-check-running': {
     buildVault: (vault) => ({

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { WrappingText } from './WrappingText';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface StatusMessageProps {
@@ -51,9 +52,9 @@ export function StatusMessage({
         <Text role="heading" variant={hasLargeEmblem ? 'largeTitle' : 'title'} isCentered>
           {title}
         </Text>
-        <Text color="textMuted" isCentered style={styles.body}>
+        <WrappingText color="textMuted" isCentered style={!isNarrowLayout && styles.body}>
           {message}
-        </Text>
+        </WrappingText>
       </Column>
       {children}
     </Column>

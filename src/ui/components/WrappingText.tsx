@@ -4,8 +4,8 @@ import { TYPOGRAPHY } from '../theme/tokens';
 import { addLineBreaks } from './addLineBreaks';
 import { Text } from './Text';
 
-/** The margins, padding, icon and trailing control of a typical row. */
-const RESERVED_WIDTH = 170;
+/** The margins, padding, icon and trailing control of a row with a badge. */
+const RESERVED_WIDTH = 200;
 
 /** The mean width of a character, divided by the font size. */
 const CHARACTER_WIDTH_RATIO = 0.55;

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   content: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

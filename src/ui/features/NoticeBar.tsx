@@ -9,6 +9,8 @@ import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useAnimatedNumber } from '../components/useAnimatedNumber';
+import { useHasLargeText } from '../components/useIsNarrowLayout';
+import { WrappingText } from '../components/WrappingText';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, MOTION_MS, RADIUS, SPACING } from '../theme/tokens';
@@ -18,18 +20,21 @@ function NoticeContent({ notice }: { notice: Notice }): ReactElement {
   const { dismissNotice, undoNotice } = useStores().noticeStore.getState();
   const opacity = useAnimatedNumber(1, 0, MOTION_MS.fast);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const hasLargeText = useHasLargeText();
   const isWarning = notice.kind === 'warning';
 
   return (
     <Animated.View style={[styles.bar, { backgroundColor: useColors().hero }, fadeStyle]}>
-      <Icon
-        name={isWarning ? 'alert' : 'check'}
-        color={isWarning ? 'heroWarning' : 'heroHighlight'}
-        size={18}
-      />
-      <Text color="onHero" numberOfLines={isWarning ? undefined : 3} style={styles.message}>
+      {!hasLargeText && (
+        <Icon
+          name={isWarning ? 'alert' : 'check'}
+          color={isWarning ? 'heroWarning' : 'heroHighlight'}
+          size={18}
+        />
+      )}
+      <WrappingText color="onHero" numberOfLines={isWarning ? undefined : 3} style={styles.message}>
         {getNoticeMessage(notice)}
-      </Text>
+      </WrappingText>
       {notice.kind === 'undoable' ? (
         <Touchable onPress={() => void undoNotice(notice)} style={styles.undoButton}>
           <Text variant="bodyStrong" color="heroHighlight">

@@ -3,10 +3,10 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-nativ
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Stack';
-import { Text } from '../components/Text';
 import { ModalStateContext } from '../components/TextField';
 import { Touchable } from '../components/Touchable';
 import { useAnimatedNumber } from '../components/useAnimatedNumber';
+import { WrappingText } from '../components/WrappingText';
 import { useIsContentHidden } from '../hooks/useStores';
 import { useColors } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, MOTION_MS, SPACING } from '../theme/tokens';
@@ -62,10 +62,10 @@ export function Sheet({ title, message, onClose, children }: PropsWithChildren<P
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
           >
             <Column gap="sm">
-              <Text role="heading" variant="title" numberOfLines={4}>
+              <WrappingText role="heading" variant="title" numberOfLines={4}>
                 {title}
-              </Text>
-              {message !== undefined && <Text color="textMuted">{message}</Text>}
+              </WrappingText>
+              {message !== undefined && <WrappingText color="textMuted">{message}</WrappingText>}
             </Column>
             <ModalStateContext value={isShown ? 'shown' : 'opening'}>{children}</ModalStateContext>
           </ScrollView>

@@ -20,7 +20,7 @@ export function FindingCounts(): ReactElement {
         const isPartial = kind === 'breached' && breachPendingCount + breachErrorCount > 0;
         const trailing = (
           <Text variant="title" isCounter>
-            {isPartial && oldestCheckedAt === null ? '–' : formatNumber(openFindingCounts[kind])}
+            {isPartial && oldestCheckedAt === null ? '?' : formatNumber(openFindingCounts[kind])}
           </Text>
         );
         const title = isPartial ? `${label} so far` : label;

@@ -8,8 +8,10 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
+import { WrappingText } from '../../components/WrappingText';
 import { ClipboardCountdown } from '../../features/ClipboardCountdown';
 import { getUsernameLabel } from '../../features/credentialLabels';
+import { DisplayName } from '../../features/DisplayName';
 import { SiteIcon } from '../../features/SiteIcon';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
@@ -70,12 +72,10 @@ export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
       >
         {!isNarrowLayout && <SiteIcon item={item} />}
         <Column isFlexible>
-          <Text variant="headline" numberOfLines={3}>
-            {displayName}
-          </Text>
-          <Text variant="footnote" color="textMuted" numberOfLines={3}>
+          <DisplayName item={item} />
+          <WrappingText variant="footnote" color="textMuted" numberOfLines={3}>
             {addressCount > 1 ? `${username} · saved for ${addressCount} addresses` : username}
-          </Text>
+          </WrappingText>
           {remarks.map((remark) => (
             <Text key={remark} variant="footnote" color="warning">
               {remark}

@@ -99,7 +99,7 @@ export function SaveFileSheet({ target, file, onClose }: Props): ReactElement {
       )}
       {saveState === 'failed' && (
         <Callout
-          tone="danger"
+          tone="warning"
           icon="fileError"
           title={FAILURE_TITLE}
           message="Try again, and pick another folder on this phone."

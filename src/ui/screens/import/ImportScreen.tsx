@@ -72,7 +72,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
             <StatusMessage
               icon="file"
               title="Choose your export"
-              message="Pick the CSV or ZIP file with your passwords. It’s usually in Downloads."
+              message="It’s usually in Downloads, and its name ends in .csv or .zip."
             />
           )}
         </Card>

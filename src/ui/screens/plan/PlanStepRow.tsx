@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { listFindingKinds } from '../../../domain/audit/findings';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { WrappingText } from '../../components/WrappingText';
 import { DisplayName } from '../../features/DisplayName';
 import { FINDING_APPEARANCE } from '../../features/findingAppearance';
-import { isHostName } from '../../features/shortNames';
 import { SiteIcon } from '../../features/SiteIcon';
 import { SPACING } from '../../theme/tokens';
 
 const ICON_SIZE = 40;
-
-/** From this text size on, a badge leaves no room for a name beside it. */
-const LARGE_FONT_SCALE = 1.3;
 
 /** Returns the status of a skipped `item`, the most severe finding of a to-do one, and nothing for a done one. */
 function getBadge({ status, findings }: QueueItem): BadgeProps | undefined {
@@ -29,9 +26,7 @@ function getBadge({ status, findings }: QueueItem): BadgeProps | undefined {
 /** A done row opens Detail, and any other row Refresh. */
 export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLines: string[] }): ReactElement {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  // A badge beside a host would cut off the label that names the site.
-  const isBadgeBelowName = fontScale >= LARGE_FONT_SCALE || isHostName(item.displayName);
+  const isBadgeBelowName = useIsNarrowLayout();
   const credentialId = item.credential.id;
   const isDone = item.status === 'done';
   const badge = getBadge(item);
@@ -43,15 +38,15 @@ export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLine
     >
       <SiteIcon item={item} size={ICON_SIZE} />
       <Column isFlexible>
-        <Row>
-          <DisplayName item={item} />
-        </Row>
-        <Row gap="xs" isWrapping isSpread>
-          <WrappingText variant="footnote" color="textMuted" numberOfLines={4}>
-            {detailLines.join('\n')}
-          </WrappingText>
-          {badge && isBadgeBelowName && <Badge {...badge} />}
-        </Row>
+        <DisplayName item={item} />
+        <WrappingText variant="footnote" color="textMuted" numberOfLines={4}>
+          {detailLines.join('\n')}
+        </WrappingText>
+        {badge && isBadgeBelowName && (
+          <Row style={styles.badgeLine}>
+            <Badge {...badge} />
+          </Row>
+        )}
       </Column>
       {badge && !isBadgeBelowName && <Badge {...badge} />}
       {isDone && (
@@ -62,6 +57,7 @@ export function PlanStepRow({ item, detailLines }: { item: QueueItem; detailLine
 }
 
 const styles = StyleSheet.create({
+  badgeLine: { marginTop: SPACING.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

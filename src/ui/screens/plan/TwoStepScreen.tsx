@@ -20,7 +20,7 @@ const STEPS = [
   'Open an account and find its *Security* settings.',
   'Turn on *two-step sign-in*, and save the backup codes. An app or a passkey is safer than texts.',
   'Check that the *recovery email and phone* are yours.',
-  'Tick it off here, also if the site has no such setting.',
+  'Tick it off here, even if the site has no such setting.',
 ];
 
 function AccountRow({ item, isConfirmed }: { item: QueueItem; isConfirmed: boolean }): ReactElement {

@@ -30,7 +30,7 @@ export function describePlan(plan: Plan, isChecked: boolean): { title: string; m
   }
   return isChecked
     ? { title: 'Nothing to change', message: 'No password in your queue is breached, reused or weak.' }
-    : { title: 'The check isn’t finished', message: 'Nothing has turned up so far, but more could.' };
+    : { title: 'The check isn’t finished', message: 'No problem has turned up so far.' };
 }
 
 export function describeOpenCount(stage: Stage, openCount: number, isChecked: boolean): string {

@@ -39,8 +39,14 @@ function RefreshContent({ storedItem, listIds }: Props): ReactElement {
   const [isRepeatRequested, setIsRepeatRequested] = useState(status === 'done');
 
   if (status === 'done' && credential.pendingPassword === null && !isRepeatRequested) {
+    const footer = (
+      <>
+        <Button label="Continue" isLarge onPress={flow.showNextDestination} />
+        <Button label="Change its password" variant="text" onPress={() => setIsRepeatRequested(true)} />
+      </>
+    );
     return (
-      <RefreshFrame flow={flow}>
+      <RefreshFrame flow={flow} footer={footer}>
         <ScrollContent>
           <ScrollingHeading flow={flow} />
           <Card>
@@ -49,10 +55,7 @@ function RefreshContent({ storedItem, listIds }: Props): ReactElement {
               tone="accent"
               title="This one is done"
               message="Nothing is left to do here."
-            >
-              <Button label="Continue" isLarge onPress={flow.showNextDestination} />
-              <Button label="Change its password" variant="text" onPress={() => setIsRepeatRequested(true)} />
-            </StatusMessage>
+            />
           </Card>
         </ScrollContent>
       </RefreshFrame>
