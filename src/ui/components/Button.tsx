@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useHasLargeText } from '../hooks/useIsNarrowLayout';
+import { useHasLargeText } from './useIsNarrowLayout';
 import { useColors, type ColorName } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useHasLargeText } from '../hooks/useIsNarrowLayout';
+import { useHasLargeText } from './useIsNarrowLayout';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { Card } from './Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../formatCount';
-import { useHasLargeText } from '../hooks/useIsNarrowLayout';
+import { useHasLargeText } from './useIsNarrowLayout';
 import { useColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Row } from './Stack';

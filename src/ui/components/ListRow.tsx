@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useHasLargeText } from '../hooks/useIsNarrowLayout';
+import { useHasLargeText } from './useIsNarrowLayout';
 import type { ColorName, Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { Icon } from './Icon';

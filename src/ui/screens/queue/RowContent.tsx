@@ -8,7 +8,7 @@ import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabel
 import { DisplayName } from '../../features/DisplayName';
 import { listBadges } from '../../features/findingAppearance';
 import { SITE_ICON_SIZE } from '../../features/SiteIcon';
-import { useHasLargeText, useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useHasLargeText, useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { getAddressCountLabel, getRowNote } from './rowLabels';
 
