@@ -21,9 +21,9 @@ function listPlanItems(vault: Vault, count: number): QueueItem[] {
   return steps.slice(0, count).map(({ item }) => item);
 }
 
-function buildChecklistVault(vault: Vault, tickedCount = 2, refreshedCount = 5): Vault {
+function buildChecklistVault(vault: Vault, confirmedCount = 2, refreshedCount = 5): Vault {
   const items = listPlanItems(vault, refreshedCount);
-  return changeItems(refreshItems(vault, items), items.slice(0, tickedCount), (credential) =>
+  return changeItems(refreshItems(vault, items), items.slice(0, confirmedCount), (credential) =>
     setSavedInBrowser(credential, true),
   );
 }
@@ -52,7 +52,7 @@ function buildTwoBrowsersVault(vault: Vault): Vault {
   }));
 }
 
-function buildTickedVault(vault: Vault, plaintextFiles: PlaintextFile[]): Vault {
+function buildConfirmedVault(vault: Vault, plaintextFiles: PlaintextFile[]): Vault {
   return { ...buildChecklistVault(vault, 5), plaintextFiles };
 }
 
@@ -79,7 +79,7 @@ function buildAndroidDeletionScenario(controls: ControlQuery[], expectedText: st
   const files = [{ ...IMPORTED_FILE, uri: 'content://downloads/document/1' }, SAVED_FILE];
   return {
     ...buildScenario(
-      (vault) => buildTickedVault(vault, files),
+      (vault) => buildConfirmedVault(vault, files),
       [OPEN_DELETE_EXPORT, ...controls],
       expectedText,
     ),
@@ -131,13 +131,13 @@ export const BROWSER_SCENARIOS: Record<string, Scenario> = {
     'Yes, Chrome has them',
   ),
   'save-passwords-finished': buildScenario(
-    (vault) => buildTickedVault(vault, [SAVED_FILE]),
+    (vault) => buildConfirmedVault(vault, [SAVED_FILE]),
     [],
     'Your browser is up to date',
   ),
   'save-passwords-empty': buildScenario(getSampleVault, [], 'Nothing to bring back yet'),
   'delete-export-steps': buildScenario(
-    (vault) => buildTickedVault(vault, [SAVED_FILE, IMPORTED_FILE]),
+    (vault) => buildConfirmedVault(vault, [SAVED_FILE, IMPORTED_FILE]),
     [OPEN_DELETE_EXPORT],
     'These files aren’t encrypted',
   ),
@@ -154,7 +154,7 @@ export const BROWSER_SCENARIOS: Record<string, Scenario> = {
     'This app couldn’t delete it. Follow the steps below.',
   ),
   'delete-export-finished': buildScenario(
-    (vault) => buildTickedVault(vault, [SAVED_FILE]),
+    (vault) => buildConfirmedVault(vault, [SAVED_FILE]),
     [OPEN_DELETE_EXPORT, ['button', 'I deleted it']],
     'No file left to delete',
   ),

@@ -53,7 +53,7 @@ async function startAudit(driver: Driver): Promise<void> {
   await driver.pressButton('Import and check');
 }
 
-/** Compared with the Safari sample, this vault has changed, conflicting, out-of-date and missing logins. */
+/** Compared with the Safari sample, this vault has changed, conflicting, out-of-date and missing credentials. */
 function buildDivergedVault(sampleVault: Vault): Vault {
   let vault = { ...sampleVault, credentials: sampleVault.credentials.slice(0, 30) };
   for (const name of ['City Library', 'FitLoop', 'Metro Rail', 'Tax Office'])

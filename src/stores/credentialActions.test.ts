@@ -171,7 +171,7 @@ describe('an undo', () => {
     expect(getItem(app, 'Bank').findings.breachCount).toBe(52);
   });
 
-  it('of a deletion leaves one credential when a merge has added the login again', async () => {
+  it('of a deletion leaves one credential when a merge has added its row again', async () => {
     const app = await setUpApp([BANK]);
     const password = await refreshPassword(app, 'Bank');
     const deletion = await app.credentialActions.deleteCredentials([getId(app, 'Bank')]);

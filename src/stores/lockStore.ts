@@ -117,14 +117,14 @@ export function createLockStore(
 
       async handleForeground() {
         const hasTimedOut = backgroundStart !== null && hasLockTimeoutElapsed(backgroundStart, readClock());
-        const mustLock = (): boolean => hasTimedOut && isLockEnabled();
+        const isLockDue = (): boolean => hasTimedOut && isLockEnabled();
         backgroundStart = null;
         // One synchronous update, so that no frame shows content between the cover and the lock.
-        set({ isInBackground: false, lockStatus: mustLock() ? 'locked' : get().lockStatus });
+        set({ isInBackground: false, lockStatus: isLockDue() ? 'locked' : get().lockStatus });
         await refreshScreenLockState();
         // A screen lock that was added in the meantime is known only now.
-        if (mustLock()) set({ lockStatus: 'locked' });
-        if (mustLock() || isPromptDeferred) await get().unlockApp();
+        if (isLockDue()) set({ lockStatus: 'locked' });
+        if (isLockDue() || isPromptDeferred) await get().unlockApp();
       },
     };
   });

@@ -27,7 +27,7 @@ let pendingFetchCount: number;
 /** The fake time of each request. */
 let requestTimes: number[];
 
-const recordingFetch: typeof fetch = async (...fetchArguments) => {
+const fetchAndRecord: typeof fetch = async (...fetchArguments) => {
   requestTimes.push(Date.now());
   pendingFetchCount += 1;
   try {
@@ -46,7 +46,7 @@ async function waitForPhase({ auditStore }: Stores, expectedPhase: AuditPhase): 
 
 async function startAudit(rows: ChromeRow[]): Promise<Stores> {
   const settings = { ...PWNED_PASSWORDS_SETTINGS, baseUrl: server.baseUrl, attemptTimeoutMs: 3_600_000 };
-  const app = await launchNativeApp({ breachSource: createRangeApiBreachSource(recordingFetch, settings) });
+  const app = await launchNativeApp({ breachSource: createRangeApiBreachSource(fetchAndRecord, settings) });
   await importExportText(app, formatChromeExport(rows));
   return app;
 }

@@ -70,7 +70,7 @@ export const FILE_BUILDERS = {
   }),
 
   partial: async (_app, variant) =>
-    exportFromChrome(ORIGINAL_ROWS.filter((_login, index) => (variant >> index) % 2 === 1)),
+    exportFromChrome(ORIGINAL_ROWS.filter((_row, index) => (variant >> index) % 2 === 1)),
 
   /** The browser saved every new password, also those of unfinished refreshes. */
   upToDate: async (app) =>

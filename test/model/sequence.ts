@@ -32,34 +32,34 @@ export interface Sequence {
 }
 
 const APP_ACTION_WEIGHTS: Record<AppActionName, number> = {
-  undo: 8,
-  merge: 6,
+  undoChange: 8,
+  mergeExport: 6,
   mergeWithChoice: 1,
-  replace: 3,
+  replaceAll: 3,
   replaceEverything: 1,
-  keepStrong: 1,
+  keepStrongCredentials: 1,
   changeSettings: 1,
-  recheck: 1,
+  rerunAudit: 1,
 };
 
 const CREDENTIAL_ACTION_WEIGHTS: Record<CredentialActionName, number> = {
-  copy: 7,
-  mark: 7,
-  combine: 3,
-  markOther: 2,
-  tick: 2,
+  copyNewPassword: 7,
+  markAsUpdated: 7,
+  combineCredentials: 3,
+  markOtherPassword: 2,
+  markAsSavedInBrowser: 2,
   setAside: 1,
-  enterOwn: 3,
-  restore: 3,
-  open: 3,
-  regenerate: 2,
-  refuse: 2,
-  delete: 2,
-  edit: 2,
-  skip: 1,
-  keep: 1,
-  reopen: 1,
-  separate: 2,
+  enterOwnPassword: 3,
+  restorePassword: 3,
+  openRefresh: 3,
+  regeneratePassword: 2,
+  refusePassword: 2,
+  deleteCredential: 2,
+  editSavedLogin: 2,
+  skipCredential: 1,
+  keepCredential: 1,
+  reopenCredential: 1,
+  separateSavedLogin: 2,
 };
 
 function selectByWeight<Name extends string>(weights: Record<Name, number>): fc.Arbitrary<Name> {
@@ -100,25 +100,36 @@ function buildPlainStep(action: Action): Step {
 /** On one account: an undoable action, a change that leaves its Undo on screen, then the undo. */
 const delayedUndoArbitrary: fc.Arbitrary<Step[]> = fc
   .record({
-    firstName: fc.constantFrom('mark', 'delete', 'combine', 'separate', 'refuse'),
-    secondName: fc.constantFrom('copy', 'enterOwn', 'regenerate', 'tick'),
+    firstName: fc.constantFrom(
+      'markAsUpdated',
+      'deleteCredential',
+      'combineCredentials',
+      'separateSavedLogin',
+      'refusePassword',
+    ),
+    secondName: fc.constantFrom(
+      'copyNewPassword',
+      'enterOwnPassword',
+      'regeneratePassword',
+      'markAsSavedInBrowser',
+    ),
     credentialIndex: fc.nat(1),
     variant: commonFields.variant,
   })
   .map(({ firstName, secondName, ...fields }) => [
-    buildPlainStep({ name: 'open', microtaskDelay: 0, ...fields }),
+    buildPlainStep({ name: 'openRefresh', microtaskDelay: 0, ...fields }),
     buildPlainStep({ name: firstName, microtaskDelay: 0, ...fields }),
     buildPlainStep({ name: secondName, microtaskDelay: 0, ...fields }),
-    buildPlainStep({ name: 'undo', microtaskDelay: 0, variant: 0 }),
+    buildPlainStep({ name: 'undoChange', microtaskDelay: 0, variant: 0 }),
   ]);
 
 /** A refresh, a merge that can overwrite its password, then the default Replace all. */
 const overwrittenRefreshArbitrary: fc.Arbitrary<Step[]> = fc
   .record({ credentialIndex: fc.nat(2), variant: commonFields.variant })
   .map(({ credentialIndex, variant }) => [
-    buildPlainStep({ name: 'mark', microtaskDelay: 0, credentialIndex, variant }),
-    buildPlainStep({ name: 'merge', microtaskDelay: 0, variant }),
-    buildPlainStep({ name: 'replace', microtaskDelay: 0, variant: 0 }),
+    buildPlainStep({ name: 'markAsUpdated', microtaskDelay: 0, credentialIndex, variant }),
+    buildPlainStep({ name: 'mergeExport', microtaskDelay: 0, variant }),
+    buildPlainStep({ name: 'replaceAll', microtaskDelay: 0, variant: 0 }),
   ]);
 
 const stepGroupArbitrary = fc.oneof(

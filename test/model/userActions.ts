@@ -106,16 +106,16 @@ async function markPassword(run: Run, credentialId: string, password: string, is
 }
 
 export const APP_ACTIONS = {
-  merge: createImportAction((variant) => ({ setsMissingAside: variant % 5 === 0 })),
+  mergeExport: createImportAction((variant) => ({ setsMissingAside: variant % 5 === 0 })),
   mergeWithChoice: createImportAction((variant) => ({ chosenRowNumbers: new Set([2 + (variant % 6)]) })),
-  replace: createImportAction(() => ({ mode: 'replace' })),
+  replaceAll: createImportAction(() => ({ mode: 'replace' })),
   replaceEverything: createImportAction(() => ({ mode: 'replace', removesIrreplaceable: true })),
-  keepStrong: (run) => offerUndo(run, run.app.credentialActions.keepStrongCredentials()),
+  keepStrongCredentials: (run) => offerUndo(run, run.app.credentialActions.keepStrongCredentials()),
   changeSettings: ({ app }, variant) =>
     app.generatorStore.getState().updateSettings({ length: 16 + (variant % 8) }),
-  recheck: ({ app }) => app.auditStore.getState().rerunAudit(),
+  rerunAudit: ({ app }) => app.auditStore.getState().rerunAudit(),
 
-  async undo({ app, model }) {
+  async undoChange({ app, model }) {
     const notice = getVisibleNotice(app.noticeStore.getState());
     if (notice?.kind !== 'undoable') return;
     model.grantPermission('changePassword', ANY_CREDENTIAL);
@@ -124,46 +124,47 @@ export const APP_ACTIONS = {
 } satisfies Record<string, AppAction>;
 
 export const CREDENTIAL_ACTIONS = {
-  open: (run, { credential }) => openRefresh(run, credential.id),
-  skip: (run, item) => offerUndo(run, run.app.credentialActions.skipCredentials([item])),
-  keep: (run, item) => offerUndo(run, run.app.credentialActions.keepCredential(item)),
-  reopen: (run, { credential }) => offerUndo(run, run.app.credentialActions.reopenCredential(credential.id)),
+  openRefresh: (run, { credential }) => openRefresh(run, credential.id),
+  skipCredential: (run, item) => offerUndo(run, run.app.credentialActions.skipCredentials([item])),
+  keepCredential: (run, item) => offerUndo(run, run.app.credentialActions.keepCredential(item)),
+  reopenCredential: (run, { credential }) =>
+    offerUndo(run, run.app.credentialActions.reopenCredential(credential.id)),
   setAside: (run, { credential }) =>
     offerUndo(run, run.app.credentialActions.setCredentialsAside([credential.id], 'siteGone')),
 
-  async regenerate(run, { credential: { id } }) {
+  async regeneratePassword(run, { credential: { id } }) {
     if (!(await openRefresh(run, id))) return;
     run.model.grantPermission('regenerate', id);
     await run.app.refreshActions.regeneratePassword(id);
   },
 
-  async refuse(run, { credential: { id, passwordPolicy } }) {
+  async refusePassword(run, { credential: { id, passwordPolicy } }) {
     if (!(await openRefresh(run, id))) return;
     await offerUndo(run, run.app.refreshActions.setPasswordPolicy(id, getNextPolicy(passwordPolicy)));
   },
 
-  async copy(run, { credential: { id } }) {
+  async copyNewPassword(run, { credential: { id } }) {
     const shownPassword = await openRefresh(run, id);
     if (!shownPassword) return;
     const { app, model } = run;
     if (await app.refreshActions.copyNewPassword(id, shownPassword)) model.recordCopy(shownPassword.value);
   },
 
-  async mark(run, { credential: { id } }, variant) {
+  async markAsUpdated(run, { credential: { id } }, variant) {
     const shownPassword = await openRefresh(run, id);
     if (shownPassword) await markPassword(run, id, shownPassword.value, variant % 4 === 0);
   },
 
-  async markOther(run, { credential: { id } }, variant) {
+  async markOtherPassword(run, { credential: { id } }, variant) {
     if (await openRefresh(run, id)) await markPassword(run, id, enterPassword(run, variant), false);
   },
 
-  async enterOwn(run, { credential: { id } }, variant) {
+  async enterOwnPassword(run, { credential: { id } }, variant) {
     if (await openRefresh(run, id))
       await run.app.refreshActions.setOwnPassword(id, enterPassword(run, variant));
   },
 
-  tick({ app, model }, { credential: { id } }) {
+  markAsSavedInBrowser({ app, model }, { credential: { id } }) {
     return app.vaultStore.getState().updateVault(
       changeCredentials([id], (credential) => {
         model.recordBrowserPassword(credential.password);
@@ -172,19 +173,19 @@ export const CREDENTIAL_ACTIONS = {
     );
   },
 
-  delete(run, { credential: { id } }) {
+  deleteCredential(run, { credential: { id } }) {
     run.model.grantPermission('delete', id);
     return offerUndo(run, run.app.credentialActions.deleteCredentials([id]));
   },
 
-  restore(run, { credential }, variant) {
+  restorePassword(run, { credential }, variant) {
     run.model.grantPermission('changePassword', credential.id);
     const password = selectElement(listStoredPasswords(credential), variant);
     return offerUndo(run, run.app.credentialActions.restorePassword(credential.id, password));
   },
 
   /** Combines with a plausible match or with any other holder of the password, as Detail offers. */
-  combine(run, { credential }, variant) {
+  combineCredentials(run, { credential }, variant) {
     const { credentials } = getVault(run.app);
     const holders = credentials.filter(({ password }) => password === credential.password);
     const other = selectElement(
@@ -196,13 +197,13 @@ export const CREDENTIAL_ACTIONS = {
     return offerUndo(run, run.app.credentialActions.confirmAccount(credential.id, [other.id]));
   },
 
-  separate(run, { credential: { id, savedLogins } }, variant) {
+  separateSavedLogin(run, { credential: { id, savedLogins } }, variant) {
     run.isBankOneAccount = false;
     const savedLoginKey = getSavedLoginKey(selectElement(savedLogins, variant));
     return offerUndo(run, run.app.credentialActions.separateSavedLogin(id, savedLoginKey));
   },
 
-  edit(run, { credential: { id, savedLogins }, login }, variant) {
+  editSavedLogin(run, { credential: { id, savedLogins }, login }, variant) {
     run.isBankOneAccount = false;
     const edits =
       variant % 2 === 0

@@ -39,7 +39,7 @@ interface PasswordMeasures {
   entropyBits: number;
 }
 
-/** Tests each pattern once, since every entry is measured for the first queue and at each launch. */
+/** Tests each pattern once, since every password is measured for the first queue and at each launch. */
 export function measurePassword(password: string): PasswordMeasures {
   const hasSpecialCharacter = SPECIAL_PATTERN.test(password);
   const poolSize =

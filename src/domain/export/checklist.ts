@@ -21,7 +21,7 @@ export function countSources(credentials: readonly Credential[]): number {
 }
 
 /** Returns the number of `credentials` that `browserFile` would tick. */
-export function countUntickedInFile(credentials: readonly Credential[], browserFile: BrowserFile): number {
+export function countUnconfirmedInFile(credentials: readonly Credential[], browserFile: BrowserFile): number {
   return credentials.filter((credential) => applyBrowserFile(credential, browserFile) !== credential).length;
 }
 
@@ -33,7 +33,7 @@ export function getDefaultTarget(
   credentials: readonly Credential[],
   browserFile: BrowserFile | null,
 ): ExportTarget {
-  if (browserFile && countUntickedInFile(credentials, browserFile) > 0) return browserFile.target;
+  if (browserFile && countUnconfirmedInFile(credentials, browserFile) > 0) return browserFile.target;
   const outOfDateLogins = credentials.flatMap(({ password, savedLogins }) =>
     savedLogins.filter(({ browserPassword }) => browserPassword !== password),
   );

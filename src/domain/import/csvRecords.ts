@@ -44,11 +44,11 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
   const records: CsvRecord[] = [];
 
   function readRecord(offset: number, rowNumber: number): CsvRecord {
-    const line = matchAt(patterns.line, text, offset) ?? '';
+    const line = matchAtOffset(patterns.line, text, offset) ?? '';
     if (!line.includes('"') || patterns.singleLineRecord.test(line)) {
       return { rowNumber, text: line, isWellFormed: true };
     }
-    const multiLineText = matchAt(patterns.multiLineRecord, text, offset);
+    const multiLineText = matchAtOffset(patterns.multiLineRecord, text, offset);
     if (multiLineText === undefined || hasUnclosedQuote(multiLineText)) {
       return { rowNumber, text: line, isWellFormed: false };
     }
@@ -61,7 +61,7 @@ export function splitRecords(text: string, options: SplitOptions): CsvRecord[] |
     offset += text.startsWith('\r\n', offset) ? 2 : 1;
     if (patterns.blankRecord.test(record.text)) {
       // One match skips the blank lines that follow: a file can hold millions of them.
-      const blankLines = matchAt(patterns.blankLines, text, offset) ?? '';
+      const blankLines = matchAtOffset(patterns.blankLines, text, offset) ?? '';
       offset += blankLines.length;
       rowNumber += countLineBreaks(blankLines);
     } else {
@@ -147,7 +147,7 @@ function getCellSource(separator: string, excludedFromUnquoted: string): string 
   return `(?:${QUOTED_CELL_SOURCE} *|${unquotedCell}|)`;
 }
 
-function matchAt(stickyPattern: RegExp, text: string, offset: number): string | undefined {
+function matchAtOffset(stickyPattern: RegExp, text: string, offset: number): string | undefined {
   stickyPattern.lastIndex = offset;
   return stickyPattern.exec(text)?.[0];
 }

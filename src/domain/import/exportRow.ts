@@ -22,9 +22,7 @@ const FIREFOX_ACCOUNT_URL = 'chrome://FirefoxAccounts';
 /** The decoder writes this for each invalid byte sequence. */
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-type Login = Pick<ExportRow, 'url' | 'username' | 'password'>;
-
-/** Returns the login in `cells`, or the reason why it is not imported. */
+/** Returns the row in `cells`, or the reason why it is not imported. */
 export function readExportRow(
   cells: readonly string[],
   rowNumber: number,
@@ -70,7 +68,7 @@ export function readTitle(
   { description, fieldIndexes }: ExportHeader,
 ): string {
   const title = readField(cells, fieldIndexes.name).trim();
-  // Without a host the title identifies the login, so it must stay as it was exported.
+  // Without a host the title identifies the saved login, so it must stay as it was exported.
   if (!description.hasUsernameInTitle || host === '') return title;
 
   const suffix = ` (${readField(cells, fieldIndexes.username)})`;
@@ -84,7 +82,11 @@ export function findPossiblyAlteredRows(format: ExportFormat, rows: readonly Exp
   return format === 'lastPass' ? rows.filter(({ password }) => HTML_ENTITY_PATTERN.test(password)) : [];
 }
 
-function findSkipReason({ url, username, password }: Login): SkipReason | null {
+function findSkipReason({
+  url,
+  username,
+  password,
+}: Pick<ExportRow, 'url' | 'username' | 'password'>): SkipReason | null {
   if (NEVER_SAVED_PATTERN.test(username)) return 'neverSaved';
   if (password === '') return 'emptyPassword';
   if (url === FIREFOX_ACCOUNT_URL) return 'firefoxAccount';

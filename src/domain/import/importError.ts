@@ -4,7 +4,7 @@ export type FileErrorKind =
   | 'unreadableFile'
   | 'emptyFile'
   | 'unrecognisedFormat'
-  /** The first row has a URL, so it is a login and not a header. */
+  /** The first row has a URL, so it is data and not a header. */
   | 'missingHeader'
   | 'duplicatePasswordColumn'
   | 'spreadsheetFile'

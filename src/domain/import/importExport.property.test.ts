@@ -41,8 +41,8 @@ const credentialsArbitrary = fc
 function assertOnMerges(assertMerge) {
   fc.assert(
     fc.property(credentialsArbitrary, fileArbitrary, (stored, { rows, format }) => {
-      const mergeInto = (credentials) => importRows(credentials, rows, { format });
-      assertMerge({ stored, rows, merged: mergeInto(stored), mergeInto });
+      const mergeFileRows = (credentials) => importRows(credentials, rows, { format });
+      assertMerge({ stored, rows, merged: mergeFileRows(stored), mergeFileRows });
     }),
     PROPERTY_OPTIONS,
   );
@@ -79,7 +79,7 @@ it('leaves no credential without a saved login', () => {
 });
 
 it('changes nothing when the file is merged again', () => {
-  assertOnMerges(({ merged, mergeInto }) => {
-    expect(mergeInto(merged.credentials).credentials).toEqual(merged.credentials);
+  assertOnMerges(({ merged, mergeFileRows }) => {
+    expect(mergeFileRows(merged.credentials).credentials).toEqual(merged.credentials);
   });
 });

@@ -21,7 +21,7 @@ export function getSignInKey(login: LoginFields): string {
   return getHostKey(signInId === null ? login : { ...login, host: `@${signInId}` });
 }
 
-/** The browser exports an edited login as it was, until the user corrects it there too. */
+/** The browser exports an edited saved login as it was, until the user corrects it there too. */
 function createFieldsLevel(
   getKey: (login: LoginFields) => string,
   acceptsUnknownPassword: boolean,

@@ -18,7 +18,7 @@ const syntaxCharacter = fc.constantFrom('"', ',', ';', '\t', '\r', '\n', ' ', '\
 const anyCharacter = fc
   .string({ unit: 'binary', minLength: 1, maxLength: 1 })
   .filter((text) => text !== '\ufffd');
-const cellText = (minLength: number) =>
+const buildCellTextArbitrary = (minLength: number) =>
   fc.string({ unit: fc.oneof(syntaxCharacter, anyCharacter), minLength });
 const rowLikeLine = fc
   .tuple(
@@ -31,11 +31,14 @@ const rowLikeLine = fc
   )
   .map(([cells, separator]) => cells.join(separator));
 const noteText = fc
-  .array(fc.oneof(cellText(0), rowLikeLine), { maxLength: 4 })
+  .array(fc.oneof(buildCellTextArbitrary(0), rowLikeLine), { maxLength: 4 })
   .map((lines) => lines.join('\n'));
-const logins = fc.array(fc.record({ username: cellText(0), password: cellText(1), note: noteText }), {
-  minLength: 1,
-});
+const logins = fc.array(
+  fc.record({ username: buildCellTextArbitrary(0), password: buildCellTextArbitrary(1), note: noteText }),
+  {
+    minLength: 1,
+  },
+);
 
 describe('readExportFile', () => {
   it.each([

@@ -47,7 +47,7 @@ function createStep(item: QueueItem, inboxIndex: InboxIndex): PlanStep {
   const siteCategory = item.category ?? (inboxIndex.isCustomEmailDomain(item.login) ? 'work' : null);
   // Every inbox has a key category, which spares most credentials the lookup.
   const canBeInbox = siteCategory !== null && isKeyCategory(siteCategory);
-  const resettableCount = canBeInbox ? inboxIndex.countResettableLogins(item.login) : 0;
+  const resettableCount = canBeInbox ? inboxIndex.countResettableCredentials(item.login) : 0;
   const category = resettableCount > 0 ? 'email' : siteCategory;
   return { item, stage: getStage(item, category), category, resettableCount };
 }

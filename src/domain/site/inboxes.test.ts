@@ -3,14 +3,14 @@ import { getSiteHost } from './site';
 
 const buildAddress = (url) => ({ url, host: getSiteHost(url) });
 
-function countResettableLogins(url, username, otherUsernames) {
-  return createInboxIndex([username, ...otherUsernames]).countResettableLogins({
+function countResettableCredentials(url, username, otherUsernames) {
+  return createInboxIndex([username, ...otherUsernames]).countResettableCredentials({
     ...buildAddress(url),
     username,
   });
 }
 
-describe('countResettableLogins', () => {
+describe('countResettableCredentials', () => {
   it.each([
     ['accounts.google.com', 'sam@gmail.com', 'sam@gmail.com'],
     ['accounts.google.com', 'sam', 'sam@gmail.com'],
@@ -26,20 +26,20 @@ describe('countResettableLogins', () => {
     ['login.microsoftonline.com', 'sam@acme.example', 'sam@acme.example'],
     ['androidapp://com.google.android.gm', 'sam@gmail.com', 'sam@gmail.com'],
   ])('treats %s with %s as the inbox of %s', (url, username, address) => {
-    expect(countResettableLogins(url, username, [address, address, 'alex@gmail.com'])).toBe(2);
+    expect(countResettableCredentials(url, username, [address, address, 'alex@gmail.com'])).toBe(2);
   });
 
   it.each([' Sam@Gmail.com ', 's.a.m@gmail.com', 'sam+shop@gmail.com', 'sam@googlemail.com'])(
     'counts the Gmail variant "%s"',
     (variant) => {
-      expect(countResettableLogins('accounts.google.com', 'sam@gmail.com', [variant])).toBe(1);
+      expect(countResettableCredentials('accounts.google.com', 'sam@gmail.com', [variant])).toBe(1);
     },
   );
 
   it.each(['s.am@outlook.com', 'sam@hotmail.com', 'sam'])(
     'does not count %s for sam@outlook.com',
     (username) => {
-      expect(countResettableLogins('login.live.com', 'sam@outlook.com', [username])).toBe(0);
+      expect(countResettableCredentials('login.live.com', 'sam@outlook.com', [username])).toBe(0);
     },
   );
 
@@ -51,13 +51,13 @@ describe('countResettableLogins', () => {
     ['webmail.secure-login.xyz', 'sam@green.example'],
     ['accounts.google.com', ''],
   ])('returns 0 for %s with "%s", which is no inbox', (url, username) => {
-    expect(countResettableLogins(url, username, [username, username])).toBe(0);
+    expect(countResettableCredentials(url, username, [username, username])).toBe(0);
   });
 
   it('ignores a username that is longer than an address can be', () => {
     const username = `${'a.'.repeat(50_000)}@gmail.com`;
 
-    expect(countResettableLogins('accounts.google.com', username, [username])).toBe(0);
+    expect(countResettableCredentials('accounts.google.com', username, [username])).toBe(0);
   });
 });
 

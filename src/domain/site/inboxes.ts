@@ -13,16 +13,16 @@ import {
 import { inferCategory } from './siteRules';
 import { SIGN_IN_WORDS, WEBMAIL_WORDS, WORK_WORDS } from './tables/wordRules';
 
-type Login = SiteAddress & { username: string };
+type SignInIdentity = SiteAddress & { username: string };
 
 export interface InboxIndex {
   /**
    * Returns how many other usernames are addresses of the inbox that `login` signs in to, or 0 when it is
    * no inbox. `login.username` must be one of the indexed usernames.
    */
-  countResettableLogins(login: Login): number;
+  countResettableCredentials(login: SignInIdentity): number;
   /** Returns whether `login` is at the home, webmail, sign-in or a staff system of a username's custom email domain. */
-  isCustomEmailDomain(login: Login): boolean;
+  isCustomEmailDomain(login: SignInIdentity): boolean;
 }
 
 interface Mailbox {
@@ -59,7 +59,7 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
   });
 
   /** Returns the address domains of the inboxes that `login` can sign in to. */
-  function getInboxDomains(login: Login, { domain }: Mailbox): string[] {
+  function getInboxDomains(login: SignInIdentity, { domain }: Mailbox): string[] {
     const serviceId = findService(login)?.id;
     if (serviceId !== undefined) {
       const providerDomains = MAIL_DOMAINS[serviceId]?.split(' ') ?? [];
@@ -77,7 +77,7 @@ export function createInboxIndex(usernames: readonly string[]): InboxIndex {
   }
 
   return {
-    countResettableLogins(login) {
+    countResettableCredentials(login) {
       if (!isMailHost(login)) return 0;
       const mailbox = parseMailbox(login.username);
       if (mailbox === null) return 0;

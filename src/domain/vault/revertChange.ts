@@ -70,7 +70,7 @@ function revertCredentials(changedVersions: readonly Versions[], now: string): C
   });
 }
 
-/** Joins each credential that `earlierIds` lacks to an earlier one that has its login and its password. */
+/** Joins each credential that `earlierIds` lacks to an earlier one that has its saved login and its password. */
 function joinDuplicates(
   credentials: Credential[],
   earlierIds: ReadonlySet<string>,

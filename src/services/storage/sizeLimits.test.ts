@@ -15,7 +15,7 @@ import { EMPTY_VAULT, type Vault } from '../../domain/vault/vault';
 
 const HEADER = 'name,url,username,password,note\n';
 
-/** Imports a Chrome export of `rowCount` logins whose notes pad it to the 5 MB limit. */
+/** Imports a Chrome export of `rowCount` rows whose notes pad it to the 5 MB limit. */
 function importLargestFile(rowCount: number): Vault {
   const rowLength = Math.floor((MAX_CSV_BYTE_COUNT - HEADER.length) / rowCount);
   const rows = Array.from({ length: rowCount }, (_, index) =>

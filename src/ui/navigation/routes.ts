@@ -7,7 +7,7 @@ import type { CredentialListParams } from '../../domain/queue/credentialLists';
 export type TabParamList = {
   Queue: undefined;
   Generator: undefined;
-  /** `hasFinishedQueue` is set on arrival from the last item of the queue. */
+  /** `hasFinishedQueue` is set on arrival from the last queue item. */
   Progress: { hasFinishedQueue?: boolean } | undefined;
   Settings: undefined;
 };

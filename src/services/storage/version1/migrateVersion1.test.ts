@@ -1,4 +1,4 @@
-// The stores of the release with format version 1 wrote the fixture. A login's name says what was done to it.
+// The stores of the release with format version 1 wrote the fixture. A credential's name says what was done to it.
 import { installFixture, reopenVault } from '../../../../test/fixtures/storedDataSetup';
 import fixture from '../../../../test/fixtures/storedDataVersion1Large.json';
 import type { Credential } from '../../../domain/credential/credential';

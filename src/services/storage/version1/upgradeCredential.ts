@@ -17,13 +17,13 @@ const FALLBACK_SYMBOLS = ['!', ''];
 
 /** Format version 1 overwrote the exported URL, so after an edit of the site it is rebuilt from the host. */
 function upgradeLoginFields({ name, url, host, username, importedLoginKey }: Version1Credential): {
-  exported: LoginFields;
+  exportedFields: LoginFields;
   edit: LoginFields | null;
 } {
   // Format version 1 did not convert a host to Punycode.
-  const shown = { name, url, host: getSiteHost(url), username };
+  const shownFields = { name, url, host: getSiteHost(url), username };
   const [, siteLength, siteAndUsername] = LOGIN_KEY_PATTERN.exec(importedLoginKey ?? '') ?? [];
-  if (siteAndUsername === undefined) return { exported: shown, edit: null };
+  if (siteAndUsername === undefined) return { exportedFields: shownFields, edit: null };
 
   const site = siteAndUsername.slice(0, Number(siteLength));
   const keyUsername = siteAndUsername.slice(site.length);
@@ -32,8 +32,8 @@ function upgradeLoginFields({ name, url, host, username, importedLoginKey }: Ver
   const exportedUrl = exportedHost === host ? url : rebuiltUrl;
   const exportedUsername = keyUsername === username.toLowerCase() ? username : keyUsername;
   return {
-    exported: { name, url: exportedUrl, host: getSiteHost(exportedUrl), username: exportedUsername },
-    edit: exportedUrl === url && exportedUsername === username ? null : shown,
+    exportedFields: { name, url: exportedUrl, host: getSiteHost(exportedUrl), username: exportedUsername },
+    edit: exportedUrl === url && exportedUsername === username ? null : shownFields,
   };
 }
 
@@ -79,7 +79,7 @@ export function upgradeCredential(
 ): Credential {
   const { id, password, source, note, isSavedInBrowser, importedAt, updatedAt } = credential;
   const { breachState, breachCount, breachCheckedAt, patternResult } = credential;
-  const { exported, edit } = upgradeLoginFields(credential);
+  const { exportedFields, edit } = upgradeLoginFields(credential);
   const history = upgradeHistory(credential, localPasswords);
   // With no history, the password is the one that was imported, even if it was entered for another credential.
   const isLocal = history.length > 0 && localPasswords.has(password);
@@ -91,7 +91,7 @@ export function upgradeCredential(
     password,
     passwordOrigin: isLocal ? 'local' : 'imported',
     checks: { breachState, breachCount, breachCheckedAt, patternResult },
-    savedLogins: [{ source, ...exported, note, httpRealm: '', browserPassword, edit }],
+    savedLogins: [{ source, ...exportedFields, note, httpRealm: '', browserPassword, edit }],
     status: upgradeStatus(credential),
     pendingPassword: upgradePendingPassword(credential),
     history,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { BrowserFile } from '../../../domain/export/browserFile';
 import type { PasswordFile } from '../../../domain/export/buildPasswordFile';
-import { countUntickedInFile } from '../../../domain/export/checklist';
+import { countUnconfirmedInFile } from '../../../domain/export/checklist';
 import { isUpdatedByFile, type ExportTarget } from '../../../domain/export/exportTargets';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';
@@ -24,20 +24,21 @@ export function FileActions({ target, file }: { target: ExportTarget; file: Pass
   const { browserFile, credentials } = useVaultState(({ vault }) => vault);
   const [openSheet, setOpenSheet] = useState<'save' | 'tick' | null>(null);
   const targetLabel = TARGET_LABELS[target];
-  const untickedCount = browserFile?.target === target ? countUntickedInFile(credentials, browserFile) : 0;
+  const unconfirmedCount =
+    browserFile?.target === target ? countUnconfirmedInFile(credentials, browserFile) : 0;
   const closeSheet = (): void => setOpenSheet(null);
   const openSaveSheet = (): void => setOpenSheet('save');
 
-  function tickFileRows(importedFile: BrowserFile): void {
+  function confirmFileRows(importedFile: BrowserFile): void {
     closeSheet();
-    const message = `${formatNumber(untickedCount)} ticked off for ${targetLabel}`;
+    const message = `${formatNumber(unconfirmedCount)} ticked off for ${targetLabel}`;
     void offerUndo(exportActions.confirmBrowserImport(importedFile), message);
   }
 
   function renderButtons(): ReactElement {
     if (!isUpdatedByFile(target))
       return <Button label="Save a copy to keep" variant="text" icon="saveFile" onPress={openSaveSheet} />;
-    if (untickedCount === 0)
+    if (unconfirmedCount === 0)
       return (
         <Button label={`Save a file for ${targetLabel}`} icon="saveFile" isLarge onPress={openSaveSheet} />
       );
@@ -55,11 +56,11 @@ export function FileActions({ target, file }: { target: ExportTarget; file: Pass
       {openSheet === 'save' && <SaveFileSheet target={target} file={file} onClose={closeSheet} />}
       {openSheet === 'tick' && browserFile && (
         <ConfirmationSheet
-          title={`Tick off the ${untickedCount === 1 ? 'password' : formatCount(untickedCount, 'password')} in the file?`}
+          title={`Tick off the ${unconfirmedCount === 1 ? 'password' : formatCount(unconfirmedCount, 'password')} in the file?`}
           message={`${CHECK_ADVICE[target]} Anything that the file lacks stays on the list.`}
-          confirmLabel={`Yes, ${targetLabel} has ${untickedCount === 1 ? 'it' : 'them'}`}
+          confirmLabel={`Yes, ${targetLabel} has ${unconfirmedCount === 1 ? 'it' : 'them'}`}
           cancelLabel="Not yet"
-          onConfirm={() => tickFileRows(browserFile)}
+          onConfirm={() => confirmFileRows(browserFile)}
           onCancel={closeSheet}
         />
       )}

@@ -28,10 +28,10 @@ function sortByName(items: QueueItem[]): QueueItem[] {
     .map(({ item }) => item);
 }
 
-function splitChecklist(queue: readonly QueueItem[]): Record<'openItems' | 'tickedItems', QueueItem[]> {
+function splitChecklist(queue: readonly QueueItem[]): Record<'openItems' | 'confirmedItems', QueueItem[]> {
   return {
     openItems: sortByName(queue.filter(({ credential }) => isOutOfDateInBrowser(credential))),
-    tickedItems: sortByName(
+    confirmedItems: sortByName(
       queue.filter(({ credential }) => !isOutOfDateInBrowser(credential) && hasChangedPassword(credential)),
     ),
   };
@@ -46,13 +46,13 @@ export function SavePasswordsScreen({ navigation }: StackScreenProps<'SavePasswo
     vault.plaintextFiles.some(({ kind }) => kind === 'saved'),
   );
   const [target, setTarget] = useState(() => getDefaultTarget(credentials, browserFile));
-  const { openItems, tickedItems } = useMemo(() => splitChecklist(queue), [queue]);
+  const { openItems, confirmedItems } = useMemo(() => splitChecklist(queue), [queue]);
   const hasSeveralSources = useMemo(() => countSources(credentials) > 1, [credentials]);
   const file = useMemo(
     () => buildPasswordFile(credentials, target, clock.getTime()),
     [credentials, target, clock],
   );
-  const items = [...openItems, ...tickedItems];
+  const items = [...openItems, ...confirmedItems];
   const header = <StackHeader title="Save updated passwords" />;
   const doneButton = <Button label="Done" isLarge onPress={navigation.goBack} />;
 
@@ -77,19 +77,19 @@ export function SavePasswordsScreen({ navigation }: StackScreenProps<'SavePasswo
   }
 
   function renderRow({ item, index }: { item: QueueItem; index: number }): ReactElement {
-    const isFirstTicked = index === openItems.length;
+    const isFirstConfirmed = index === openItems.length;
     return (
       <>
-        {isFirstTicked && (
+        {isFirstConfirmed && (
           <View style={styles.sectionLabel}>
             <SectionLabel>In your browser</SectionLabel>
           </View>
         )}
         <ListCardSegment
-          isFirst={index === 0 || isFirstTicked}
+          isFirst={index === 0 || isFirstConfirmed}
           isLast={index === openItems.length - 1 || index === items.length - 1}
         >
-          <ChecklistRow item={item} isTicked={index >= openItems.length} remarks={listRemarks(item)} />
+          <ChecklistRow item={item} isConfirmed={index >= openItems.length} remarks={listRemarks(item)} />
         </ListCardSegment>
       </>
     );

@@ -34,7 +34,7 @@ interface Props {
   onClose: () => void;
 }
 
-function changesAccount({ url, username }: LoginEdits, fields: LoginFields): boolean {
+function isAccountChanged({ url, username }: LoginEdits, fields: LoginFields): boolean {
   return (
     getSiteHost(url) !== fields.host || username.trim().toLowerCase() !== fields.username.trim().toLowerCase()
   );
@@ -80,7 +80,7 @@ function EditForm({ item, savedLoginIndex, onClose }: Props): ReactElement {
   function submitForm(): void {
     setHasSubmitted(true);
     if (!hasEdits || !isUrlAcceptable) return;
-    if (otherLoginCount > 0 && changesAccount(edits, fields)) setFormState('confirmingAccount');
+    if (otherLoginCount > 0 && isAccountChanged(edits, fields)) setFormState('confirmingAccount');
     else saveEdits(false);
   }
 

@@ -63,7 +63,7 @@ describe('list', () => {
     expect(screen.getByText('Breached ×52')).toBeOnTheScreen();
   });
 
-  it('mounts only part of 500 entries', async () => {
+  it('mounts only part of 500 history entries', async () => {
     await launchHistory(Array.from({ length: 500 }, (_, index) => buildHistoryEntry(`Winter${index}`)));
 
     expect(screen.getAllByText('Earlier password').length).toBeLessThan(50);

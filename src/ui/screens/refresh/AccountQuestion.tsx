@@ -52,27 +52,27 @@ function describeMatch(match: Credential, credential: Credential): { title: stri
 /** Asks which of `matches` are the account of `flow.item`, so that one account gets one new password. */
 export function AccountQuestion({ flow, matches }: Props): ReactElement {
   const { credentialActions, vaultStore } = useStores();
-  const [untickedIds, setUntickedIds] = useState<ReadonlySet<string>>(new Set());
+  const [deselectedIds, setDeselectedIds] = useState<ReadonlySet<string>>(new Set());
   const { credential, displayName } = flow.item;
-  const tickedMatches = matches.filter(({ id }) => !untickedIds.has(id));
-  const source = selectPasswordSource(credential, tickedMatches);
+  const selectedMatches = matches.filter(({ id }) => !deselectedIds.has(id));
+  const source = selectPasswordSource(credential, selectedMatches);
   const isAdopting = source.password !== credential.password;
-  const memberCount = formatNumber(tickedMatches.length + 1);
+  const memberCount = formatNumber(selectedMatches.length + 1);
   const combineLabel =
-    tickedMatches.length > 0 ? `Change these ${memberCount} together` : 'Change them together';
+    selectedMatches.length > 0 ? `Change these ${memberCount} together` : 'Change them together';
   const sharedFields = matches.every(({ password }) => password === credential.password)
     ? 'username and password are'
     : 'username is';
 
   function toggleMatch(id: string): void {
-    const changedIds = new Set(untickedIds);
+    const changedIds = new Set(deselectedIds);
     if (!changedIds.delete(id)) changedIds.add(id);
-    setUntickedIds(changedIds);
+    setDeselectedIds(changedIds);
   }
 
-  function combineTickedMatches(): void {
+  function combineSelectedMatches(): void {
     const saveAnswer = (): Promise<ChangeResult> =>
-      credentialActions.confirmAccount(credential.id, tickedMatches.map(getId), [...untickedIds]);
+      credentialActions.confirmAccount(credential.id, selectedMatches.map(getId), [...deselectedIds]);
     if (isAdopting && findQueueItem(vaultStore.getState().queue, source.id)?.status === 'done') {
       void flow.finishRefresh(saveAnswer, `${displayName} has the new password`);
     } else {
@@ -90,8 +90,8 @@ export function AccountQuestion({ flow, matches }: Props): ReactElement {
       <Button
         label={isAdopting ? 'Use that new password' : combineLabel}
         isLarge
-        isDisabled={tickedMatches.length === 0}
-        onPress={combineTickedMatches}
+        isDisabled={selectedMatches.length === 0}
+        onPress={combineSelectedMatches}
       />
       <Row gap="xs" isWrapping>
         <SkipButton flow={flow} />
@@ -138,7 +138,7 @@ export function AccountQuestion({ flow, matches }: Props): ReactElement {
             <View style={styles.row}>
               <CheckboxRow
                 {...describeMatch(match, credential)}
-                isChecked={!untickedIds.has(match.id)}
+                isChecked={!deselectedIds.has(match.id)}
                 onPress={() => toggleMatch(match.id)}
               />
             </View>

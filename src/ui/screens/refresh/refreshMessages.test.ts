@@ -36,7 +36,7 @@ describe('describeReason', () => {
     expect(getReason(overrides)).toBe(expectedReason);
   });
 
-  it('counts the logins that an inbox can reset', () => {
+  it('counts the credentials that an inbox can reset', () => {
     const username = 'sam@gmail.com';
     const others = [buildCredential({ username }), buildCredential({ username, url: SHOP_URL })];
 
@@ -45,7 +45,7 @@ describe('describeReason', () => {
     );
   });
 
-  it('counts the other logins with the password', () => {
+  it('counts the other credentials with the password', () => {
     const password = 'Qd4nVu8sX!e2Lm7p';
 
     expect(getReason({ password }, [buildCredential({ password })])).toBe(

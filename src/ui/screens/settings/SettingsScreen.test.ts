@@ -41,7 +41,7 @@ describe('Re-run breach check', () => {
     expect(getButton(/^Checking for breaches/)).toHaveTextContent(/0 of 2 checked/);
   });
 
-  it('reopens a done login that is newly breached', async () => {
+  it('reopens a done credential that is newly breached', async () => {
     const { breachSource } = await launchSettings([REFRESHED_CREDENTIAL]);
     breachSource.setBreachCount(REFRESHED_CREDENTIAL.password, 4);
 
