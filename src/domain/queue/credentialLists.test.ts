@@ -39,7 +39,7 @@ const queue = buildQueue([
     breachCount: 3,
     status: { ...KEPT_STATUS, acceptedRisks: ['breached'] },
   }),
-  buildCredential({ name: 'Reopened', breachCount: 3, status: KEPT_STATUS }),
+  buildCredential({ name: 'Reopened', importanceOverride: 'key', breachCount: 3, status: KEPT_STATUS }),
   buildRefreshedCredential('old', { name: 'Refreshed' }),
 ]);
 const source = { queue, plan: buildPlan(queue) };
