@@ -1,11 +1,9 @@
-import { subDays } from 'date-fns/subDays';
 import { startRerun } from '../../src/domain/audit/audit';
-import { buildQueue } from '../../src/domain/queue/buildQueue';
 import type { Vault } from '../../src/domain/vault/vault';
 import type { FakeAdapters } from '../../test/fakes/createFakeDevice';
 import { openTab, releaseResponses } from './commonSteps';
 import type { Driver, Scenario } from './scenario';
-import { changeItems, findItems, markUnchecked, SCENARIO_CONTEXT } from './vaultVariants';
+import { buildOverdueVault, changeItems, findItems, markUnchecked, SCENARIO_CONTEXT } from './vaultVariants';
 
 const LARGE_SAMPLE = 'chrome-400-logins.csv';
 
@@ -40,13 +38,6 @@ function buildRerunVault(vault: Vault, ...names: string[]): Vault {
 }
 
 const buildNewBreachesVault = (vault: Vault): Vault => buildRerunVault(vault, 'Northbank', 'Fastpost Mail');
-
-function buildOverdueVault(vault: Vault): Vault {
-  return changeItems(vault, buildQueue(vault.credentials), (credential, now) => ({
-    ...credential,
-    checks: { ...credential.checks, breachCheckedAt: subDays(now, 45).toISOString() },
-  }));
-}
 
 export const AUDIT_SCENARIOS: Record<string, Scenario> = {
   'audit-running': { runSteps: startHeldAudit, expectedText: /About \d+ \w+ left/ },

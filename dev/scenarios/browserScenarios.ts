@@ -1,11 +1,9 @@
 import { setSavedInBrowser } from '../../src/domain/credential/savedLogins';
 import type { PlaintextFile } from '../../src/domain/export/plaintextFiles';
-import { buildPlan } from '../../src/domain/plan/buildPlan';
-import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
 import type { Vault } from '../../src/domain/vault/vault';
 import { openTab } from './commonSteps';
 import type { ControlQuery, Scenario } from './scenario';
-import { changeItems, getSampleVault, refreshItems } from './vaultVariants';
+import { changeItems, getSampleVault, listPlanItems, refreshItems } from './vaultVariants';
 
 const IMPORTED_FILE: PlaintextFile = { kind: 'imported', name: 'Chrome Passwords.csv', uri: null };
 const SAVED_FILE: PlaintextFile = { kind: 'saved', name: 'Updated passwords 2027-01-10.csv', uri: null };
@@ -16,13 +14,8 @@ const SAVE_FOR_CHROME: ControlQuery[] = [
 ];
 const OPEN_DELETE_EXPORT: ControlQuery = ['button', 'Delete the file you saved'];
 
-function listPlanItems(vault: Vault, count: number): QueueItem[] {
-  const { steps } = buildPlan(buildQueue(vault.credentials));
-  return steps.slice(0, count).map(({ item }) => item);
-}
-
 function buildChecklistVault(vault: Vault, confirmedCount = 2, refreshedCount = 5): Vault {
-  const items = listPlanItems(vault, refreshedCount);
+  const items = listPlanItems(vault).slice(0, refreshedCount);
   return changeItems(refreshItems(vault, items), items.slice(0, confirmedCount), (credential) =>
     setSavedInBrowser(credential, true),
   );
@@ -30,7 +23,7 @@ function buildChecklistVault(vault: Vault, confirmedCount = 2, refreshedCount = 
 
 /** Of the open credentials, one has a formula as its password and one has a list in its note. */
 function buildOmissionsVault(vault: Vault): Vault {
-  const items = listPlanItems(vault, 5);
+  const items = listPlanItems(vault).slice(0, 5);
   const formulaVault = changeItems(buildChecklistVault(vault), items.slice(2, 3), (credential) => ({
     ...credential,
     password: '=8Jq$w2Rm#xH9vLe',
@@ -43,7 +36,7 @@ function buildOmissionsVault(vault: Vault): Vault {
 
 /** Safari has the new password of two open credentials, which Chrome lacks. */
 function buildTwoBrowsersVault(vault: Vault): Vault {
-  return changeItems(buildChecklistVault(vault), listPlanItems(vault, 5).slice(3), (credential) => ({
+  return changeItems(buildChecklistVault(vault), listPlanItems(vault).slice(3, 5), (credential) => ({
     ...credential,
     savedLogins: credential.savedLogins.flatMap((login) => [
       login,

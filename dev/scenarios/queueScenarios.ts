@@ -1,6 +1,5 @@
-import { subDays } from 'date-fns/subDays';
 import { listRisks } from '../../src/domain/audit/findings';
-import { buildPlan, type Stage } from '../../src/domain/plan/buildPlan';
+import type { Stage } from '../../src/domain/plan/buildPlan';
 import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
 import { closeCredential, setPendingPassword, skipCredential } from '../../src/domain/refresh/transitions';
 import type { Vault } from '../../src/domain/vault/vault';
@@ -9,20 +8,15 @@ import type { Driver, Scenario } from './scenario';
 import {
   addLongNames,
   buildFinishedVault,
+  buildOverdueVault,
   changeItems,
   getSampleVault,
   keepStrongItems,
+  listPlanItems,
   markUnchecked,
   refreshItems,
-  SCENARIO_CONTEXT,
   skipItems,
 } from './vaultVariants';
-
-function listPlanItems(vault: Vault, ...stages: Stage[]): QueueItem[] {
-  return buildPlan(buildQueue(vault.credentials))
-    .steps.filter(({ stage }) => stages.length === 0 || stages.includes(stage))
-    .map(({ item }) => item);
-}
 
 /** Records that the browser has every current password, so that the queue has no reminder of them. */
 function syncBrowser(vault: Vault): Vault {
@@ -71,14 +65,6 @@ function buildKeptBreachedVault(vault: Vault): Vault {
       vault,
     );
   return syncBrowser(buildFinishedVault(keptVault));
-}
-
-function buildOverdueVault(vault: Vault): Vault {
-  const breachCheckedAt = subDays(SCENARIO_CONTEXT.now, 45).toISOString();
-  return changeItems(vault, buildQueue(vault.credentials), (credential) => ({
-    ...credential,
-    checks: { ...credential.checks, breachCheckedAt },
-  }));
 }
 
 /** The first rows were kept before their breach was known. */

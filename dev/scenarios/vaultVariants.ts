@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Credential, SavedLogin } from '../../src/domain/credential/credential';
 import { getPrimaryLogin } from '../../src/domain/credential/savedLogins';
 import type { GeneratorSettings } from '../../src/domain/generator/generatorSettings';
-import { buildPlan } from '../../src/domain/plan/buildPlan';
+import { buildPlan, type Stage } from '../../src/domain/plan/buildPlan';
 import { buildQueue, type QueueItem } from '../../src/domain/queue/buildQueue';
 import { closeCredential, completeRefresh, skipCredential } from '../../src/domain/refresh/transitions';
 import { getSiteHost } from '../../src/domain/site/site';
@@ -22,6 +22,13 @@ export const getSampleVault = (vault: Vault): Vault => vault;
 /** Returns the items whose display name is one of `names`. */
 export function findItems(vault: Vault, ...names: string[]): QueueItem[] {
   return buildQueue(vault.credentials).filter(({ displayName }) => names.includes(displayName));
+}
+
+/** Returns the items of the plan's steps in `stages`, or in every stage. */
+export function listPlanItems(vault: Vault, ...stages: Stage[]): QueueItem[] {
+  return buildPlan(buildQueue(vault.credentials))
+    .steps.filter(({ stage }) => stages.length === 0 || stages.includes(stage))
+    .map(({ item }) => item);
 }
 
 export function changeItems(
@@ -81,7 +88,7 @@ export function skipItems(vault: Vault, items: readonly QueueItem[]): Vault {
 
 /** The plan's first eight credentials are refreshed, the strong ones kept, and the last one skipped. */
 export function buildPartWayVault(vault: Vault): Vault {
-  const items = buildPlan(buildQueue(vault.credentials)).steps.map(({ item }) => item);
+  const items = listPlanItems(vault);
   return skipItems(keepStrongItems(refreshItems(vault, items.slice(0, 8))), items.slice(-1));
 }
 
@@ -98,6 +105,13 @@ export function markUnchecked(vault: Vault): Vault {
   return changeItems(vault, buildQueue(vault.credentials), (credential) => ({
     ...credential,
     checks: { ...credential.checks, breachState: 'pending', breachCount: 0, breachCheckedAt: null },
+  }));
+}
+
+export function buildOverdueVault(vault: Vault): Vault {
+  return changeItems(vault, buildQueue(vault.credentials), (credential, now) => ({
+    ...credential,
+    checks: { ...credential.checks, breachCheckedAt: subDays(now, 45).toISOString() },
   }));
 }
 

@@ -2,7 +2,7 @@ import { listRisks } from '../domain/audit/findings';
 import { combineCredentials, separateSavedLogin } from '../domain/credential/accounts';
 import type { Credential, SetAsideOutcome, SkippedReason } from '../domain/credential/credential';
 import { editSavedLogin, type LoginEdits } from '../domain/credential/savedLogins';
-import type { QueueItem } from '../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../domain/queue/buildQueue';
 import {
   closeCredential,
   reopenCredential,
@@ -49,8 +49,6 @@ export interface CredentialActions {
   separateSavedLogin(credentialId: string, savedLoginKey: string): Promise<ChangeResult>;
 }
 
-const getItemId = ({ credential }: QueueItem): string => credential.id;
-
 export function createCredentialActions(vaultStore: VaultStore): CredentialActions {
   const { updateVault, updateVaultWithUndo } = vaultStore.getState();
 
@@ -63,20 +61,20 @@ export function createCredentialActions(vaultStore: VaultStore): CredentialActio
   return {
     skipCredentials: (items, reason = 'later') =>
       updateCredentials(
-        items.filter(({ status }) => status !== 'done').map(getItemId),
+        items.filter(({ status }) => status !== 'done').map(getCredentialId),
         (credential) => skipCredential(credential, reason),
         'skipped',
       ),
 
     keepCredential: (item) =>
-      updateCredentials([getItemId(item)], (credential, now) =>
+      updateCredentials([getCredentialId(item)], (credential, now) =>
         closeCredential(credential, 'kept', listRisks(item.findings), now),
       ),
 
     keepStrongCredentials: () =>
       updateVaultWithUndo((vault, context) => {
         // Read after the earlier saves, one of which may have found a breach or recorded a copy.
-        const credentialIds = vaultStore.getState().plan.strongItems.map(getItemId);
+        const credentialIds = vaultStore.getState().plan.strongItems.map(getCredentialId);
         const keepCredentials = changeCredentials(credentialIds, (credential, now) =>
           closeCredential(credential, 'kept', [], now),
         );

@@ -1,4 +1,4 @@
-import type { QueueItem } from '../queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../queue/buildQueue';
 import type { Plan, PlanStep, Stage } from './buildPlan';
 
 export interface RefreshTarget {
@@ -39,9 +39,7 @@ function findNextInList(
   queue: readonly QueueItem[],
   { credentialId, listIds = [] }: RefreshTarget,
 ): string | undefined {
-  const openIds = new Set(
-    queue.filter(({ status }) => status !== 'done').map(({ credential }) => credential.id),
-  );
+  const openIds = new Set(queue.filter(({ status }) => status !== 'done').map(getCredentialId));
   return listIds.slice(listIds.indexOf(credentialId) + 1).find((id) => openIds.has(id));
 }
 

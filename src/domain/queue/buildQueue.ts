@@ -110,3 +110,5 @@ export function findQueueItem(queue: readonly QueueItem[], credentialId: string)
 export function isHealthy(item: QueueItem): boolean {
   return item.riskScore === 0 && isChecked(item.credential);
 }
+
+export const getCredentialId = ({ credential }: QueueItem): string => credential.id;

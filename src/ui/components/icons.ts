@@ -26,12 +26,10 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Mail from 'lucide-react-native/icons/mail';
-import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Merge from 'lucide-react-native/icons/merge';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
@@ -94,12 +92,10 @@ export const ICONS = {
   history: RotateCcwClock,
   idea: Lightbulb,
   import: FileUp,
-  inbox: MailWarning,
   info: Info,
   keep: BookmarkCheck,
   keyAccount: Star,
   keyboard: Keyboard,
-  link: Link,
   lock: Lock,
   mail: Mail,
   noSpecial: Asterisk,

@@ -15,17 +15,9 @@ const LIMIT_LABELS: Record<StrengthLimit, string> = {
   short: 'Short',
 };
 
-interface Props {
-  password: string;
-  /** Rates it Weak: a check that needs more than the password, such as reuse or a pattern, flagged it. */
-  isFlagged?: boolean;
-  hasBitCount?: boolean;
-}
-
-export function StrengthMeter({ password, isFlagged, hasBitCount }: Props): ReactElement {
+export function StrengthMeter({ password }: { password: string }): ReactElement {
   const colors = useColors();
-  const { level: ownLevel, limit, entropyBits } = rateStrength(password);
-  const level = isFlagged ? 1 : ownLevel;
+  const { level, limit, entropyBits } = rateStrength(password);
   const color = level > 2 ? 'accent' : 'warning';
   return (
     <Column gap="sm">
@@ -45,11 +37,9 @@ export function StrengthMeter({ password, isFlagged, hasBitCount }: Props): Reac
         <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.limit}>
           {limit && LIMIT_LABELS[limit]}
         </Text>
-        {hasBitCount && (
-          <Text variant="footnote" color="textMuted" isCounter numberOfLines={1}>
-            {entropyBits} bits
-          </Text>
-        )}
+        <Text variant="footnote" color="textMuted" isCounter numberOfLines={1}>
+          {entropyBits} bits
+        </Text>
       </Row>
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Column } from '../../components/Stack';
@@ -16,7 +16,7 @@ const MAX_ROW_COUNT = 20;
 /** What a finished audit found. */
 export function AuditFindings({ result: { audit, newBreaches } }: { result: AuditResult }): ReactElement {
   const navigation = useNavigation();
-  const listIds = newBreaches.map(({ credential }) => credential.id);
+  const listIds = newBreaches.map(getCredentialId);
 
   function openItem({ credential: { id: credentialId }, status }: QueueItem): void {
     if (status === 'done') navigation.navigate('Detail', { credentialId });

@@ -4,7 +4,7 @@ import { isOutOfDateInBrowser } from '../../../domain/credential/passwords';
 import { buildPasswordFile } from '../../../domain/export/buildPasswordFile';
 import { countSources, getDefaultTarget, hasChangedPassword } from '../../../domain/export/checklist';
 import { isUpdatedByFile } from '../../../domain/export/exportTargets';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { compareText } from '../../../domain/text';
 import { Button } from '../../components/Button';
 import { ListCard, ListCardSegment, SectionLabel } from '../../components/Card';
@@ -128,7 +128,7 @@ export function SavePasswordsScreen({ navigation }: StackScreenProps<'SavePasswo
       <FlatList
         {...SCROLL_PROPS}
         data={items}
-        keyExtractor={({ credential }) => credential.id}
+        keyExtractor={getCredentialId}
         ListHeaderComponent={listHeader}
         renderItem={renderRow}
       />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { selectPasswordSource } from '../../../domain/credential/accounts';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { searchQueue } from '../../../domain/queue/searchQueue';
 import { Callout } from '../../components/Callout';
 import { CheckboxRow } from '../../components/ChoiceRows';
@@ -26,8 +26,6 @@ interface Props {
   onClose: () => void;
 }
 
-const getItemId = ({ credential }: QueueItem): string => credential.id;
-
 function describeResultingPassword(item: QueueItem, selectedItems: readonly QueueItem[]): string {
   const others = selectedItems.map(({ credential }) => credential);
   if (others.every(({ password }) => password === item.credential.password))
@@ -42,11 +40,11 @@ export function CombineSheet({ item, combinableItems, suggestedItems, onClose }:
   const navigation = useNavigation<StackNavigation>();
   const { credentialActions } = useStores();
   const offerUndo = useUndoOffer();
-  const [selectedIds, setSelectedIds] = useState(() => new Set(suggestedItems.map(getItemId)));
+  const [selectedIds, setSelectedIds] = useState(() => new Set(suggestedItems.map(getCredentialId)));
   const [query, setQuery] = useState('');
   const listedCount = Math.max(MAX_LISTED_COUNT, suggestedItems.length);
   const foundItems = searchQueue(combinableItems, query);
-  const selectedItems = combinableItems.filter((other) => selectedIds.has(getItemId(other)));
+  const selectedItems = combinableItems.filter((other) => selectedIds.has(getCredentialId(other)));
   // A selected row stays in view, so that nothing is combined unseen.
   const listedItems = [...new Set([...foundItems.slice(0, listedCount), ...selectedItems])];
   const unlistedCount = new Set([...foundItems, ...selectedItems]).size - listedItems.length;
@@ -59,9 +57,9 @@ export function CombineSheet({ item, combinableItems, suggestedItems, onClose }:
 
   async function combineItems(): Promise<void> {
     onClose();
-    const sameIds = selectedItems.map(getItemId);
-    const separateIds = suggestedItems.map(getItemId).filter((id) => !selectedIds.has(id));
-    const change = credentialActions.confirmAccount(getItemId(item), sameIds, separateIds);
+    const sameIds = selectedItems.map(getCredentialId);
+    const separateIds = suggestedItems.map(getCredentialId).filter((id) => !selectedIds.has(id));
+    const change = credentialActions.confirmAccount(getCredentialId(item), sameIds, separateIds);
     if (await offerUndo(change, `${formatCount(sameIds.length + 1, 'login')} combined`))
       closeCredentialRoutes(navigation, sameIds);
   }
@@ -86,11 +84,11 @@ export function CombineSheet({ item, combinableItems, suggestedItems, onClose }:
       <View>
         {listedItems.map((other) => (
           <CheckboxRow
-            key={getItemId(other)}
+            key={getCredentialId(other)}
             title={getAddressLabel(other.login)}
             subtitle={getUsernameLabel(other.login)}
-            isChecked={selectedIds.has(getItemId(other))}
-            onPress={() => toggleItem(getItemId(other))}
+            isChecked={selectedIds.has(getCredentialId(other))}
+            onPress={() => toggleItem(getCredentialId(other))}
           />
         ))}
         {foundItems.length === 0 && <Text color="textMuted">No login with this password matches.</Text>}

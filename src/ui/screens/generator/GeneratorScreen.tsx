@@ -76,7 +76,7 @@ export function GeneratorScreen(): ReactElement {
       <GeneratorForm>
         <Card>
           <GeneratedPassword password={password} />
-          <StrengthMeter password={password} hasBitCount />
+          <StrengthMeter password={password} />
           <Row>
             <Column isFlexible>
               <Button

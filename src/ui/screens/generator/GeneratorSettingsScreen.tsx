@@ -21,7 +21,7 @@ export function GeneratorSettingsScreen({ navigation }: StackScreenProps<'Genera
       <GeneratorForm>
         <Card>
           <Text color="textMuted">These settings apply to every new password.</Text>
-          <StrengthMeter password={password} hasBitCount />
+          <StrengthMeter password={password} />
         </Card>
       </GeneratorForm>
     </Screen>

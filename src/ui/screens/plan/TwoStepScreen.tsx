@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { findChangeSite } from '../../../domain/refresh/changeSite';
 import { SectionLabel } from '../../components/Card';
 import { CheckboxRow } from '../../components/ChoiceRows';
@@ -75,7 +75,7 @@ export function TwoStepScreen(): ReactElement {
       <CardList
         header={header}
         items={items}
-        getKey={({ credential }) => credential.id}
+        getKey={getCredentialId}
         renderRow={(item) => <AccountRow item={item} isConfirmed={isConfirmed(item)} />}
       />
     </Screen>

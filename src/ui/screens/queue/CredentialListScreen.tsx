@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOutOfDateInBrowser } from '../../../domain/credential/passwords';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { listCredentialItems, type CredentialListParams } from '../../../domain/queue/credentialLists';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,7 +18,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { describeList } from './listDescriptions';
 import { QueueList } from './QueueList';
-import { listCredentialIds, useItemActions } from './useItemActions';
+import { useItemActions } from './useItemActions';
 
 interface MainAction {
   label: string;
@@ -37,7 +37,7 @@ function useMainAction(kind: CredentialListParams['kind'], items: readonly Queue
       onPress: () =>
         navigation.navigate('Refresh', {
           credentialId: item.credential.id,
-          listIds: listCredentialIds(items),
+          listIds: items.map(getCredentialId),
         }),
     };
   }
@@ -77,7 +77,7 @@ export function CredentialListScreen({
   const queue = useVaultState((state) => state.queue);
   const plan = useVaultState((state) => state.plan);
   const items = useMemo(() => listCredentialItems({ queue, plan }, params), [params, plan, queue]);
-  const listIds = useMemo(() => listCredentialIds(items), [items]);
+  const listIds = useMemo(() => items.map(getCredentialId), [items]);
   const mainAction = useMainAction(params.kind, items);
   const { title, icon, explanation, emptyTitle, emptyMessage } = describeList(params);
 

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState, type ReactElement, type ReactNode, ty
 import { StyleSheet, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { hasLocalPassword, isRefreshUnfinished } from '../../../domain/credential/passwords';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { Column } from '../../components/Stack';
 import { DeleteCredentialsSheet } from '../../features/DeleteCredentialsSheet';
 import { SCROLL_PROPS } from '../../features/Screen';
@@ -85,7 +85,7 @@ export function QueueList({
         {...SCROLL_PROPS}
         ref={ref}
         data={items}
-        keyExtractor={({ credential }) => credential.id}
+        keyExtractor={getCredentialId}
         renderItem={({ item, index }) => (
           <QueueRow
             item={item}

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Keyboard, type FlatList } from 'react-native';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { QUEUE_FILTERS } from '../../../domain/queue/searchQueue';
 import { Chips } from '../../components/Chips';
 import { Column } from '../../components/Stack';
@@ -17,7 +17,6 @@ import { SearchField } from './SearchField';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 import { StageCard } from './StageCard';
-import { listCredentialIds } from './useItemActions';
 import { useQueueSearch } from './useQueueSearch';
 import { useSelection } from './useSelection';
 
@@ -51,7 +50,7 @@ function Queue(): ReactElement {
 
   const items = matchesByFilter[filter];
   const listIds = useMemo(
-    () => (filter === 'skipped' ? listCredentialIds(items) : undefined),
+    () => (filter === 'skipped' ? items.map(getCredentialId) : undefined),
     [filter, items],
   );
   const selectedItems = useMemo(() => listSelectedItems(queue, selectedIds), [queue, selectedIds]);
@@ -66,7 +65,7 @@ function Queue(): ReactElement {
     <SelectionHeader
       selectedCount={selectedItems.length}
       isAllSelected={items.length > 0 && shownSelectedItems.length === items.length}
-      onSelectAll={() => selectIds(listCredentialIds(selectedItems.concat(listMatches())))}
+      onSelectAll={() => selectIds(selectedItems.concat(listMatches()).map(getCredentialId))}
       onSelectNone={() => selectIds([])}
       onCancel={exitSelectMode}
     />
@@ -121,7 +120,7 @@ function Queue(): ReactElement {
         <SelectionBar
           items={selectedItems}
           hiddenCount={selectedItems.length - shownSelectedItems.length}
-          onDeselectHidden={() => selectIds(listCredentialIds(shownSelectedItems))}
+          onDeselectHidden={() => selectIds(shownSelectedItems.map(getCredentialId))}
           onSaved={exitSelectMode}
         />
       )}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { SetAsideOutcome } from '../../../domain/credential/credential';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
+import { getCredentialId, type QueueItem } from '../../../domain/queue/buildQueue';
 import { getItemsLabel } from '../../features/credentialLabels';
 import { formatCount } from '../../formatCount';
 import { useStores } from '../../hooks/useStores';
@@ -16,9 +16,6 @@ interface ItemActions {
   keepStrongItems: (strongCount: number) => Promise<boolean>;
 }
 
-export const listCredentialIds = (items: readonly QueueItem[]): string[] =>
-  items.map(({ credential }) => credential.id);
-
 export function useItemActions(): ItemActions {
   const { credentialActions } = useStores();
   const offerUndo = useUndoOffer();
@@ -30,17 +27,17 @@ export function useItemActions(): ItemActions {
       },
       deleteItems: (items) =>
         offerUndo(
-          credentialActions.deleteCredentials(listCredentialIds(items)),
+          credentialActions.deleteCredentials(items.map(getCredentialId)),
           `${getItemsLabel(items)} deleted`,
         ),
       setItemsAside: (items, outcome) =>
         offerUndo(
-          credentialActions.setCredentialsAside(listCredentialIds(items), outcome),
+          credentialActions.setCredentialsAside(items.map(getCredentialId), outcome),
           `${getItemsLabel(items)} set aside`,
         ),
       setImportance: (items, importance) =>
         offerUndo(
-          credentialActions.setImportance(listCredentialIds(items), importance),
+          credentialActions.setImportance(items.map(getCredentialId), importance),
           `${getItemsLabel(items)} marked as ${importance === 'key' ? 'key' : 'not key'}`,
         ),
       keepStrongItems: (strongCount) =>
