@@ -203,6 +203,22 @@ describe('a row with an unknown password', () => {
     },
   );
 
+  it.each([
+    ['another source', { format: 'safari' }],
+    ["the app's own file", { isOwnFile: true }],
+  ])('from %s does not replace a refreshed password that a browser has', (_description, options) => {
+    expect(importRows([buildRefreshed({ browserPassword: 'new' })], [{}], options)).toMatchObject({
+      kinds: ['conflicting'],
+      credentials: [{ password: 'new', status: { kind: 'done' } }],
+    });
+  });
+
+  it('does not replace a refreshed password that a saved login outside the file has', () => {
+    const savedLogins = [WWW_URL, BARE_URL].map((url) => buildSavedLogin({ url, browserPassword: 'new' }));
+
+    expect(importRows([buildRefreshed({ savedLogins })], [{ url: WWW_URL }]).kinds).toEqual(['conflicting']);
+  });
+
   it('replaces a refreshed password when the user chooses it', () => {
     const { credentials } = importRows([buildRefreshed()], [{}], { chosenRowNumbers: new Set([2]) });
 

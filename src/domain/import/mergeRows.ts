@@ -11,7 +11,7 @@ import type { ExportRow, ParsedExport } from './parsedExport';
  * `unchanged`: the row has the current password.
  * `completed`: it has the new password of an unfinished refresh.
  * `outOfDate`: it has a password from the history.
- * `conflicting`: its password is unknown, and the current one is only on this phone.
+ * `conflicting`: its password is unknown, and the current one was made here and is not in the file.
  * `changed`: its password is unknown otherwise.
  */
 export type MergeOutcome = 'unchanged' | 'completed' | 'outOfDate' | 'conflicting' | 'changed';
@@ -117,7 +117,9 @@ export function mergeRows(
   const completed =
     newPassword === undefined ? storedCredential : completeRefresh(storedCredential, newPassword, now);
   const recorded = recordRows(completed, rows, file);
-  const hasConflict = unknownRows.length > 0 && isOnlyOnPhone(recorded);
+  const hasCurrentPassword = rowPasswords.has(recorded.password);
+  // An export has no dates, so an unknown password can be older than the one that was made here.
+  const hasConflict = hasCurrentPassword ? isOnlyOnPhone(recorded) : recorded.passwordOrigin === 'local';
 
   function getOutcome({ password }: ExportRow): MergeOutcome {
     if (password === newPassword) return 'completed';
@@ -127,7 +129,7 @@ export function mergeRows(
   }
 
   const chosenRow = rows.find(({ rowNumber }) => chosenRowNumbers.has(rowNumber));
-  const canAdoptUnknown = !hasConflict && !rowPasswords.has(recorded.password);
+  const canAdoptUnknown = !hasConflict && !hasCurrentPassword;
   const adoptedRow = chosenRow ?? (canAdoptUnknown ? unknownRows[0] : undefined);
   const credential =
     adoptedRow && adoptedRow.password !== recorded.password
