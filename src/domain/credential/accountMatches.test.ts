@@ -16,10 +16,11 @@ it.each([
   ['another username', { url: MOBILE_URL, username: 'kim' }, false],
   ['another password', { url: MOBILE_URL, password: 'other' }, false],
   [
-    'the password in an imported history',
+    'the password replaced in the browser',
     { url: MOBILE_URL, password: 'other', history: [buildHistoryEntry('old')] },
-    false,
+    true,
   ],
+  ['another password on the same host', { url: 'http://my-shop.example/', password: 'other' }, true],
 ])('decides the match of a credential with %s', (_description, overrides, expected) => {
   const credentials = [buildCredential(SHOP), buildCredential({ ...SHOP, ...overrides })];
 
@@ -32,6 +33,16 @@ it.each([
   ['a generic package part and a domain', 'android://aGFzaA==@com.vendor.app/', 'https://app.example/'],
 ])('does not match %s', (_description, ...urls) => {
   const credentials = urls.map((url) => buildCredential({ ...SHOP, url }));
+
+  expect(findAccountMatches(credentials, credentials[0])).toEqual([]);
+});
+
+it.each([
+  ['no username', { username: '' }],
+  ['no host', { url: '' }],
+  ['a local address', { url: 'http://192.168.0.1/' }],
+])('does not match two passwords of one host with %s', (_description, overrides) => {
+  const credentials = [buildCredential(overrides), buildCredential(overrides)];
 
   expect(findAccountMatches(credentials, credentials[0])).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { parse } from 'tldts';
 import { getSharedSignInId } from '../site/catalogue';
 import { parseSite } from '../site/site';
+import { isLocalAddress } from '../site/siteRules';
 import type { Credential, LoginFields } from './credential';
 import { getLoginFields } from './savedLogins';
 
@@ -53,21 +54,26 @@ function isSameSite(left: SiteIdentity, right: SiteIdentity): boolean {
   );
 }
 
-/** Returns the password of `credential`, and those that it had before a refresh. */
-function listUsedPasswords({ password, passwordOrigin, history }: Credential): string[] {
-  if (passwordOrigin !== 'local') return [password];
+/** Returns the password of `credential`, and those that it had before. */
+function listUsedPasswords({ password, history }: Credential): string[] {
   return [password, ...history.filter(({ kind }) => kind === 'previous').map((entry) => entry.password)];
+}
+
+/** Without a username, or at a local address, one host can stand for several devices or accounts. */
+function identifiesAccount({ host, username }: LoginFields): boolean {
+  return host !== '' && username.trim() !== '' && !isLocalAddress(host);
 }
 
 /**
  * Returns the other credentials that are plausibly the account of `credential`. They have its username, and
- * either its password on the same registrable domain or its app, or a sign-in that the catalogue lists as
- * shared with it.
+ * its host, a sign-in that the catalogue lists as shared with it, or its password on the same registrable
+ * domain or its app.
  */
 export function findAccountMatches(credentials: readonly Credential[], credential: Credential): Credential[] {
   const getUsername = ({ username }: LoginFields): string => username.trim().toLowerCase();
   const logins = credential.savedLogins.map(getLoginFields);
   const usernames = new Set(logins.map(getUsername));
+  const hosts = new Set(logins.filter(identifiesAccount).map(({ host }) => host));
   const identity = identifySites(logins);
   const signInIds = new Set<string | null>(logins.flatMap((login) => getSharedSignInId(login) ?? []));
   const usedPasswords = new Set(listUsedPasswords(credential));
@@ -76,10 +82,11 @@ export function findAccountMatches(credentials: readonly Credential[], credentia
   return credentials.filter((other) => {
     const hasSamePassword =
       usedPasswords.has(other.password) || listUsedPasswords(other).includes(credential.password);
-    if (other === credential || (!hasSamePassword && signInIds.size === 0)) return false;
+    const hasSameHost = other.savedLogins.some((login) => hosts.has(getLoginFields(login).host));
+    if (other === credential || (!hasSamePassword && !hasSameHost && signInIds.size === 0)) return false;
     const otherLogins = other.savedLogins.map(getLoginFields);
     if (!otherLogins.some((login) => usernames.has(getUsername(login)))) return false;
-    if (otherLogins.some((login) => signInIds.has(getSharedSignInId(login)))) return true;
+    if (hasSameHost || otherLogins.some((login) => signInIds.has(getSharedSignInId(login)))) return true;
     return hasSamePassword && isSameSite(identity, identifySites(otherLogins));
   });
 }

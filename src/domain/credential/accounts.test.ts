@@ -48,6 +48,20 @@ describe('joinCredentials', () => {
     });
   });
 
+  it('adopts the imported password that replaced that of the target', () => {
+    const other = buildCredential({ ...MOBILE, password: 'new', history: [buildHistoryEntry('old')] });
+
+    expect(listPasswords(joinCredentials(buildCredential(WWW), [other], NOW))).toEqual(['new', 'old']);
+  });
+
+  it('records an imported password that was never replaced as conflicting', () => {
+    const other = buildCredential({ ...MOBILE, password: 'other' });
+
+    expect(joinCredentials(buildCredential(WWW), [other], NOW).history).toMatchObject([
+      { password: 'other', kind: 'conflicting' },
+    ]);
+  });
+
   it('takes the later of two refreshed passwords and retains the other', () => {
     const target = buildRefreshedCredential('old', { ...WWW, password: 'earlier' });
     const other = buildRefreshedCredential('old', {
@@ -61,6 +75,16 @@ describe('joinCredentials', () => {
 });
 
 describe('combineCredentials', () => {
+  it('retains the two-step confirmation of an absorbed credential', () => {
+    const credentials = [
+      buildCredential({ ...WWW, id: 'target' }),
+      buildCredential({ ...MOBILE, id: 'other' }),
+    ];
+    const vault = { ...EMPTY_VAULT, credentials, twoStepCredentialIds: ['other'] };
+
+    expect(combineCredentials(vault, 'target', ['other'], NOW).twoStepCredentialIds).toContain('target');
+  });
+
   it('changes nothing when the other credential is deleted', () => {
     const vault = { ...EMPTY_VAULT, credentials: [buildCredential({ id: 'target' })] };
 

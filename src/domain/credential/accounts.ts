@@ -4,10 +4,20 @@ import type { ChangeContext, Vault } from '../vault/vault';
 import { createCredential, type Credential, type SavedLogin } from './credential';
 import { getSavedLoginKey, joinSavedLogins } from './savedLogins';
 
-/** Returns the member whose password the account has: the latest one made here, or else `target`. */
+function hasReplacedPassword({ history }: Credential, password: string): boolean {
+  return history.some((entry) => entry.kind === 'previous' && entry.password === password);
+}
+
+/**
+ * Returns the member whose password the account has: the latest one made here, or else one that replaced the
+ * password of `target`, or else `target`.
+ */
 export function selectPasswordSource(target: Credential, others: readonly Credential[]): Credential {
   const localMembers = [target, ...others].filter(({ passwordOrigin }) => passwordOrigin === 'local');
-  return localMembers.sort((left, right) => compareText(right.updatedAt, left.updatedAt))[0] ?? target;
+  const [latestLocalMember] = localMembers.sort((left, right) =>
+    compareText(right.updatedAt, left.updatedAt),
+  );
+  return latestLocalMember ?? others.find((other) => hasReplacedPassword(other, target.password)) ?? target;
 }
 
 /** Returns one credential, with the id of `target`, that has the saved logins and the passwords of all. */
@@ -39,7 +49,9 @@ export function combineCredentials(
   const credentials = vault.credentials
     .filter(({ id }) => !otherIdSet.has(id))
     .map((credential) => (credential === target ? combined : credential));
-  return { ...vault, credentials };
+  // The absorbed ids stay, so that an undo finds them confirmed.
+  const inheritedIds = vault.twoStepCredentialIds.some((id) => otherIdSet.has(id)) ? [targetId] : [];
+  return { ...vault, credentials, twoStepCredentialIds: vault.twoStepCredentialIds.concat(inheritedIds) };
 }
 
 /**

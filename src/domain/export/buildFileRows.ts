@@ -8,7 +8,8 @@ import { containsFormula } from './spreadsheetFormula';
 
 /**
  * `alreadyInTarget`: only another browser is out of date.
- * `conflict`: the target would take the row for a login of another credential.
+ * `conflict`: the target would take the row for a login of another credential, or has a password that may be
+ * the valid one.
  * `fileFull`: the row is beyond the target's limit for one file.
  * `secondRealm`: an earlier row has its origin and username, and Firefox reads only the first such row.
  */
@@ -88,6 +89,17 @@ function buildFileRow(
   return { savedLogin, row, noteOmission };
 }
 
+/** True when the password is imported, and `savedLogins` have another that it is not known to have replaced. */
+function hasUndecidedPassword({ passwordOrigin, history }: Credential, savedLogins: SavedLogin[]): boolean {
+  return (
+    passwordOrigin === 'imported' &&
+    history.some(
+      ({ kind, password }) =>
+        kind === 'conflicting' && savedLogins.some(({ browserPassword }) => browserPassword === password),
+    )
+  );
+}
+
 /**
  * Returns a row or an omission for each saved login that the target has, since another browser's address
  * would add a login to it. For a credential that the target lacks, all saved logins count.
@@ -101,5 +113,6 @@ export function buildFileRows(
   const targetLogins = savedLogins.filter(({ source }) => source === description.updatedSource);
   const logins = targetLogins.length > 0 ? targetLogins : savedLogins;
   if (logins.every(({ browserPassword }) => browserPassword === password)) return ['alreadyInTarget'];
+  if (hasUndecidedPassword(credential, logins)) return ['conflict'];
   return logins.map((savedLogin) => buildFileRow(savedLogin, password, description));
 }

@@ -9,10 +9,11 @@ import {
   type CredentialOverrides,
 } from '../../../test/fixtures/buildCredential';
 import { encodeText, parseExport } from '../../../test/fixtures/exportFiles';
+import { joinCredentials } from '../credential/accounts';
 import type { Credential, SavedLogin } from '../credential/credential';
 import { setSavedInBrowser } from '../credential/savedLogins';
 import { DEFAULT_IMPORT_CHOICES, importExport } from '../import/importExport';
-import { closeCredential, restorePassword } from '../refresh/transitions';
+import { closeCredential, completeRefresh, restorePassword } from '../refresh/transitions';
 import { EMPTY_VAULT } from '../vault/vault';
 import { buildPasswordFile } from './buildPasswordFile';
 import { EXPORT_TARGETS, type ExportTarget } from './exportTargets';
@@ -218,6 +219,21 @@ describe('two credentials for one browser login', () => {
 
   it('give a row in a copy when only one is refreshed', () => {
     expect(listRows([refreshed, unrefreshed], 'other')).toHaveLength(1);
+  });
+});
+
+describe('an account that is combined from two imported passwords', () => {
+  const [target, other] = ['https://a.example/', 'https://www.a.example/'].map((url) =>
+    buildCredential({ url }),
+  );
+  const combined = joinCredentials(target, [other], NOW);
+
+  it('gives no row, since either password may be the valid one', () => {
+    expect([listRows([combined]), listOmissions([combined])]).toEqual([[], ['conflict']]);
+  });
+
+  it('gives both rows after its refresh', () => {
+    expect(listRows([completeRefresh(combined, 'new', NOW)])).toHaveLength(2);
   });
 });
 

@@ -167,6 +167,14 @@ export function reopenCredential(credential: Credential): Credential {
   return credential.status.kind === 'todo' ? credential : { ...credential, status: TODO_STATUS };
 }
 
+/** Of two imported passwords, neither is known to have replaced the other. */
+function createAbsorbedEntry(other: Credential, credential: Credential, now: string): HistoryEntry {
+  const entry = createPreviousEntry(other, now);
+  return credential.passwordOrigin === 'local'
+    ? entry
+    : { ...entry, kind: 'conflicting', recordedAt: other.updatedAt };
+}
+
 /**
  * Returns `credential` with every password of `others`. One pending password stays on offer: a copied or
  * entered one wins over a shown one, and a shown one is not offered for a credential that is refreshed.
@@ -184,6 +192,9 @@ export function absorbPasswords(
   const displacedEntries = pendingPasswords
     .filter(({ value }) => value !== pendingPassword?.value)
     .map((displacedPassword) => createPendingEntry(displacedPassword, now));
-  const otherEntries = others.flatMap((other) => [createPreviousEntry(other, now), ...other.history]);
+  const otherEntries = others.flatMap((other) => [
+    createAbsorbedEntry(other, credential, now),
+    ...other.history,
+  ]);
   return addToHistory({ ...credential, pendingPassword }, [...displacedEntries, ...otherEntries]);
 }
