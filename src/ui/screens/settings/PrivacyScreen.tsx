@@ -28,11 +28,6 @@ export function PrivacyScreen(): ReactElement {
           />
           <ListRow title="zxcvbn-ts" subtitle="Common passwords and pattern checks, MIT licence" />
           <ListRow title="Figtree and JetBrains Mono" subtitle="Fonts under the SIL Open Font License" />
-          <ListRow title="Simple Icons" subtitle="Site icons, CC0. Each brand’s mark belongs to its owner." />
-          <ListRow
-            title="Password Manager Resources"
-            subtitle="Change-password pages from Apple’s open list, MIT licence"
-          />
           <ListRow title="Lucide" subtitle="Icons under the ISC licence" />
           <ListRow
             title="Simple Icons"
