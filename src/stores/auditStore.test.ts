@@ -91,6 +91,29 @@ describe('the audit of an import', () => {
     expect(countRequests(app)).toBe(1);
   });
 
+  it.each([
+    ['an added credential', 'Mail'],
+    ['a changed credential', 'Site10'],
+  ])('reports %s whose password is already known as breached', async (_description, name) => {
+    const app = await startHeldAudit([BREACHED_ROW, HEALTHY_ROWS[0]]);
+    await releaseAllResponses(app);
+    await app.auditStore.getState().dismissResult();
+
+    await importChromeRows(app, [buildChromeRow(name, BREACHED_ROW.password)]);
+
+    expect(getVault(app).audit.newlyBreachedIds).toEqual([getCredential(app, name).id]);
+  });
+
+  it.each(['merge', 'replace'])('reports no new breach for the same file and the mode %s', async (mode) => {
+    const app = await startHeldAudit([BREACHED_ROW]);
+    await releaseAllResponses(app);
+    await app.auditStore.getState().dismissResult();
+
+    await importChromeRows(app, [BREACHED_ROW], { mode });
+
+    expect(getVault(app).audit.newlyBreachedIds).toEqual([]);
+  });
+
   it('sends no further request after the import is undone', async () => {
     const app = await setUpApp();
     app.adapters.breachSource.holdResponses();

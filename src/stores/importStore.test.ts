@@ -205,6 +205,16 @@ describe('confirmImport', () => {
     expect(getCredential(app, 'Bank').password).toBe(BANK.password);
   });
 
+  it("records the app's own file as a saved one, which the user may keep", async () => {
+    const app = await setUpApp();
+    app.adapters.filePicker.setNextFile({ ...VALID_FILE, name: 'Updated passwords 2027-01-09.csv' });
+    await app.importStore.getState().chooseFile();
+
+    await app.importStore.getState().confirmImport();
+
+    expect(getVault(app).plaintextFiles).toMatchObject([{ kind: 'saved' }]);
+  });
+
   it('imports once when it is called twice', async () => {
     const app = await setUpApp();
     await chooseCsv(app, VALID_FILE.content);

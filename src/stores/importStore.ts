@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createAuditRecord } from '../domain/audit/audit';
+import { createImportAuditRecord } from '../domain/audit/audit';
 import type { Credential } from '../domain/credential/credential';
 import { addPlaintextFile } from '../domain/export/plaintextFiles';
 import type { ImportError } from '../domain/import/importError';
@@ -165,16 +165,24 @@ export function createImportStore(
         if (get().step.kind !== 'preview') return { kind: 'failed' };
         const { hasScreenLock } = lockStore.getState();
         const result = await vaultStore.getState().updateVaultWithUndo(
-          (vault, context) => ({
-            ...importExport(vault, step.simulation.importedExport, step.choices, context).vault,
-            audit: createAuditRecord(vault, context),
-            isLockEnabled: vault.isLockEnabled ?? (hasScreenLock ? true : null),
-            plaintextFiles: addPlaintextFile(vault.plaintextFiles, {
-              kind: 'imported',
-              name: step.fileName,
-              uri: step.fileUri,
-            }),
-          }),
+          (vault, context) => {
+            const importedVault = importExport(
+              vault,
+              step.simulation.importedExport,
+              step.choices,
+              context,
+            ).vault;
+            return {
+              ...importedVault,
+              audit: createImportAuditRecord(vault, importedVault.credentials, context),
+              isLockEnabled: vault.isLockEnabled ?? (hasScreenLock ? true : null),
+              plaintextFiles: addPlaintextFile(vault.plaintextFiles, {
+                kind: step.parsedExport.isOwnFile ? 'saved' : 'imported',
+                name: step.fileName,
+                uri: step.fileUri,
+              }),
+            };
+          },
           { isSilent: true },
         );
         if (result.kind === 'failed') {

@@ -1,4 +1,5 @@
 import { isChecked, type Credential } from '../credential/credential';
+import { getHostKey } from '../credential/savedLogins';
 import type { QueueItem } from '../queue/buildQueue';
 import type { QueueSummary } from '../queue/summarizeQueue';
 import type { ChangeContext, Vault } from '../vault/vault';
@@ -26,6 +27,32 @@ export function createAuditRecord({ audit, credentials }: Vault, { createId }: C
     status: 'unfinished',
     newlyBreachedIds: audit?.newlyBreachedIds ?? [],
   };
+}
+
+function listBreachKeys({ checks, password, savedLogins }: Credential): string[] {
+  return checks.breachCount > 0 ? savedLogins.map((login) => `${getHostKey(login)}\0${password}`) : [];
+}
+
+/**
+ * Returns the record of the audit of an import that turns the credentials of `vault` into `credentials`. One
+ * that got a stored breach result for its password is not checked again, so it is listed from the start.
+ */
+export function createImportAuditRecord(
+  vault: Vault,
+  credentials: readonly Credential[],
+  context: ChangeContext,
+): AuditRecord {
+  const record = createAuditRecord(vault, context);
+  if (record.kind === 'first') return record;
+  // Not by id, since Replace all gives new ones.
+  const knownKeys = new Set(vault.credentials.flatMap(listBreachKeys));
+  const breachedIds = credentials
+    .filter(
+      (credential) =>
+        credential.checks.breachCount > 0 && !listBreachKeys(credential).some((key) => knownKeys.has(key)),
+    )
+    .map(({ id }) => id);
+  return { ...record, newlyBreachedIds: record.newlyBreachedIds.concat(breachedIds) };
 }
 
 /** Returns `vault` with an unfinished audit of whatever lacks a result. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 /** An unencrypted file of passwords outside the app, remembered until the user says that it is gone. */
 export const plaintextFileSchema = v.object({
-  /** `imported`: picked for an import. `saved`: written by this app. */
+  /** `imported`: another program's export. `saved`: written by this app, on this phone or another. */
   kind: v.picklist(['imported', 'saved']),
   name: v.string(),
   /** Null when the platform gives the app no handle to the user's own file. */
