@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { Icon } from '../../components/Icon';
+import { Checkbox } from '../../components/ChoiceRows';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -16,28 +16,13 @@ import { SiteIcon } from '../../features/SiteIcon';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
 import { useUndoOffer } from '../../hooks/useUndoOffer';
-import { useColors } from '../../theme/colors';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 
 interface Props {
   item: QueueItem;
   isTicked: boolean;
   /** Lines below the username. */
   remarks: string[];
-}
-
-function TickMark({ isTicked }: { isTicked: boolean }): ReactElement {
-  const { accent, textMuted } = useColors();
-  return (
-    <View
-      style={[
-        styles.tick,
-        isTicked ? { backgroundColor: accent, borderColor: accent } : { borderColor: textMuted },
-      ]}
-    >
-      {isTicked && <Icon name="check" color="onAccent" size={15} strokeWidth={3} />}
-    </View>
-  );
 }
 
 export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
@@ -64,7 +49,7 @@ export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
         onPress={toggleTick}
         style={styles.tickArea}
       >
-        <TickMark isTicked={isTicked} />
+        <Checkbox isChecked={isTicked} />
       </Touchable>
       <Touchable
         onPress={() => navigation.navigate('Detail', { credentialId: credential.id })}
@@ -102,14 +87,6 @@ export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
   tickArea: { alignSelf: 'stretch', alignItems: 'center' },
-  tick: {
-    width: 24,
-    height: 24,
-    borderWidth: 2,
-    borderRadius: RADIUS.capsule,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -6,11 +6,10 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
 import { DisplayName } from '../../features/DisplayName';
-import { listBadges } from '../../features/findingAppearance';
 import { SITE_ICON_SIZE } from '../../features/SiteIcon';
 import { useHasLargeText, useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
-import { getAddressCountLabel, getRowNote } from './rowLabels';
+import { getRowNote, listRowRemarks } from './rowLabels';
 
 /** The screen's margins, the row's padding and its icon. */
 const RESERVED_WIDTH = 4 * SPACING.lg + SITE_ICON_SIZE + SPACING.md;
@@ -19,10 +18,10 @@ const RESERVED_WIDTH = 4 * SPACING.lg + SITE_ICON_SIZE + SPACING.md;
 const NAME_CHARACTER_WIDTH = 8.8;
 const STATUS_WIDTH = 48;
 
-function FindingText({ findings }: { findings: readonly BadgeProps[] }): ReactElement {
+function RemarkText({ remarks }: { remarks: readonly BadgeProps[] }): ReactElement {
   return (
     <Text variant="footnote" color="textMuted">
-      {findings.map(({ label, tone }, index) => (
+      {remarks.map(({ label, tone }, index) => (
         <Fragment key={label}>
           {index > 0 && '\u00a0· '}
           <Text
@@ -38,17 +37,16 @@ function FindingText({ findings }: { findings: readonly BadgeProps[] }): ReactEl
 }
 
 /**
- * Three lines: the name and status, the username and most severe finding, and the other findings. The short
+ * Three lines: the name and status, the username and most severe finding, and the other remarks. The short
  * status leaves the name most of its line. Only the window decides what stacks, so that all rows align.
  */
 export function RowContent({ item }: { item: QueueItem }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isNarrowLayout = useIsNarrowLayout();
   const hasLargeText = useHasLargeText();
-  const [badgeProps, ...otherFindings] = listBadges(item);
+  const [badgeProps, ...remarks] = listRowRemarks(item);
   const lineWidth = (Math.min(width, MAX_CONTENT_WIDTH) - RESERVED_WIDTH) / fontScale;
   const nameWidth = hasLargeText ? lineWidth : lineWidth - STATUS_WIDTH;
-  const addressCountLabel = getAddressCountLabel(item);
   const note = getRowNote(item);
 
   return (
@@ -64,19 +62,12 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
         </Text>
       </Row>
       <Row isSpread style={isNarrowLayout && styles.stacked}>
-        <Row isWrapping style={styles.account}>
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {getUsernameLabel(item.login)}
-          </Text>
-          {addressCountLabel !== null && (
-            <Text variant="footnote" color="textMuted">
-              ({addressCountLabel})
-            </Text>
-          )}
-        </Row>
+        <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.username}>
+          {getUsernameLabel(item.login)}
+        </Text>
         {badgeProps && <Badge {...badgeProps} />}
       </Row>
-      {otherFindings.length > 0 && <FindingText findings={otherFindings} />}
+      {remarks.length > 0 && <RemarkText remarks={remarks} />}
       {note !== null && <Text variant="footnoteStrong">{note}</Text>}
     </Column>
   );
@@ -85,6 +76,6 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: 1 },
   status: { flexShrink: 0 },
-  account: { flexShrink: 1, maxWidth: '100%', columnGap: SPACING.xs, rowGap: 0 },
+  username: { maxWidth: '100%' },
   stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 2 },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import type { SetAsideOutcome } from '../../../domain/credential/credential';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
-import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
-import { Column } from '../../components/Stack';
 import { getItemsLabel } from '../../features/credentialLabels';
 import { Sheet } from '../../features/Sheet';
+import { SheetButtons, SheetRows } from '../../features/SheetParts';
 
 const REASONS: { outcome: SetAsideOutcome; title: string; subtitle: string }[] = [
   { outcome: 'siteGone', title: 'The site or account is gone', subtitle: 'Or you no longer use it' },
@@ -23,10 +22,10 @@ export function SetAsideSheet({ items, onSelect, onClose }: Props): ReactElement
   return (
     <Sheet
       title={`Set aside ${getItemsLabel(items)}`}
-      message="What you set aside leaves your plan and stays under Done. No password changes."
+      message="What you set aside leaves your plan and stays under Done. No password is changed."
       onClose={onClose}
     >
-      <Column>
+      <SheetRows>
         {REASONS.map(({ outcome, ...labels }) => (
           <ListRow
             key={outcome}
@@ -36,8 +35,8 @@ export function SetAsideSheet({ items, onSelect, onClose }: Props): ReactElement
             onPress={() => onSelect(outcome)}
           />
         ))}
-        <Button label="Cancel" variant="text" onPress={onClose} />
-      </Column>
+      </SheetRows>
+      <SheetButtons onCancel={onClose} />
     </Sheet>
   );
 }

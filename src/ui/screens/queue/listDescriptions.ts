@@ -15,18 +15,22 @@ interface ListDescription {
 const FINDING_TEXTS: Record<FindingKind, Pick<ListDescription, 'title' | 'explanation'>> = {
   breached: {
     title: 'Breached passwords',
-    explanation: 'These are on attackers’ lists. That doesn’t mean that anyone got into your account.',
+    explanation:
+      'A breached password is on attackers’ lists. That doesn’t mean that anyone got into your account.',
   },
   reused: {
     title: 'Reused passwords',
     explanation: 'A leak at one site opens every account with the same password.',
   },
-  weak: { title: 'Weak passwords', explanation: 'A computer can try its way to these quickly.' },
-  guessable: { title: 'Guessable passwords', explanation: 'These follow patterns that attackers try first.' },
+  weak: { title: 'Weak passwords', explanation: 'A computer can guess a weak password quickly.' },
+  guessable: {
+    title: 'Guessable passwords',
+    explanation: 'A guessable password follows a pattern that attackers try first.',
+  },
   short: { title: 'Short passwords', explanation: 'A longer password is much harder to guess.' },
   noSpecial: {
     title: 'No special character',
-    explanation: 'These have only letters and digits. That alone is no reason to change one.',
+    explanation: 'Having only letters and digits is no reason, by itself, to change a password.',
   },
 };
 
@@ -34,7 +38,7 @@ const LIST_DESCRIPTIONS: Record<Exclude<CredentialListParams['kind'], 'finding'>
   sharedPassword: {
     title: 'Same password',
     icon: 'reuse',
-    explanation: 'These other logins have the same password. Give each its own.',
+    explanation: 'One leak would open every login with this password. Give each its own.',
     emptyTitle: 'Not shared',
     emptyMessage: 'No other login has this password.',
   },
@@ -48,42 +52,42 @@ const LIST_DESCRIPTIONS: Record<Exclude<CredentialListParams['kind'], 'finding'>
   unfinished: {
     title: 'Unfinished',
     icon: 'done',
-    explanation: 'You started to change these. Open each to say how it went.',
+    explanation: 'Started, but not marked as updated. Open a login to say how it went.',
     emptyTitle: 'Nothing unfinished',
     emptyMessage: 'A password change that you leave half way waits here.',
   },
   refreshed: {
     title: 'Refreshed',
     icon: 'refresh',
-    explanation: 'You gave these a new password.',
+    explanation: 'Done, with a new password.',
     emptyTitle: 'Nothing refreshed yet',
     emptyMessage: 'Logins that you mark as updated show up here.',
   },
   kept: {
     title: 'Kept',
     icon: 'keep',
-    explanation: 'These count as done, with their password unchanged.',
+    explanation: 'Counted as done, with the password unchanged.',
     emptyTitle: 'Nothing kept',
     emptyMessage: 'Passwords that you choose not to change show up here.',
   },
   keptBreached: {
     title: 'Kept, still breached',
     icon: 'healthy',
-    explanation: 'You kept these passwords, but they are on attackers’ lists. Change any that you can.',
+    explanation: 'Kept, but on attackers’ lists. Change any that you can.',
     emptyTitle: 'None left',
     emptyMessage: 'No password that you kept is in a known leak.',
   },
   setAside: {
     title: 'Set aside',
     icon: 'setAside',
-    explanation: 'These are out of your plan, with their password unchanged. Open one to bring it back.',
+    explanation: 'Out of your plan, with the password unchanged. Open a login to bring it back.',
     emptyTitle: 'Nothing set aside',
     emptyMessage: 'Select logins in the queue to set aside those that you no longer use.',
   },
   skipped: {
     title: 'Skipped',
     icon: 'skip',
-    explanation: 'These wait until you’re ready.',
+    explanation: 'Waiting until you’re ready.',
     emptyTitle: 'Nothing skipped',
     emptyMessage: 'Logins that you skip wait here until you’re ready.',
   },

@@ -1,13 +1,18 @@
 import { isRefreshUnfinished } from '../../../domain/credential/passwords';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { isAwaitingEmail } from '../../../domain/queue/credentialLists';
+import type { BadgeProps } from '../../components/Badge';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
 import { listBadges } from '../../features/findingAppearance';
 import { formatNumber } from '../../formatCount';
 
-/** Returns null for a credential with one saved login. */
-export function getAddressCountLabel({ credential: { savedLogins } }: QueueItem): string | null {
-  return savedLogins.length > 1 ? `${formatNumber(savedLogins.length)} addresses` : null;
+/** Returns the findings, most severe first, and then the number of addresses if there are several. */
+export function listRowRemarks(item: QueueItem): BadgeProps[] {
+  const addressCount = item.credential.savedLogins.length;
+  const badges = listBadges(item);
+  return addressCount > 1
+    ? [...badges, { label: `${formatNumber(addressCount)} addresses`, tone: 'neutral' }]
+    : badges;
 }
 
 /** Returns why a refresh is unfinished or a done credential is reopened, or else null. */
@@ -24,8 +29,7 @@ export function getRowAccessibilityLabel(item: QueueItem): string {
     item.displayName,
     getStatusLabel(item),
     getUsernameLabel(item.login),
-    getAddressCountLabel(item),
-    ...listBadges(item).map(({ label }) => label),
+    ...listRowRemarks(item).map(({ label }) => label),
     getRowNote(item),
   ]
     .filter((label) => label !== null)

@@ -4,7 +4,7 @@ import type { ChangeResult } from '../../../stores/vaultStore';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../features/Sheet';
 import { useStores } from '../../hooks/useStores';
-import { SheetButtons, SheetRows } from './SheetParts';
+import { SheetButtons, SheetRows } from '../../features/SheetParts';
 import type { RefreshFlow } from './useRefreshFlow';
 
 const SET_ASIDE_ROWS: { outcome: SetAsideOutcome; title: string; subtitle: string }[] = [

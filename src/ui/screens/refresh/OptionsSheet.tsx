@@ -7,7 +7,7 @@ import { Sheet } from '../../features/Sheet';
 import { useStores } from '../../hooks/useStores';
 import { OwnPasswordForm } from './OwnPasswordForm';
 import { DigitsOnlyForm, SiteRulesForm } from './PolicyForms';
-import { SheetButtons, SheetRows } from './SheetParts';
+import { SheetButtons, SheetRows } from '../../features/SheetParts';
 import type { RefreshFlow } from './useRefreshFlow';
 
 const PAGE_TEXTS = {

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { SheetButtons } from './SheetParts';
+import { SheetButtons } from '../../features/SheetParts';
 
 const INITIAL_DIGIT_COUNT = 6;
 const INITIAL_SITE_RULES = { maxLength: 16, symbols: SYMBOL_SETS.common };

@@ -7,7 +7,7 @@ import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';
 import { SPACING } from '../../theme/tokens';
-import { SheetRows } from './SheetParts';
+import { SheetRows } from '../../features/SheetParts';
 
 interface Props {
   passwords: readonly string[];

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { Column } from '../../components/Stack';
-import { SPACING } from '../../theme/tokens';
+import { Button } from '../components/Button';
+import { ListCard } from '../components/Card';
+import { Column } from '../components/Stack';
+import { SPACING } from '../theme/tokens';
 
 /** Divided rows that align with the title of their sheet. */
 export function SheetRows({ children }: PropsWithChildren): ReactElement {
