@@ -11,14 +11,16 @@ describe('applyBreachResults', () => {
 
     expect(
       applyBreachResults(credentials, [{ password: 'p', kind: 'checked', count: 52 }], LATER),
-    ).toMatchObject(Array(2).fill({ breachState: 'checked', breachCount: 52, breachCheckedAt: LATER }));
+    ).toMatchObject(
+      Array(2).fill({ checks: { breachState: 'checked', breachCount: 52, breachCheckedAt: LATER } }),
+    );
   });
 
   it('keeps the known count and its time after an error', () => {
     const credential = buildCredential({ password: 'p', breachCount: 52 });
 
     expect(applyBreachResults([credential], [{ password: 'p', kind: 'error' }], LATER)).toMatchObject([
-      { breachState: 'error', breachCount: 52, breachCheckedAt: NOW },
+      { checks: { breachState: 'error', breachCount: 52, breachCheckedAt: NOW } },
     ]);
   });
 
@@ -41,7 +43,7 @@ describe('applyPatternResults', () => {
 
     const [result] = applyPatternResults([credential], [{ password: 'p', result: 'decoratedWord' }]);
 
-    expect(result.patternResult).toBe('decoratedWord');
+    expect(result.checks.patternResult).toBe('decoratedWord');
   });
 
   it.each([

@@ -16,7 +16,7 @@ describe('the list of a finding', () => {
       }),
     ]);
     await selectTab('Progress');
-    await pressButton(/^Breached\D*2$/);
+    await pressButton('2 Breached');
   });
 
   it('has as many rows as its count, which excludes a kept password', () => {
