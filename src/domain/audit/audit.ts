@@ -72,7 +72,7 @@ export function startRerun(vault: Vault, context: ChangeContext): Vault {
   };
 }
 
-function advanceAudit(vault: Vault, credentials: Credential[], isCancelled: boolean): Vault['audit'] {
+function updateAuditRecord(vault: Vault, credentials: Credential[], isCancelled: boolean): Vault['audit'] {
   const { audit } = vault;
   if (credentials.length === 0) return null;
   if (audit === null || audit.status === 'finished') return audit;
@@ -100,7 +100,7 @@ export function recordCheckResults(
     applyBreachResults(vault.credentials, breachResults, now),
     patternResults,
   );
-  const audit = advanceAudit(vault, credentials, isCancelled);
+  const audit = updateAuditRecord(vault, credentials, isCancelled);
   if (credentials.some((credential, index) => credential !== vault.credentials[index])) {
     return { ...vault, credentials, audit };
   }

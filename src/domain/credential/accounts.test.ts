@@ -101,7 +101,7 @@ describe('separateSavedLogin', () => {
     return separateSavedLogin(vault, credential.id, savedLoginKey, buildChangeContext()).credentials;
   }
 
-  it('gives the separated login the password that its browser has', () => {
+  it('gives the separated credential the password that its browser has', () => {
     expect(
       separateLastLogin(buildRefreshedCredential('old', { password: 'new', savedLogins })),
     ).toMatchObject([

@@ -8,7 +8,7 @@ import { containsFormula } from './spreadsheetFormula';
 
 /**
  * `alreadyInTarget`: only another browser is out of date.
- * `conflict`: the target would take the row for a login of another credential, or has a password that may be
+ * `conflict`: the target would take the row for a saved login of another credential, or has a password that may be
  * the valid one.
  * `fileFull`: the row is beyond the target's limit for one file.
  * `secondRealm`: an earlier row has its origin and username, and Firefox reads only the first such row.
@@ -43,7 +43,7 @@ export function getAddressKey({ name, url, username }: LoginIdentity): string {
   return `${getChangePasswordUrl(url) ?? (url || ` ${name}`)}\0${username}`;
 }
 
-/** Equal for the rows that the target takes for one login. */
+/** Equal for the rows that the target takes for one saved login. */
 export function getBrowserLoginKey(login: LoginIdentity, { columns }: TargetDescription): string {
   return `${getAddressKey(login)}\0${columns.includes('httpRealm') ? login.httpRealm : ''}`;
 }
@@ -70,7 +70,7 @@ function findAddress(
 
 /**
  * Values are exact: escaping a formula would change what the browser imports, so such a row is omitted.
- * An omitted note is written as empty, which does not erase the note of a login that Chrome replaces.
+ * An omitted note is written as empty, which does not erase the note of a saved login that Chrome replaces.
  */
 function buildFileRow(
   savedLogin: SavedLogin,

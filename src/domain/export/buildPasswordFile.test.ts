@@ -89,7 +89,7 @@ describe('rows', () => {
     expect(listRows([buildCredential(), setSavedInBrowser(buildRefreshed(), true)])).toEqual([]);
   });
 
-  it('have the exported URL and username of an edited login', () => {
+  it('have the exported URL and username of an edited saved login', () => {
     const edit = { name: 'Bank', url: 'https://other.example', host: 'other.example', username: 'sam' };
 
     expect(listRows([buildRefreshed({ edit })])).toMatchObject([
