@@ -1,15 +1,17 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { createDeviceKeyStore } from './deviceKeyStore';
 
-jest.mock('expo-secure-store', () => ({
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
-  deleteItemAsync: jest.fn(),
-  getItemAsync: jest.fn(),
-  setItemAsync: jest.fn(),
-}));
+jest.mock('expo-secure-store', () => {
+  const { module } = jest.requireActual('../../test/integration/nativeModules/secureStore').nativeSecureStore;
+  return {
+    ...module,
+    getItemAsync: jest.fn(module.getItemAsync),
+    setItemAsync: jest.fn(module.setItemAsync),
+  };
+});
 
 const ITEM_NAME = 'vaultEncryptionKey';
-const DEVICE_ONLY = { keychainAccessible: 'whenUnlockedThisDeviceOnly' };
+const DEVICE_ONLY = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 const keyStore = createDeviceKeyStore();
 
@@ -20,16 +22,18 @@ describe('createDeviceKeyStore', () => {
     expect(setItemAsync).toHaveBeenCalledWith(ITEM_NAME, 'a2V5', DEVICE_ONLY);
   });
 
-  it('reads the same item', async () => {
-    await keyStore.getKey();
+  it('reads the key of an existing installation', async () => {
+    await setItemAsync(ITEM_NAME, 'b2xk');
 
-    expect(getItemAsync).toHaveBeenCalledWith(ITEM_NAME, DEVICE_ONLY);
+    expect(await keyStore.getKey()).toBe('b2xk');
   });
 
-  it('deletes the same item', async () => {
+  it('has no key after a deletion', async () => {
+    await keyStore.setKey('a2V5');
+
     await keyStore.deleteKey();
 
-    expect(deleteItemAsync).toHaveBeenCalledWith(ITEM_NAME, DEVICE_ONLY);
+    expect(await keyStore.getKey()).toBeNull();
   });
 
   it('does not report a failed read as a missing key', async () => {
