@@ -9,6 +9,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../components/useIsNarrowLayout';
 import { useColors } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { NoticeBar } from './NoticeBar';
@@ -17,6 +18,18 @@ interface FrameProps {
   header?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+}
+
+/** With large text, a footer could fill a small screen, so it has a maximum height and scrolls. */
+function Footer({ hasBottomInset, children }: PropsWithChildren<{ hasBottomInset: boolean }>): ReactElement {
+  const content = <View style={[styles.footer, hasBottomInset && styles.footerAboveInset]}>{children}</View>;
+  return useHasLargeText() ? (
+    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.limitedFooter}>
+      {content}
+    </ScrollView>
+  ) : (
+    content
+  );
 }
 
 /** Safe areas and keyboard avoidance. Needs no navigator, so the start-up screens use it too. */
@@ -38,7 +51,7 @@ export function ScreenFrame({ header, footer, children }: PropsWithChildren<Fram
       <View style={[styles.frame, padding]}>
         {header}
         {children}
-        {!!footer && <View style={[styles.footer, hasBottomInset && styles.footerAboveInset]}>{footer}</View>}
+        {!!footer && <Footer hasBottomInset={hasBottomInset}>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -78,6 +91,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   spaced: { gap: SPACING.md },
   centered: { justifyContent: 'center' },
+  limitedFooter: { flexGrow: 0, maxHeight: '40%' },
   footerAboveInset: { paddingBottom: SPACING.xs },
   footer: {
     gap: SPACING.xs,

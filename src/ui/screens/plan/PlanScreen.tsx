@@ -10,6 +10,7 @@ import { ListCardSegment, SectionLabel } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
 import { StatusMessage } from '../../components/StatusMessage';
+import { useHasLargeText } from '../../components/useIsNarrowLayout';
 import { STAGE_APPEARANCE } from '../../features/credentialLabels';
 import { StackHeader } from '../../features/Headers';
 import { Screen, SCROLL_PROPS } from '../../features/Screen';
@@ -54,7 +55,7 @@ function KeyAccountHint(): ReactElement {
   );
 }
 
-function StageList({ stage }: { stage: Stage }): ReactElement {
+function StageList({ stage, header }: { stage: Stage; header?: ReactElement }): ReactElement {
   const plan = useVaultState((state) => state.plan);
   const rows = useMemo(() => buildPlanRows(listStageSteps(plan, stage)), [plan, stage]);
   const formatTime = useTimeFormatter();
@@ -75,6 +76,7 @@ function StageList({ stage }: { stage: Stage }): ReactElement {
           </ListCardSegment>
         </>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <Column isFlexible style={styles.emptyStage}>
           <EmptyStage stage={stage} />
@@ -88,6 +90,7 @@ function StageList({ stage }: { stage: Stage }): ReactElement {
 
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): ReactElement {
   const { stage } = route.params;
+  const hasLargeText = useHasLargeText();
   const plan = useVaultState((state) => state.plan);
   const startTarget = findStartTarget(listOpenSteps(plan, stage));
   const startItem = useVaultState(
@@ -105,18 +108,19 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
       onPress={() => navigation.navigate('Refresh', startTarget)}
     />
   );
+  const stageControl = (
+    <SegmentedControl
+      label="Stage"
+      options={options}
+      selectedValue={stage}
+      onSelect={(selectedStage) => navigation.setParams({ stage: selectedStage })}
+    />
+  );
   return (
     <Screen header={<StackHeader title="Your plan" />} footer={footer}>
-      <View style={styles.stages}>
-        <SegmentedControl
-          label="Stage"
-          options={options}
-          selectedValue={stage}
-          onSelect={(selectedStage) => navigation.setParams({ stage: selectedStage })}
-        />
-      </View>
+      {!hasLargeText && <View style={styles.stages}>{stageControl}</View>}
       {/* The key returns the scroll position to the top. */}
-      <StageList key={stage} stage={stage} />
+      <StageList key={stage} stage={stage} header={hasLargeText ? stageControl : undefined} />
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export function RowContent({ item }: { item: QueueItem }): ReactElement {
 
   return (
     <Column isFlexible style={styles.content}>
-      <Row isSpread style={hasLargeText && styles.stacked}>
+      <Row isSpread style={hasLargeText && styles.stackedName}>
         <DisplayName item={item} lineLength={Math.floor(nameWidth / NAME_CHARACTER_WIDTH)} />
         <Text
           variant="footnote"
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
   content: { gap: 1 },
   status: { flexShrink: 0 },
   username: { maxWidth: '100%' },
+  stackedName: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 2 },
 });

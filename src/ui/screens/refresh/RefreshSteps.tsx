@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 import { getNextPolicy } from '../../../domain/generator/passwordPolicy';
+import { isAwaitingEmail } from '../../../domain/queue/credentialLists';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
@@ -44,7 +45,7 @@ export function RefreshSteps({ flow }: { flow: RefreshFlow }): ReactElement {
     const { id, passwordPolicy } = credential;
     const nextPolicy = getNextPolicy(passwordPolicy);
     if (nextPolicy)
-      void flow.offerUndo(refreshActions.setPasswordPolicy(id, nextPolicy), 'Here’s another to try');
+      void flow.offerUndo(refreshActions.setPasswordPolicy(id, nextPolicy), 'Simpler password made');
     else setOptionsPage(passwordPolicy?.kind === 'digitsOnly' ? 'digitsOnly' : 'siteRules');
   }
 
@@ -64,7 +65,7 @@ export function RefreshSteps({ flow }: { flow: RefreshFlow }): ReactElement {
     <RefreshFrame flow={flow} footer={footer}>
       <ScrollContent ref={scrollView} onContentSizeChange={scrollToActiveStep}>
         <ScrollingHeading flow={flow} />
-        {!isCopied && <ReasonCallout flow={flow} />}
+        {(!isCopied || isAwaitingEmail(credential)) && <ReasonCallout flow={flow} />}
         {newPassword && (
           <>
             <NewPasswordStep

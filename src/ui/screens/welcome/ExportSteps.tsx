@@ -18,7 +18,7 @@ const IOS_CHROME_EXPORT_STEPS = [
 const BROWSER_STEPS: Record<'safari' | 'chrome', Record<ExportStepsState['device'], string[]>> = {
   safari: {
     phone: [
-      'Open *Settings › Apps › Safari* (iOS 18.2+)',
+      'Open *Settings › Apps › Safari* (iOS\u00a018.2+)',
       'Tap *Export* and choose *Passwords*',
       'Tap *Save to Downloads*, then come back and pick the ZIP',
     ],
