@@ -20,36 +20,36 @@ import { SPACING } from '../../theme/tokens';
 
 interface Props {
   item: QueueItem;
-  isTicked: boolean;
+  isConfirmed: boolean;
   /** Lines below the username. */
   remarks: string[];
 }
 
-export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
+export function ChecklistRow({ item, isConfirmed, remarks }: Props): ReactElement {
   const navigation = useNavigation();
   const { clipboardStore, exportActions } = useStores();
   const offerUndo = useUndoOffer();
   const isNarrowLayout = useIsNarrowLayout();
   const { credential, displayName, login } = item;
-  const isCopied = useCopyStatus(credential.password) === 'onClipboard' && !isTicked;
+  const isCopied = useCopyStatus(credential.password) === 'onClipboard' && !isConfirmed;
   const username = getUsernameLabel(login);
   const addressCount = new Set(credential.savedLogins.map(({ host }) => host)).size;
 
-  function toggleTick(): void {
-    const message = isTicked ? `${displayName} is back on the list` : `${displayName} ticked off`;
-    void offerUndo(exportActions.setSavedInBrowser(credential.id, !isTicked), message);
+  function toggleConfirmation(): void {
+    const message = isConfirmed ? `${displayName} is back on the list` : `${displayName} ticked off`;
+    void offerUndo(exportActions.setSavedInBrowser(credential.id, !isConfirmed), message);
   }
 
   return (
     <Row gap="xs" style={styles.row}>
       <Touchable
         role="checkbox"
-        aria-checked={isTicked}
+        aria-checked={isConfirmed}
         aria-label={`${displayName}, ${username}, in your browser`}
-        onPress={toggleTick}
-        style={styles.tickArea}
+        onPress={toggleConfirmation}
+        style={styles.checkboxArea}
       >
-        <Checkbox isChecked={isTicked} />
+        <Checkbox isChecked={isConfirmed} />
       </Touchable>
       <Touchable
         onPress={() => navigation.navigate('Detail', { credentialId: credential.id })}
@@ -73,7 +73,7 @@ export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
           )}
         </Column>
       </Touchable>
-      {!isTicked && (
+      {!isConfirmed && (
         <IconButton
           icon="copy"
           label={`Copy password for ${displayName}, ${username}`}
@@ -86,7 +86,7 @@ export function ChecklistRow({ item, isTicked, remarks }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
-  tickArea: { alignSelf: 'stretch', alignItems: 'center' },
+  checkboxArea: { alignSelf: 'stretch', alignItems: 'center' },
   summary: {
     flex: 1,
     flexDirection: 'row',
