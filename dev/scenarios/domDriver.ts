@@ -24,10 +24,13 @@ function findControl(...[role, name]: ControlQuery): Promise<HTMLElement> {
     const control = screen
       .queryAllByRole(role, {
         hidden: true,
-        name: (accessibleName) => removeLineBreaks(accessibleName).startsWith(name),
+        name:
+          typeof name === 'string'
+            ? (accessibleName) => removeLineBreaks(accessibleName).startsWith(name)
+            : name,
       })
       .findLast((element) => !element.matches(HIDDEN_SELECTOR));
-    if (!control) throw new Error(`No ${role} has a name that starts with "${name}"`);
+    if (!control) throw new Error(`No ${role} has a name that matches "${name}"`);
     if (control.ariaDisabled === 'true') throw new Error(`The ${role} "${name}" is disabled`);
     return control;
   });

@@ -225,7 +225,7 @@ const LIST_SCENARIOS: Record<string, Scenario> = {
     buildVault: buildStartedVault,
     async runSteps(driver) {
       await openTab(driver, 'Progress');
-      await driver.pressButton('Breached');
+      await driver.pressControl('button', /^\d+ Breached$/);
     },
     expectedText: 'Breached passwords',
   },

@@ -3,7 +3,7 @@ import type { FakeAdapters } from '../../test/fakes/createFakeDevice';
 import type { FakePlatform } from '../../test/fakes/fakePlatform';
 
 /** A role and an accessible name. A string name matches the start of the accessible name. */
-export type ControlQuery = [role: string, name: string];
+export type ControlQuery = [role: string, name: string | RegExp];
 
 /** Operates the page as a user does, so that the app needs no hook for scenarios. */
 export interface Driver {
