@@ -41,7 +41,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 
-/** The guard ignores these taps 200 and 600 ms after the first. */
+/** The delay before each later tap, which puts them 200 and 600 ms after the first. */
 const TAP_DELAYS_MS = [200, 400];
 
 test.use({ isReleaseBundle: true });
@@ -68,18 +68,10 @@ async function doubleTapEachControl(page: Page, scenarioName: string) {
   await switchScenario(page, scenarioName);
   const labels = await listControlLabels(page);
   expect(labels).not.toEqual([]);
-  const t = Date.now(); //DEBUG
   for (const [index, label] of labels.entries()) {
     if (index > 0) await switchScenario(page, scenarioName);
     await expectSingleTapResult(page, await revealControl(page, index), label);
   }
-  console.log(
-    'COUNT',
-    scenarioName,
-    labels.length,
-    ((Date.now() - t) / labels.length) | 0,
-    labels.map((l) => l.slice(0, 12).replace(/\n/g, ' ')).join('|'),
-  ); //DEBUG
 }
 
 for (const viewport of VIEWPORTS) {

@@ -65,6 +65,7 @@ test('the small sample reaches the celebration and the browser', async ({ page }
   });
 
   await test.step('keep a PIN', async () => {
+    await tapButton(page, /^Go on to /);
     await tapButton(page, 'Back to queue');
     await openCredential(page, 'Garage keypad');
 

@@ -13,6 +13,7 @@ test('two refreshed credentials are in Progress after a reload', async ({ page }
   await importChromeSample(page);
   await tapButton(page, /^Start with /);
   await refreshOpenCredential(page);
+  await tapButton(page, /^Go on to /);
   await refreshOpenCredential(page);
 
   await page.reload();

@@ -1,4 +1,4 @@
-import { configure, fireEvent, getDefaultNormalizer, screen, waitFor } from '@testing-library/dom';
+import { configure, fireEvent, getDefaultNormalizer, screen, waitFor, within } from '@testing-library/dom';
 import type { FakeAdapters } from '../../test/fakes/createFakeDevice';
 import { fetchSampleExport } from './sampleVault';
 import type { ControlQuery, Driver } from './scenario';
@@ -17,11 +17,16 @@ function removeLineBreaks(text: string): string {
   return text.replaceAll('\u200b', '');
 }
 
-/** Returns the last match, which is the one in an open sheet when there is one. */
+/** A control below an open sheet cannot be tapped. */
+function getTopLayer(): HTMLElement {
+  return [...document.querySelectorAll<HTMLElement>('[aria-modal="true"]')].at(-1) ?? document.body;
+}
+
+/** Returns the last match. */
 function findControl(...[role, name]: ControlQuery): Promise<HTMLElement> {
   return waitFor(() => {
     // Testing Library's own test for hidden elements computes the style of every ancestor, which is slow.
-    const control = screen
+    const control = within(getTopLayer())
       .queryAllByRole(role, {
         hidden: true,
         name:
