@@ -1,5 +1,5 @@
-import type { Adapters, CryptoProvider } from '../../src/ports';
 import type { Vault } from '../../src/domain/vault/vault';
+import type { Adapters, CryptoProvider } from '../../src/ports';
 import { createVaultRepository } from '../../src/services/storage/vaultRepository';
 import { createFakeDevice, type FakeAdapters } from '../../test/fakes/createFakeDevice';
 import { createSampleBreachSource } from '../standIns/sampleBreaches';

@@ -1,5 +1,5 @@
+import { useSyncExternalStore } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { create } from 'zustand';
 
 /** The second tap of a double tap follows within about 600 ms. A deliberate one takes a second. */
 export const DOUBLE_TAP_INTERVAL_MS = 700;
@@ -18,14 +18,27 @@ export interface Tap {
 /** Shared by all controls, because the second tap reaches whichever one has appeared at that position. */
 let previousTap: Tap | null = null;
 
-/** True for `DOUBLE_TAP_INTERVAL_MS` after an accepted tap on a control that is not repeatable. */
-export const useIsSecondTapPossible = create<boolean>(() => false);
+/** Runs for `DOUBLE_TAP_INTERVAL_MS` after an accepted tap on a control that is not repeatable. */
 let intervalTimer: ReturnType<typeof setTimeout> | undefined;
+const intervalListeners = new Set<() => void>();
+
+function replaceIntervalTimer(timer: typeof intervalTimer): void {
+  clearTimeout(intervalTimer);
+  intervalTimer = timer;
+  intervalListeners.forEach((listener) => listener());
+}
 
 function startDoubleTapInterval(): void {
-  clearTimeout(intervalTimer);
-  useIsSecondTapPossible.setState(true);
-  intervalTimer = setTimeout(() => useIsSecondTapPossible.setState(false), DOUBLE_TAP_INTERVAL_MS);
+  replaceIntervalTimer(setTimeout(() => replaceIntervalTimer(undefined), DOUBLE_TAP_INTERVAL_MS));
+}
+
+function subscribeToInterval(listener: () => void): () => void {
+  intervalListeners.add(listener);
+  return () => intervalListeners.delete(listener);
+}
+
+export function useIsSecondTapPossible(): boolean {
+  return useSyncExternalStore(subscribeToInterval, () => intervalTimer !== undefined);
 }
 
 /**
