@@ -83,6 +83,8 @@ function buildAndroidDeletionScenario(controls: ControlQuery[], expectedText: st
   };
 }
 
+const FILE_SAVED_SCENARIO = buildScenario(buildChecklistVault, SAVE_FOR_CHROME, 'File saved');
+
 export const BROWSER_SCENARIOS: Record<string, Scenario> = {
   'save-passwords-apple': buildScenario(
     buildChecklistVault,
@@ -117,12 +119,16 @@ export const BROWSER_SCENARIOS: Record<string, Scenario> = {
     ...buildScenario(buildChecklistVault, SAVE_FOR_CHROME, 'Couldn’t save the file'),
     configureDevice: ({ fileSaver }) => fileSaver.setResult('failed'),
   },
-  'save-passwords-file-saved': buildScenario(buildChecklistVault, SAVE_FOR_CHROME, 'I imported the file'),
-  'save-passwords-tick-together': buildScenario(
-    buildChecklistVault,
-    [...SAVE_FOR_CHROME, ['button', 'I imported the file']],
-    'Yes, Chrome has them',
-  ),
+  'save-passwords-file-saved': FILE_SAVED_SCENARIO,
+  'save-passwords-tick-together': {
+    ...FILE_SAVED_SCENARIO,
+    async runSteps(driver, device) {
+      await FILE_SAVED_SCENARIO.runSteps?.(driver, device);
+      await driver.waitForText(FILE_SAVED_SCENARIO.expectedText);
+      await driver.pressButton('I imported the file');
+    },
+    expectedText: 'Yes, Chrome has them',
+  },
   'save-passwords-finished': buildScenario(
     (vault) => buildConfirmedVault(vault, [SAVED_FILE]),
     [],

@@ -225,8 +225,12 @@ export const REFRESH_SCENARIOS: Record<string, Scenario> = {
   ),
   'refresh-done-meanwhile': buildInboxScenario(
     openCredential,
-    ['Details', 'Keep', 'Back'],
+    ['Details', 'Keep'],
     'This one is done',
+    async (driver) => {
+      await driver.waitForText(`${INBOX_NAME} kept`);
+      await driver.pressButton('Back');
+    },
   ),
   'refresh-save-failed': {
     ...buildOpenedScenario(INBOX_NAME, 'Couldn’t save a new password'),

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   spaced: { gap: SPACING.md },
   centered: { justifyContent: 'center' },
-  limitedFooter: { flexGrow: 0, maxHeight: '40%' },
+  limitedFooter: { flexGrow: 0, maxHeight: '45%' },
   footerAboveInset: { paddingBottom: SPACING.xs },
   footer: {
     gap: SPACING.xs,

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { splitIntoChunks } from '../../components/passwordDisplay';
 import { PasswordText } from '../../components/PasswordText';
+import { useHasLargeText } from '../../components/useIsNarrowLayout';
 import { TYPOGRAPHY } from '../../theme/tokens';
 
 /** Two lines of the largest variant, three of the next and four of the smallest. */
@@ -25,10 +26,13 @@ function countLines(password: string, columnCount: number): number {
 
 /**
  * Shows `password` at the largest size that fits a box of constant height, so that a new length never moves
- * the controls below. What the smallest size cannot fit scrolls.
+ * the controls below. What the smallest size cannot fit scrolls. With large text that is common, so the
+ * box grows instead.
  */
 export function GeneratedPassword({ password }: { password: string }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const boxHeight = BOX_HEIGHT * fontScale;
   const [width, setWidth] = useState(Infinity);
   const variant = (['password', 'code'] as const).find((candidate) => {
     const { fontSize, lineHeight } = TYPOGRAPHY[candidate];
@@ -40,7 +44,7 @@ export function GeneratedPassword({ password }: { password: string }): ReactElem
       nestedScrollEnabled
       alwaysBounceVertical={false}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.box, { height: BOX_HEIGHT * fontScale }]}
+      style={[styles.box, hasLargeText ? { minHeight: boxHeight } : { height: boxHeight }]}
       contentContainerStyle={styles.content}
     >
       <PasswordText password={password} variant={variant ?? 'smallCode'} />

@@ -197,18 +197,20 @@ describe('a credential without a website', () => {
 });
 
 it('replaces the sign-in instruction while a reset email is awaited', async () => {
-  await launchRefresh([BANK]);
+  const adapters = await launchRefresh([BANK]);
   await pressButtons('I can’t change it', /^Waiting for a reset email/);
 
+  await restartApp(adapters);
   await openQueueRow('Northbank');
 
   expect(screen.getByText('Open the link in the reset email.')).toBeOnTheScreen();
 });
 
 it('shows the reset email reminder when the password is already copied', async () => {
-  await launchRefresh([BANK]);
+  const adapters = await launchRefresh([BANK]);
   await pressButtons('Copy & Open site', 'I can’t change it', /^Waiting for a reset email/);
 
+  await restartApp(adapters);
   await openQueueRow('Northbank');
 
   expect(screen.getByText(/^You were waiting for a reset email/)).toBeOnTheScreen();
