@@ -20,7 +20,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/**
+ * A bottom sheet that is open while it is mounted. `children` unmount while the app is locked or in the
+ * background, so the caller holds the state of a form.
+ */
 export function Sheet({ title, message, onClose, children }: PropsWithChildren<Props>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();

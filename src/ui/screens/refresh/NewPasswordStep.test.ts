@@ -179,6 +179,17 @@ describe('It refused the new one', () => {
     expect(getShownPassword()).toMatch(/^(?=.*[%&])[A-Za-z\d%&]{11}$/);
   });
 
+  it('retains the entered rules while the user reads the error on the site', async () => {
+    const adapters = await launchRefresh([BANK]);
+    await pressButtons('Other options', /^The site’s rules/, 'Decrease maximum length');
+    await enterText('Allowed symbols', '%');
+
+    await leaveAndReturn(adapters, 5_000);
+    await pressButton('Make a password that fits');
+
+    expect(getShownPassword()).toMatch(/^[A-Za-z\d%]{15}$/);
+  });
+
   it('asks for another length after a PIN', async () => {
     await refusePassword({ kind: 'digitsOnly', length: 6 });
 

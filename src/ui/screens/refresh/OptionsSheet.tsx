@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../features/Sheet';
 import { useStores } from '../../hooks/useStores';
 import { OwnPasswordForm } from './OwnPasswordForm';
-import { DigitsOnlyForm, SiteRulesForm } from './PolicyForms';
+import { createPolicyDraft, DigitsOnlyForm, SiteRulesForm, type PolicyDraft } from './PolicyForms';
 import { SheetButtons, SheetRows } from '../../features/SheetParts';
 import type { RefreshFlow } from './useRefreshFlow';
 
@@ -32,6 +32,7 @@ export function OptionsSheet({ flow, page, onChangePage }: Props): ReactElement 
   const { refreshActions } = useStores();
   const [ownPassword, setOwnPassword] = useState('');
   const { credential, service } = flow.item;
+  const [draft, setDraft] = useState(() => createPolicyDraft(credential.passwordPolicy));
   const closeSheet = (): void => onChangePage(null);
 
   function applyPolicy(policy: PasswordPolicy | null): void {
@@ -97,7 +98,12 @@ export function OptionsSheet({ flow, page, onChangePage }: Props): ReactElement 
       <SheetButtons onCancel={closeSheet} />
     </>
   );
-  const formProps = { storedPolicy: credential.passwordPolicy, onApply: applyPolicy, onCancel: closeSheet };
+  const formProps = {
+    draft,
+    onChange: (changes: Partial<PolicyDraft>) => setDraft((previous) => ({ ...previous, ...changes })),
+    onApply: applyPolicy,
+    onCancel: closeSheet,
+  };
 
   return (
     // A stray tap outside the sheet must not discard typed text.

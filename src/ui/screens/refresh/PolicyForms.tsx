@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { PasswordPolicy } from '../../../domain/credential/credential';
 import { extractSymbols, SYMBOL_SETS } from '../../../domain/generator/characterClasses';
 import { DIGIT_COUNT_RANGE, POLICY_LENGTH_RANGE } from '../../../domain/generator/passwordPolicy';
@@ -8,22 +8,43 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { SheetButtons } from '../../features/SheetParts';
 
-const INITIAL_DIGIT_COUNT = 6;
-const INITIAL_SITE_RULES = { maxLength: 16, symbols: SYMBOL_SETS.common };
+/** The values of both forms. */
+export interface PolicyDraft {
+  digitCount: number;
+  maxLength: number;
+  symbols: string;
+}
 
 interface Props {
-  storedPolicy: PasswordPolicy | null;
+  draft: PolicyDraft;
+  onChange: (changes: Partial<PolicyDraft>) => void;
   onApply: (policy: PasswordPolicy) => void;
   onCancel: () => void;
 }
 
-export function DigitsOnlyForm({ storedPolicy, onApply, onCancel }: Props): ReactElement {
-  const [length, setLength] = useState(
-    storedPolicy?.kind === 'digitsOnly' ? storedPolicy.length : INITIAL_DIGIT_COUNT,
-  );
+const DEFAULT_DRAFT: PolicyDraft = { digitCount: 6, maxLength: 16, symbols: SYMBOL_SETS.common };
+
+export function createPolicyDraft(policy: PasswordPolicy | null): PolicyDraft {
+  if (policy === null || policy.kind === 'easyToType') return DEFAULT_DRAFT;
+  return policy.kind === 'digitsOnly'
+    ? { ...DEFAULT_DRAFT, digitCount: policy.length }
+    : { ...DEFAULT_DRAFT, maxLength: policy.maxLength, symbols: policy.symbols };
+}
+
+export function DigitsOnlyForm({
+  draft: { digitCount: length },
+  onChange,
+  onApply,
+  onCancel,
+}: Props): ReactElement {
   return (
     <>
-      <Stepper label="Digits" value={length} range={DIGIT_COUNT_RANGE} onChange={setLength} />
+      <Stepper
+        label="Digits"
+        value={length}
+        range={DIGIT_COUNT_RANGE}
+        onChange={(value) => onChange({ digitCount: value })}
+      />
       <Text variant="footnote" color="textMuted">
         Nearly every short PIN is in known leaks, so this login may return to To do. If it does, choose to
         keep the password.
@@ -35,18 +56,25 @@ export function DigitsOnlyForm({ storedPolicy, onApply, onCancel }: Props): Reac
   );
 }
 
-export function SiteRulesForm({ storedPolicy, onApply, onCancel }: Props): ReactElement {
-  const initialRules = storedPolicy && 'maxLength' in storedPolicy ? storedPolicy : INITIAL_SITE_RULES;
-  const [maxLength, setMaxLength] = useState(initialRules.maxLength);
-  const [symbols, setSymbols] = useState<string>(initialRules.symbols);
+export function SiteRulesForm({
+  draft: { maxLength, symbols },
+  onChange,
+  onApply,
+  onCancel,
+}: Props): ReactElement {
   return (
     <>
-      <Stepper label="Maximum length" value={maxLength} range={POLICY_LENGTH_RANGE} onChange={setMaxLength} />
+      <Stepper
+        label="Maximum length"
+        value={maxLength}
+        range={POLICY_LENGTH_RANGE}
+        onChange={(value) => onChange({ maxLength: value })}
+      />
       <TextField
         label="Allowed symbols"
         placeholder="None"
         value={symbols}
-        onChangeText={setSymbols}
+        onChangeText={(value) => onChange({ symbols: value })}
         keyboardType="numbers-and-punctuation"
         isMonospaced
       />
