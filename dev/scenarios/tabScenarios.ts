@@ -97,7 +97,10 @@ export const TAB_SCENARIOS: Record<string, Scenario> = {
   ),
   'settings-typed-confirmation': buildTabScenario(
     'Settings',
-    buildPartWayVault,
+    (vault) => ({
+      ...buildPartWayVault(vault),
+      plaintextFiles: [{ kind: 'imported', name: 'Chrome Passwords.csv', uri: null }],
+    }),
     ['Delete all data'],
     'Type DELETE to confirm',
   ),

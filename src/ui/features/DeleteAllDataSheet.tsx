@@ -17,7 +17,7 @@ interface Props {
 
 export function DeleteAllDataSheet({ onDeleted, ...sheetProps }: Props): ReactElement {
   const { appActions } = useStores();
-  const { credentials, generatorHistory } = useVaultState(({ vault }) => vault);
+  const { credentials, generatorHistory, plaintextFiles } = useVaultState(({ vault }) => vault);
   const [typedText, setTypedText] = useState('');
   const [deletionState, setDeletionState] = useState<'idle' | 'running' | 'failed'>('idle');
 
@@ -41,6 +41,13 @@ export function DeleteAllDataSheet({ onDeleted, ...sheetProps }: Props): ReactEl
           tone="warning"
           icon="history"
           message={`This includes ${formatCount(generatorHistory.length, 'password')} that you copied from the Generator.`}
+        />
+      )}
+      {plaintextFiles.length > 0 && (
+        <Callout
+          tone="warning"
+          icon="file"
+          message={`This doesn’t delete ${plaintextFiles.map(({ name }) => name).join(' or ')}, where anyone can read your passwords. Do that in the Files app.`}
         />
       )}
       <TextField

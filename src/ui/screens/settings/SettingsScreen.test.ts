@@ -115,6 +115,15 @@ describe('information', () => {
   });
 });
 
+it('says that Delete all data leaves the exported file', async () => {
+  await launchApp([BANK], { plaintextFiles: [{ kind: 'imported', name: 'Passwords.csv', uri: null }] });
+  await selectTab('Settings');
+
+  await pressButton('Delete all data');
+
+  expect(screen.getByText(/^This doesn’t delete Passwords\.csv,/)).toBeOnTheScreen();
+});
+
 describe('Delete all data', () => {
   let adapters: FakeAdapters;
 
