@@ -131,6 +131,15 @@ describe.each(EXPORT_TARGETS)('the file for %s', (target) => {
     expect(getVault(app).credentials).toMatchObject([{ password, savedLogins, status }]);
   });
 
+  it('does not let Replace all with the old export remove the new password after its own import', async () => {
+    const app = await importAndRefresh(BANK_EXPORT);
+    await importCsv(app, await saveFile(app, target));
+
+    await importCsv(app, BANK_EXPORT, { mode: 'replace' });
+
+    expect(listChecklist(app)).toMatchObject([{ password: NEW_PASSWORD }]);
+  });
+
   it('restores the checklist on a new phone', async () => {
     const oldApp = await importAndRefresh(BANK_EXPORT);
     const newApp = await setUpApp();
