@@ -54,6 +54,12 @@ function isSameSite(left: SiteIdentity, right: SiteIdentity): boolean {
   );
 }
 
+/** True for each address of the same site, and for few others. It costs far less than `identifySites`. */
+function containsLabel({ host }: LoginFields, labels: readonly string[]): boolean {
+  const joinedHost = removeSeparators(host);
+  return labels.some((label) => joinedHost.includes(label));
+}
+
 /** Returns the password of `credential`, and those that it had before. */
 function listUsedPasswords({ password, history }: Credential): string[] {
   return [password, ...history.filter(({ kind }) => kind === 'previous').map((entry) => entry.password)];
@@ -75,6 +81,7 @@ export function findAccountMatches(credentials: readonly Credential[], credentia
   const usernames = new Set(logins.map(getUsername));
   const hosts = new Set(logins.filter(identifiesAccount).map(({ host }) => host));
   const identity = identifySites(logins);
+  const labels = [...identity.domainLabels, ...identity.packageLabels];
   const signInIds = new Set<string | null>(logins.flatMap((login) => getSharedSignInId(login) ?? []));
   const usedPasswords = new Set(listUsedPasswords(credential));
 
@@ -87,7 +94,8 @@ export function findAccountMatches(credentials: readonly Credential[], credentia
     const otherLogins = other.savedLogins.map(getLoginFields);
     if (!otherLogins.some((login) => usernames.has(getUsername(login)))) return false;
     if (hasSameHost || otherLogins.some((login) => signInIds.has(getSharedSignInId(login)))) return true;
-    return hasSamePassword && isSameSite(identity, identifySites(otherLogins));
+    if (!hasSamePassword || !otherLogins.some((login) => containsLabel(login, labels))) return false;
+    return isSameSite(identity, identifySites(otherLogins));
   });
 }
 
