@@ -4,7 +4,6 @@ import {
   chooseFile,
   selectTab,
   tapButton,
-  getText,
   importChromeSample,
   refreshOpenCredential,
 } from './userSteps';
@@ -19,7 +18,7 @@ test('two refreshed credentials are in Progress after a reload', async ({ page }
   await page.reload();
   await selectTab(page, 'Progress');
 
-  await expect(getText(page, /^2 refreshed/)).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: '2 of 37 done' })).toBeVisible();
 });
 
 test('Copy & Open site opens the saved URL', async ({ page }) => {
