@@ -85,6 +85,7 @@ test('the small sample reaches the celebration and the browser', async ({ page }
 
   const savedFilePath = testInfo.outputPath('saved.csv');
   await test.step('save the updated passwords', async () => {
+    await selectTab(page, 'Settings');
     await tapButton(page, /^Save updated passwords/);
 
     const csvText = await saveFileForChrome(page, savedFilePath);
