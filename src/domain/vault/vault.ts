@@ -45,13 +45,13 @@ export const vaultSchema = v.object({
   /** Null until the first import or the user's own choice sets it. */
   isLockEnabled: v.nullable(v.boolean()),
   clipboardDeadline: v.nullable(clipboardDeadlineSchema),
-  audit: v.optional(v.nullable(auditRecordSchema), null),
+  audit: v.nullable(auditRecordSchema),
   /** Newest first. */
   plaintextFiles: v.array(plaintextFileSchema),
   browserFile: v.nullable(browserFileSchema),
   /** The credentials whose two-step sign-in and recovery details the user has ticked off. */
-  twoStepCredentialIds: v.optional(v.array(v.string()), []),
-  suggestionDismissals: v.optional(suggestionDismissalsSchema, {}),
+  twoStepCredentialIds: v.array(v.string()),
+  suggestionDismissals: suggestionDismissalsSchema,
   /** Set from a load that found rows missing until the user has seen the message. */
   dataLoss: v.nullable(dataLossSchema),
 });
