@@ -100,7 +100,7 @@ module.exports = defineConfig([
   restrictImports(
     'src/ui/{components,theme}/**',
     ['adapters', 'services', 'stores', 'domain', 'features', 'hooks', 'navigation', 'screens'],
-    [...DEVICE_MODULES, '@react-navigation/*', 'zustand'],
+    [...DEVICE_MODULES, '@react-navigation/*'],
   ),
   restrictImports('src/stores/**', ['adapters', 'ui'], [...DEVICE_MODULES, ...VIEW_MODULES]),
   restrictImports(

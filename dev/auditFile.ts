@@ -2,16 +2,16 @@
 // Usage: npm run --silent audit-file -- <path>
 import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
-import type { ReadResult } from '../src/domain/import/importError';
-import { findFileSizeError } from '../src/domain/import/importLimits';
 import { applyPatternResults } from '../src/domain/audit/checkResults';
 import { joinAllNotes } from '../src/domain/credential/savedLogins';
+import type { ReadResult } from '../src/domain/import/importError';
 import { DEFAULT_IMPORT_CHOICES, importExport } from '../src/domain/import/importExport';
-import { buildPlan } from '../src/domain/plan/buildPlan';
-import { EMPTY_VAULT } from '../src/domain/vault/vault';
+import { findFileSizeError } from '../src/domain/import/importLimits';
 import type { ParsedExport } from '../src/domain/import/parsedExport';
 import { readExportFile } from '../src/domain/import/readExportFile';
+import { buildPlan } from '../src/domain/plan/buildPlan';
 import { buildQueue, type QueueItem } from '../src/domain/queue/buildQueue';
+import { EMPTY_VAULT } from '../src/domain/vault/vault';
 import { loadPatternMatcher } from '../src/services/patternChecker';
 import { describeImportError } from '../src/ui/features/importMessages';
 

@@ -18,7 +18,7 @@ import type { LockStore } from './lockStore';
 import type { NoticeStore } from './noticeStore';
 import { createChangeContext, type ChangeResult, type VaultStore } from './vaultStore';
 
-export interface PreviewChoices extends ImportChoices {
+interface PreviewChoices extends ImportChoices {
   importsNoteLogins: boolean;
 }
 

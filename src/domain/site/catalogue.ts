@@ -4,8 +4,6 @@ import { createWordSet, isAppAddress, getFirstLabel, matchAddress, type SiteAddr
 import type { SiteCategory } from './siteCategory';
 import { SERVICE_TABLES } from './tables/allServices';
 
-export type { SiteAddress };
-
 export interface Service {
   /** The first pattern of the service's row, such as `google.com`. */
   id: string;

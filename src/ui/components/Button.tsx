@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useHasLargeText } from './useIsNarrowLayout';
 import { useColors, type ColorName } from '../theme/colors';
 import { LARGE_BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useIsNarrowLayout';
 import { WrappingText } from './WrappingText';
 
 const VARIANTS = {

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useHasLargeText } from './useIsNarrowLayout';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row } from './Stack';
+import { useHasLargeText } from './useIsNarrowLayout';
 import { WrappingText } from './WrappingText';
 
 interface Props {

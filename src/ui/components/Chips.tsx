@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../formatCount';
-import { useHasLargeText } from './useIsNarrowLayout';
 import { useColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useIsNarrowLayout';
 
 export interface Option<Value> {
   value: Value;

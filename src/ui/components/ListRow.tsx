@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useHasLargeText } from './useIsNarrowLayout';
 import type { ColorName, Tone } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -8,6 +7,7 @@ import type { IconName } from './icons';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useIsNarrowLayout';
 import { WrappingText } from './WrappingText';
 
 export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {

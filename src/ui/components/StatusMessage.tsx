@@ -6,8 +6,8 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { WrappingText } from './WrappingText';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { WrappingText } from './WrappingText';
 
 export interface StatusMessageProps {
   icon: IconName;

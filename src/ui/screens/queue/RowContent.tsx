@@ -4,10 +4,10 @@ import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useHasLargeText, useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
 import { DisplayName } from '../../features/DisplayName';
 import { SITE_ICON_SIZE } from '../../features/SiteIcon';
-import { useHasLargeText, useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { getRowNote, listRowRemarks } from './rowLabels';
 

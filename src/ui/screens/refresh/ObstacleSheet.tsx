@@ -3,8 +3,8 @@ import type { SetAsideOutcome } from '../../../domain/credential/credential';
 import type { ChangeResult } from '../../../stores/vaultStore';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../features/Sheet';
-import { useStores } from '../../hooks/useStores';
 import { SheetButtons, SheetRows } from '../../features/SheetParts';
+import { useStores } from '../../hooks/useStores';
 import type { RefreshFlow } from './useRefreshFlow';
 
 const SET_ASIDE_ROWS: { outcome: SetAsideOutcome; title: string; subtitle: string }[] = [

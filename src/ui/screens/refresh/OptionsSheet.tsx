@@ -4,10 +4,10 @@ import type { PasswordPolicy } from '../../../domain/credential/credential';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../features/Sheet';
+import { SheetButtons, SheetRows } from '../../features/SheetParts';
 import { useStores } from '../../hooks/useStores';
 import { OwnPasswordForm } from './OwnPasswordForm';
 import { createPolicyDraft, DigitsOnlyForm, SiteRulesForm, type PolicyDraft } from './PolicyForms';
-import { SheetButtons, SheetRows } from '../../features/SheetParts';
 import type { RefreshFlow } from './useRefreshFlow';
 
 const PAGE_TEXTS = {

@@ -7,10 +7,10 @@ import { Badge } from '../../components/Badge';
 import { Callout } from '../../components/Callout';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Sheet } from '../../features/Sheet';
+import { SheetButtons, SheetRows } from '../../features/SheetParts';
 import { shortenHost } from '../../features/shortNames';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
 import { useStores } from '../../hooks/useStores';
-import { SheetButtons, SheetRows } from '../../features/SheetParts';
 
 /** Shows the result in the row, because the sheet covers the notice bar. */
 function CopyRow({ text, ...rowProps }: ListRowProps & { text: string }): ReactElement {

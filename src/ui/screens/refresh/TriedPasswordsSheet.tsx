@@ -6,8 +6,8 @@ import { PasswordText } from '../../components/PasswordText';
 import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';
-import { SPACING } from '../../theme/tokens';
 import { SheetRows } from '../../features/SheetParts';
+import { SPACING } from '../../theme/tokens';
 
 interface Props {
   passwords: readonly string[];
