@@ -36,7 +36,7 @@ export function SelectionHeader({
 }: Props): ReactElement {
   const isNarrowLayout = useIsNarrowLayout();
   return (
-    <Row isSpread style={styles.header}>
+    <Row isSpread isWrapping style={styles.header}>
       <Text
         role="heading"
         aria-live="polite"
