@@ -57,8 +57,10 @@ export function createPasswordModel() {
         isPermitted('regenerate', previous) &&
         previous.pendingPassword?.value === password &&
         !copiedPasswords.has(password);
-      if (!storedPasswords.has(password) && !isRegenerated)
-        violations.push(`Invariant 1: ${password} was discarded`);
+      if (storedPasswords.has(password)) continue;
+      // If an export later has a regenerated password, it is an imported one.
+      if (isRegenerated) localPasswords.delete(password);
+      else violations.push(`Invariant 1: ${password} was discarded`);
     }
   }
 
