@@ -15,6 +15,9 @@ import { SAFARI_HEADER } from '../fixtures/exportFiles';
 import { reopenVault } from '../fixtures/storedDataSetup';
 import { buildChromeRows, SAMPLE_PASSWORDS } from './samplePasswords';
 
+// Acceptance tests use the full dictionaries.
+jest.unmock('@zxcvbn-ts/language-common');
+
 describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords }) => {
   const [firstPassword, secondPassword] = passwords;
 
@@ -29,7 +32,7 @@ describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords 
       expect(getButton(/^1 skipped/)).toBeOnTheScreen();
     });
 
-    it('has 3 items in the queue after confirming', async () => {
+    it('has 3 queue items after confirming', async () => {
       await importChromeExport(await launchEmptyApp(), rows);
 
       expect(listQueueNames().sort()).toEqual(['Alder', 'Birch', 'Cedar']);
@@ -67,14 +70,14 @@ describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords 
   describe('5. Reuse', () => {
     const rows = buildChromeRows(['Summer2024', 'Summer2024', firstPassword]);
 
-    it('shows Reused ×1 on both entries', async () => {
+    it('shows Reused ×1 on both credentials', async () => {
       await importChromeExport(await launchEmptyApp(), rows);
 
       expect(getQueueRow('Alder')).toHaveTextContent(/Reused ×1/);
       expect(getQueueRow('Birch')).toHaveTextContent(/Reused ×1/);
     });
 
-    it('removes Reused from the other entry once one is updated', async () => {
+    it('removes Reused from the other credential once one is updated', async () => {
       await importChromeExport(await launchEmptyApp(), rows);
 
       await openQueueRow('Alder');

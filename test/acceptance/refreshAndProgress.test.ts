@@ -14,18 +14,21 @@ import {
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
 import { buildChromeRows, SAMPLE_PASSWORDS } from './samplePasswords';
 
+// Acceptance tests use the full dictionaries.
+jest.unmock('@zxcvbn-ts/language-common');
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords }) => {
-  async function importLogins(loginCount: number): Promise<FakeAdapters> {
+  async function importSampleRows(rowCount: number): Promise<FakeAdapters> {
     const adapters = await launchEmptyApp();
-    await importChromeExport(adapters, buildChromeRows(passwords.slice(0, loginCount)));
+    await importChromeExport(adapters, buildChromeRows(passwords.slice(0, rowCount)));
     return adapters;
   }
 
   describe('7. Refresh flow', () => {
     async function refreshFirstOfTwoItems(): Promise<{ firstName: string; secondName: string }> {
-      const adapters = await importLogins(2);
+      const adapters = await importSampleRows(2);
       const [firstName = '', secondName = ''] = listQueueNames();
       await openQueueRow(firstName);
       await pressButton('Copy & Open site');
@@ -52,7 +55,7 @@ describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords 
 
   describe('11. Progress', () => {
     async function refreshOneOfFourItems(): Promise<FakeAdapters> {
-      const adapters = await importLogins(4);
+      const adapters = await importSampleRows(4);
       await openQueueRow('Alder');
       await copyAndMarkAsUpdated();
       return adapters;
@@ -80,7 +83,7 @@ describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords 
 
   describe('12. Delete all data', () => {
     it('shows the Welcome state', async () => {
-      await importLogins(2);
+      await importSampleRows(2);
 
       await deleteAllData();
 
@@ -88,7 +91,7 @@ describe.each(SAMPLE_PASSWORDS)('with $strength sample passwords', ({ passwords 
     });
 
     it('shows no data after a relaunch', async () => {
-      const adapters = await importLogins(2);
+      const adapters = await importSampleRows(2);
       await deleteAllData();
 
       await restartApp(adapters);

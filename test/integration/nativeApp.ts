@@ -1,4 +1,3 @@
-import '../stores/mockDictionary';
 import './nativeModules/mockNativeModules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceAdapters } from '../../src/adapters/createDeviceAdapters';

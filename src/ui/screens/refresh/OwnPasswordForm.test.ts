@@ -1,4 +1,3 @@
-import '../../../../test/stores/mockDictionary';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchRefresh, pressButtons, readStoredCredential } from '../../../../test/app/refreshSteps';
 import { runAndSettle } from '../../../../test/app/renderApp';
