@@ -1,4 +1,4 @@
-import { formatCompactNumber, formatCount } from './formatCount';
+import { formatCompactNumber, formatCount, formatTruncatedList } from './formatCount';
 
 describe('formatCount', () => {
   it.each([
@@ -19,5 +19,14 @@ describe('formatCompactNumber', () => {
     [52_999_999, '52M'],
   ])('formats %i as %s', (count, expected) => {
     expect(formatCompactNumber(count)).toBe(expected);
+  });
+});
+
+describe('formatTruncatedList', () => {
+  it.each([
+    [['a', 'b'], 'A, B'],
+    [['a', 'b', 'c', 'd'], 'A, B and 2 more'],
+  ])('formats %j with a maximum of 2 as %s', (items, expected) => {
+    expect(formatTruncatedList(items, 2, (item) => item.toUpperCase())).toBe(expected);
   });
 });

@@ -13,3 +13,13 @@ export function formatCompactNumber(count: number): string {
   if (count >= 1_000_000) return `${Math.floor(count / 1_000_000)}M`;
   return count >= 10_000 ? `${Math.floor(count / 1_000)}K` : formatNumber(count);
 }
+
+/** Returns the labels of the first `maxCount` of `items` and counts the rest: "Chase, PayPal and 4 more". */
+export function formatTruncatedList<Item>(
+  items: readonly Item[],
+  maxCount: number,
+  getLabel: (item: Item) => string,
+): string {
+  const labels = items.slice(0, maxCount).map(getLabel).join(', ');
+  return items.length > maxCount ? `${labels} and ${formatNumber(items.length - maxCount)} more` : labels;
+}

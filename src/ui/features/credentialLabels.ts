@@ -1,9 +1,10 @@
-import type { DoneOutcome, LoginFields } from '../../domain/credential/credential';
+import type { Credential, DoneOutcome, LoginFields } from '../../domain/credential/credential';
+import { getLoginFields } from '../../domain/credential/savedLogins';
 import type { Stage } from '../../domain/plan/buildPlan';
 import type { QueueItem } from '../../domain/queue/buildQueue';
 import { parseSite } from '../../domain/site/site';
 import type { IconName } from '../components/icons';
-import { formatCount } from '../formatCount';
+import { formatCount, formatNumber } from '../formatCount';
 
 export const STAGE_LABELS: Record<Stage, string> = {
   key: 'Key accounts',
@@ -26,6 +27,17 @@ export function getUsernameLabel({ username }: Pick<LoginFields, 'username'>): s
 /** Tells apart the saved logins of one account: the host, or the name for an app or a login with no host. */
 export function getAddressLabel({ name, url, host }: LoginFields): string {
   return parseSite(url).kind === 'app' ? `${name} app` : host || name;
+}
+
+/** Returns each distinct address for which `credential` is saved, in any browser. */
+export function listAddresses({ savedLogins }: Credential): string[] {
+  return [...new Set(savedLogins.map((login) => getAddressLabel(getLoginFields(login))))];
+}
+
+export function describeAccount({ credential, login }: QueueItem): string {
+  const addressCount = listAddresses(credential).length;
+  const username = getUsernameLabel(login);
+  return addressCount > 1 ? `${username} · saved for ${formatNumber(addressCount)} addresses` : username;
 }
 
 export function getStatusLabel({ status, credential }: QueueItem): string {

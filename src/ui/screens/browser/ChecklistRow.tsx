@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { WrappingText } from '../../components/WrappingText';
 import { ClipboardCountdown } from '../../features/ClipboardCountdown';
-import { getUsernameLabel } from '../../features/credentialLabels';
+import { describeAccount, getUsernameLabel } from '../../features/credentialLabels';
 import { DisplayName } from '../../features/DisplayName';
 import { SiteIcon } from '../../features/SiteIcon';
 import { useCopyStatus } from '../../hooks/useCopyStatus';
@@ -33,7 +33,6 @@ export function ChecklistRow({ item, isConfirmed, remarks }: Props): ReactElemen
   const { credential, displayName, login } = item;
   const isCopied = useCopyStatus(credential.password) === 'onClipboard' && !isConfirmed;
   const username = getUsernameLabel(login);
-  const addressCount = new Set(credential.savedLogins.map(({ host }) => host)).size;
 
   function toggleConfirmation(): void {
     const message = isConfirmed ? `${displayName} is back on the list` : `${displayName} ticked off`;
@@ -59,7 +58,7 @@ export function ChecklistRow({ item, isConfirmed, remarks }: Props): ReactElemen
         <Column isFlexible>
           <DisplayName item={item} />
           <WrappingText variant="footnote" color="textMuted" numberOfLines={3}>
-            {addressCount > 1 ? `${username} · saved for ${addressCount} addresses` : username}
+            {describeAccount(item)}
           </WrappingText>
           {remarks.map((remark) => (
             <Text key={remark} variant="footnote" color="warning">

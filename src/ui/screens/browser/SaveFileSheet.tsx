@@ -4,14 +4,13 @@ import { isRefreshUnfinished } from '../../../domain/credential/passwords';
 import type { PasswordFile } from '../../../domain/export/buildPasswordFile';
 import { isUpdatedByFile, type ExportTarget } from '../../../domain/export/exportTargets';
 import { groupByKey } from '../../../domain/groupByKey';
-import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { Sheet } from '../../features/Sheet';
-import { formatCount, formatNumber } from '../../formatCount';
+import { formatCount, formatTruncatedList } from '../../formatCount';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { OMISSION_LABELS, TARGET_LABELS } from './browserMessages';
 
@@ -23,12 +22,6 @@ interface Props {
   target: ExportTarget;
   file: PasswordFile;
   onClose: () => void;
-}
-
-function formatNames(items: readonly QueueItem[]): string {
-  const names = items.slice(0, MAX_NAME_COUNT).map(({ displayName }) => displayName);
-  const remainingCount = items.length - names.length;
-  return names.join(', ') + (remainingCount > 0 ? ` and ${formatNumber(remainingCount)} more` : '');
 }
 
 /** Names what the file lacks, by reason. */
@@ -46,7 +39,7 @@ function OmissionList({ file }: Pick<Props, 'file'>): ReactElement[] {
       <Column key={label}>
         <Text variant="footnoteStrong">{label}</Text>
         <Text variant="footnote" color="textMuted">
-          {formatNames(group.map(({ item }) => item))}
+          {formatTruncatedList(group, MAX_NAME_COUNT, ({ item }) => item.displayName)}
         </Text>
       </Column>
     ),

@@ -6,7 +6,7 @@ import type { ImportPreview } from '../../../stores/importStore';
 import { Callout } from '../../components/Callout';
 import { RadioRow } from '../../components/ChoiceRows';
 import { ConfirmationSheet } from '../../features/ConfirmationSheet';
-import { formatCount, formatNumber } from '../../formatCount';
+import { formatCount, formatTruncatedList } from '../../formatCount';
 import { useStores } from '../../hooks/useStores';
 
 const MAX_LISTED_NAMES = 3;
@@ -17,13 +17,8 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Returns, for example, "Chase, PayPal, Verizon and 4 more". */
-function listNames(credentials: readonly Credential[]): string {
-  const names = credentials
-    .slice(0, MAX_LISTED_NAMES)
-    .map((credential) => analyzeCredential(credential).site.displayName);
-  const unlistedCount = credentials.length - names.length;
-  return names.join(', ') + (unlistedCount > 0 ? ` and ${formatNumber(unlistedCount)} more` : '');
+function getDisplayName(credential: Credential): string {
+  return analyzeCredential(credential).site.displayName;
 }
 
 export function ReplaceAllSheet({ preview: { choices, simulation }, ...handlers }: Props): ReactElement {
@@ -48,7 +43,7 @@ export function ReplaceAllSheet({ preview: { choices, simulation }, ...handlers 
             tone={choices.removesIrreplaceable ? 'danger' : 'warning'}
             icon="alert"
             title={`${formatCount(irreplaceableCredentials.length, 'login has a password', 'logins have passwords')} made here that this file lacks`}
-            message={`${listNames(irreplaceableCredentials)}. Removing ${isOne ? 'it' : 'them'} could lock you out.`}
+            message={`${formatTruncatedList(irreplaceableCredentials, MAX_LISTED_NAMES, getDisplayName)}. Removing ${isOne ? 'it' : 'them'} could lock you out.`}
           />
           <View role="radiogroup" aria-label="Logins with passwords made here">
             <RadioRow

@@ -5,7 +5,7 @@ import type { ParsedExport, SkippedRow } from '../../../domain/import/parsedExpo
 import type { ImportPreview } from '../../../stores/importStore';
 import type { IconName } from '../../components/icons';
 import { describeSkipReason, getFormatLabel } from '../../features/importMessages';
-import { formatCount, formatNumber } from '../../formatCount';
+import { formatCount, formatNumber, formatTruncatedList } from '../../formatCount';
 import type { ImportListKind } from '../../navigation/routes';
 import type { Tone } from '../../theme/colors';
 import type { PreviewLists } from './previewLists';
@@ -34,10 +34,10 @@ function getSourceLabel({ format, isOwnFile }: ParsedExport): string {
 export function summarizeSkippedRows(skippedRows: readonly SkippedRow[]): string {
   const rowsByDescription = groupByKey(skippedRows, ({ reason }) => describeSkipReason(reason));
   return Array.from(rowsByDescription, ([description, rows]) => {
-    const listedNumbers = rows.slice(0, MAX_LISTED_ROW_NUMBERS).map(({ rowNumber }) => rowNumber);
-    const unlistedCount = rows.length - listedNumbers.length;
-    const remainder = unlistedCount > 0 ? ` and ${formatNumber(unlistedCount)} more` : '';
-    return `${description} (${rows.length === 1 ? 'row' : 'rows'} ${listedNumbers.join(', ')}${remainder})`;
+    const rowNumbers = formatTruncatedList(rows, MAX_LISTED_ROW_NUMBERS, ({ rowNumber }) =>
+      String(rowNumber),
+    );
+    return `${description} (${rows.length === 1 ? 'row' : 'rows'} ${rowNumbers})`;
   }).join('\n');
 }
 

@@ -81,6 +81,14 @@ describe('listDetailLines', () => {
     ]);
   });
 
+  it('counts an address that two browsers have saved once', () => {
+    const savedLogins = ['chrome', 'safari'].map((source) =>
+      buildSavedLogin({ source, url: 'https://chase.com/' }),
+    );
+
+    expect(listFirstRowLines([buildStepCredential('chase.com', { savedLogins })])).toEqual(['sam.k']);
+  });
+
   it('adds the username when two rows have the same name', () => {
     const credentials = ['kim', 'sam'].map((username) => buildStepCredential('verizon.com', { username }));
 

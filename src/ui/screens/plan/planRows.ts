@@ -3,7 +3,7 @@ import { countByKey, groupByKey } from '../../../domain/groupByKey';
 import type { PlanStep } from '../../../domain/plan/buildPlan';
 import type { SiteCategory } from '../../../domain/site/siteCategory';
 import type { ListPosition } from '../../components/Card';
-import { getUsernameLabel } from '../../features/credentialLabels';
+import { getUsernameLabel, listAddresses } from '../../features/credentialLabels';
 import { formatCount, formatNumber } from '../../formatCount';
 
 const SECTION_TITLES = [
@@ -82,7 +82,7 @@ export function listDetailLines(
   { step, isNameRepeated }: PlanRow,
   formatTime: (isoTime: string) => string,
 ): string[] {
-  const addressCount = step.item.credential.savedLogins.length;
+  const addressCount = listAddresses(step.item.credential).length;
   const username = getUsernameLabel(step.item.login);
   const note = getStepNote(step, formatTime);
   if (note !== null) return isNameRepeated ? [username, note] : [note];

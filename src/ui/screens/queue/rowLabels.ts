@@ -2,13 +2,13 @@ import { isRefreshUnfinished } from '../../../domain/credential/passwords';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import { isAwaitingEmail } from '../../../domain/queue/credentialLists';
 import type { BadgeProps } from '../../components/Badge';
-import { getStatusLabel, getUsernameLabel } from '../../features/credentialLabels';
+import { getStatusLabel, getUsernameLabel, listAddresses } from '../../features/credentialLabels';
 import { listBadges } from '../../features/findingAppearance';
 import { formatNumber } from '../../formatCount';
 
 /** Returns the findings, most severe first, and then the number of addresses if there are several. */
 export function listRowRemarks(item: QueueItem): BadgeProps[] {
-  const addressCount = item.credential.savedLogins.length;
+  const addressCount = listAddresses(item.credential).length;
   const badges = listBadges(item);
   return addressCount > 1
     ? [...badges, { label: `${formatNumber(addressCount)} addresses`, tone: 'neutral' }]

@@ -12,13 +12,13 @@ import { ListCardSegment } from '../../components/Card';
 import { CheckboxRow } from '../../components/ChoiceRows';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { listAddresses } from '../../features/credentialLabels';
 import { SCROLL_PROPS } from '../../features/Screen';
 import { shortenHost } from '../../features/shortNames';
 import { formatNumber } from '../../formatCount';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/tokens';
 import { RefreshFrame, ScrollingHeading, SkipButton } from './RefreshFrame';
-import { listAddresses } from './refreshMessages';
 import type { RefreshFlow } from './useRefreshFlow';
 
 interface Props {

@@ -10,11 +10,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAnimatedNumber } from '../../components/useAnimatedNumber';
 import { CredentialHeading } from '../../features/CredentialHeading';
+import { describeAccount } from '../../features/credentialLabels';
 import { Screen } from '../../features/Screen';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { useColors } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { describeAccount, describePosition } from './refreshMessages';
+import { describePosition } from './refreshMessages';
 import type { RefreshFlow, RefreshNavigation } from './useRefreshFlow';
 
 /** What stays on screen must leave room for the steps. */

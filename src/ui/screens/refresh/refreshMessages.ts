@@ -1,10 +1,9 @@
 import type { PasswordPolicy } from '../../../domain/credential/credential';
-import { getLoginFields } from '../../../domain/credential/savedLogins';
 import type { Plan, PlanStep } from '../../../domain/plan/buildPlan';
 import { getStageProgress } from '../../../domain/plan/planNavigation';
 import type { QueueItem } from '../../../domain/queue/buildQueue';
 import type { SiteCategory } from '../../../domain/site/siteCategory';
-import { getAddressLabel, getUsernameLabel, STAGE_LABELS } from '../../features/credentialLabels';
+import { STAGE_LABELS } from '../../features/credentialLabels';
 import { formatCount, formatNumber } from '../../formatCount';
 
 /** The longest name that fits a step's title on one line. */
@@ -39,17 +38,6 @@ export function describePosition(
 
 export function findPlanStep(plan: Plan, credentialId: string): PlanStep | undefined {
   return plan.steps.find(({ item }) => item.credential.id === credentialId);
-}
-
-/** Returns each distinct address for which `credential` is saved. */
-export function listAddresses({ savedLogins }: QueueItem['credential']): string[] {
-  return [...new Set(savedLogins.map((login) => getAddressLabel(getLoginFields(login))))];
-}
-
-export function describeAccount({ credential, login }: QueueItem): string {
-  const addressCount = listAddresses(credential).length;
-  const username = getUsernameLabel(login);
-  return addressCount > 1 ? `${username} · saved for ${formatNumber(addressCount)} addresses` : username;
 }
 
 /** Returns the name for a sentence such as "Did Google accept it?". */
