@@ -104,7 +104,7 @@ describe('setSavedInBrowser', () => {
 });
 
 describe('confirmBrowserImport', () => {
-  it('ticks the rows of a file that was saved before a restart', async () => {
+  it('confirms the rows of a file that was saved before a restart', async () => {
     const app = await setUpRefreshedApp();
     await app.exportActions.savePasswordFile('chrome');
     const restartedApp = await restartApp(app);
@@ -114,7 +114,7 @@ describe('confirmBrowserImport', () => {
     expect(isOnChecklist(restartedApp, 'Bank')).toBe(false);
   });
 
-  it.each(['Bank', 'Shop'])('does not tick %s when it was refreshed after the save', async (name) => {
+  it.each(['Bank', 'Shop'])('does not confirm %s when it was refreshed after the save', async (name) => {
     const app = await setUpRefreshedApp();
     await app.exportActions.savePasswordFile('chrome');
     await advanceTime(app, 1_000);

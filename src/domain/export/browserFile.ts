@@ -4,7 +4,7 @@ import { getSavedLoginKey } from '../credential/savedLogins';
 import type { PasswordFile } from './buildPasswordFile';
 import { EXPORT_TARGETS, type ExportTarget } from './exportTargets';
 
-/** What the latest file for a browser holds, so that its rows can be ticked together, also after a restart. */
+/** What the latest file for a browser holds, so that its rows can be confirmed together, also after a restart. */
 export const browserFileSchema = v.object({
   target: v.picklist(EXPORT_TARGETS),
   /** By credential id. `updatedAt` identifies the password without another stored copy of it. */

@@ -27,7 +27,7 @@ describe('getDefaultTarget', () => {
     expect(getDefaultTarget(credentials, null)).toBe('firefox');
   });
 
-  it('prefers the target of a file whose rows are not ticked', () => {
+  it('prefers the target of a file whose rows are not confirmed', () => {
     const credentials = [buildRefreshedCredential('old')];
     const file = buildPasswordFile(credentials, 'firefox', 0);
 

@@ -20,7 +20,7 @@ export function countSources(credentials: readonly Credential[]): number {
   return new Set(credentials.flatMap(({ savedLogins }) => savedLogins.map(({ source }) => source))).size;
 }
 
-/** Returns the number of `credentials` that `browserFile` would tick. */
+/** Returns the number of `credentials` that `browserFile` would confirm. */
 export function countUnconfirmedInFile(credentials: readonly Credential[], browserFile: BrowserFile): number {
   return credentials.filter((credential) => applyBrowserFile(credential, browserFile) !== credential).length;
 }

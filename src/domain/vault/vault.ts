@@ -49,7 +49,7 @@ export const vaultSchema = v.object({
   /** Newest first. */
   plaintextFiles: v.array(plaintextFileSchema),
   browserFile: v.nullable(browserFileSchema),
-  /** The credentials whose two-step sign-in and recovery details the user has ticked off. */
+  /** The credentials whose two-step sign-in and recovery details the user has confirmed. */
   twoStepCredentialIds: v.array(v.string()),
   suggestionDismissals: suggestionDismissalsSchema,
   /** Set from a load that found rows missing until the user has seen the message. */

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Button } from '../components/Button';
-import { Column } from '../components/Stack';
 import { Sheet } from './Sheet';
+import { SheetButtons } from './SheetParts';
 
 interface Props {
   title: string;
@@ -20,7 +20,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDestructive,
   isConfirmDisabled,
   onConfirm,
@@ -31,7 +31,7 @@ export function ConfirmationSheet({
   return (
     <Sheet title={title} message={message} onClose={onDismiss}>
       {children}
-      <Column gap="xs">
+      <SheetButtons cancelLabel={cancelLabel} onCancel={onCancel}>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'filled'}
@@ -39,8 +39,7 @@ export function ConfirmationSheet({
           isDisabled={isConfirmDisabled}
           onPress={onConfirm}
         />
-        <Button label={cancelLabel} variant="text" onPress={onCancel} />
-      </Column>
+      </SheetButtons>
     </Sheet>
   );
 }

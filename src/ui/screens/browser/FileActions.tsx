@@ -17,12 +17,12 @@ const CHECK_ADVICE: Partial<Record<ExportTarget, string>> = {
   firefox: 'Go on if Firefox’s summary counted them as updated or added, with no errors.',
 };
 
-/** The footer of the checklist: saves the file for `target`, and afterwards ticks its rows together. */
+/** The footer of the checklist: saves the file for `target`, and afterwards confirms its rows together. */
 export function FileActions({ target, file }: { target: ExportTarget; file: PasswordFile }): ReactElement {
   const { exportActions } = useStores();
   const offerUndo = useUndoOffer();
   const { browserFile, credentials } = useVaultState(({ vault }) => vault);
-  const [openSheet, setOpenSheet] = useState<'save' | 'tick' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'save' | 'confirm' | null>(null);
   const targetLabel = TARGET_LABELS[target];
   const unconfirmedCount =
     browserFile?.target === target ? countUnconfirmedInFile(credentials, browserFile) : 0;
@@ -44,7 +44,7 @@ export function FileActions({ target, file }: { target: ExportTarget; file: Pass
       );
     return (
       <>
-        <Button label="I imported the file" icon="check" isLarge onPress={() => setOpenSheet('tick')} />
+        <Button label="I imported the file" icon="check" isLarge onPress={() => setOpenSheet('confirm')} />
         <Button label="Save a new file" variant="text" onPress={openSaveSheet} />
       </>
     );
@@ -54,7 +54,7 @@ export function FileActions({ target, file }: { target: ExportTarget; file: Pass
     <>
       {renderButtons()}
       {openSheet === 'save' && <SaveFileSheet target={target} file={file} onClose={closeSheet} />}
-      {openSheet === 'tick' && browserFile && (
+      {openSheet === 'confirm' && browserFile && (
         <ConfirmationSheet
           title={`Tick off the ${unconfirmedCount === 1 ? 'password' : formatCount(unconfirmedCount, 'password')} in the file?`}
           message={`${CHECK_ADVICE[target]} Anything that the file lacks stays on the list.`}

@@ -10,6 +10,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { Sheet } from '../../features/Sheet';
+import { SheetButtons } from '../../features/SheetParts';
 import { formatCount, formatTruncatedList } from '../../formatCount';
 import { useStores, useVaultState } from '../../hooks/useStores';
 import { OMISSION_LABELS, TARGET_LABELS } from './browserMessages';
@@ -98,7 +99,7 @@ export function SaveFileSheet({ target, file, onClose }: Props): ReactElement {
           message="Try again, and pick another folder on this phone."
         />
       )}
-      <Column gap="xs">
+      <SheetButtons cancelLabel={passwordCount > 0 ? 'Cancel' : 'Back to the list'} onCancel={onClose}>
         {passwordCount > 0 && (
           <Button
             label="Choose a folder and save"
@@ -108,8 +109,7 @@ export function SaveFileSheet({ target, file, onClose }: Props): ReactElement {
             onPress={() => void saveFile()}
           />
         )}
-        <Button label={passwordCount > 0 ? 'Cancel' : 'Back to the list'} variant="text" onPress={onClose} />
-      </Column>
+      </SheetButtons>
     </Sheet>
   );
 }

@@ -78,7 +78,7 @@ describe('the checklist', () => {
     expect(clipboard.getText()).toBe(SHOP.password);
   });
 
-  it('retains a tick across a restart', async () => {
+  it('retains a confirmation across a restart', async () => {
     const adapters = await launchChecklist([BANK, SHOP]);
     await pressCheckbox('Bank');
 
@@ -88,7 +88,7 @@ describe('the checklist', () => {
     expect(getCheckbox('Bank')).toBeChecked();
   });
 
-  it('reverses a tick', async () => {
+  it('reverses a confirmation', async () => {
     await launchChecklist([BANK]);
     await pressCheckbox('Bank');
 
@@ -171,7 +171,7 @@ describe('after the import in the browser', () => {
     await pressButton('Yes, Chrome has them');
   });
 
-  it('ticks the rows of the file together', () => {
+  it('confirms the rows of the file together', () => {
     expect(getHeading('Your browser is up to date')).toBeOnTheScreen();
   });
 

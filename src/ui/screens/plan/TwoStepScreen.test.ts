@@ -33,7 +33,7 @@ describe('TwoStepScreen', () => {
     expect(urlOpener.getOpenedUrls()).toEqual(['https://northbank.example/']);
   });
 
-  it('retains a tick over a restart', async () => {
+  it('retains a confirmation across a restart', async () => {
     const adapters = await launchApp([BANK, STRONG_INBOX]);
     await openChecklist();
     await toggleCheckbox(/^Google/);
@@ -44,7 +44,7 @@ describe('TwoStepScreen', () => {
     expect(getButton(/^Turn on two-step sign-in/)).toHaveTextContent(/1 key account to go/);
   });
 
-  it('removes a tick on a second press', async () => {
+  it('removes a confirmation on a second press', async () => {
     await launchApp([BANK, STRONG_INBOX], { twoStepCredentialIds: [STRONG_INBOX.id] });
     await openChecklist();
 
@@ -53,7 +53,7 @@ describe('TwoStepScreen', () => {
     expect(getCheckbox(/^Google/)).not.toBeChecked();
   });
 
-  it('is no longer a task once every account is ticked', async () => {
+  it('is no longer a task once every account is confirmed', async () => {
     await launchApp([BANK]);
     await openChecklist();
 

@@ -51,7 +51,7 @@ function AccountRow({ item, isConfirmed }: { item: QueueItem; isConfirmed: boole
   );
 }
 
-/** A checklist of the key accounts. The app cannot see a site's settings, so a tick is the user's word. */
+/** A checklist of the key accounts. The app cannot see a site's settings, so only the user can confirm them. */
 export function TwoStepScreen(): ReactElement {
   const items = useVaultState(({ plan }) => plan.keyAccounts).map(({ item }) => item);
   const confirmedIds = new Set(useVaultState(({ vault }) => vault.twoStepCredentialIds));

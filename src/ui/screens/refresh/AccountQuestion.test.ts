@@ -58,7 +58,7 @@ it.each([
   expect((await reopenVault(adapters)).credentials).toMatchObject([{ password, savedLogins: [{}, {}, {}] }]);
 });
 
-it('leaves an unticked address as its own account', async () => {
+it('leaves an unselected address as its own account', async () => {
   const adapters = await launchRefresh([WWW, SIGN_IN, MOBILE]);
 
   await toggleCheckbox('m.riverside.example');
