@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallow } from 'zustand/shallow';
@@ -54,8 +54,14 @@ function SwipeableRow({ item, onAction }: Pick<Props, 'item' | 'onAction'>): Rea
   const [areActionsExposed, setAreActionsExposed] = useState(false);
   const actions = item.status === 'todo' ? [SKIP_ACTION, DELETE_ACTION] : [DELETE_ACTION];
 
+  const closeActions = useEffectEvent(() => {
+    if (areActionsExposed) swipeable.current?.close();
+  });
+  // Skip and Delete can unmount the row, and `close` updates its gesture a frame later, so they do not call it.
+  useEffect(() => closeActions(), [item.status]);
+
   function runAction(action: RowAction): void {
-    swipeable.current?.close();
+    if (action === 'open') swipeable.current?.close();
     onAction(action, item);
   }
 
