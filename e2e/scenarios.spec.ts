@@ -6,6 +6,12 @@ import { switchScenario, test, waitUntilIdle } from './scenarioPage';
 /** React reports each error that a boundary catches, and one scenario exists to throw this one. */
 const INJECTED_ERROR_PATTERN = /Injected start-up failure/;
 
+/**
+ * A swipe moves some of a row's words off the screen, and axe then expects the others to be adjacent in its
+ * label. The other queue scenarios apply the rule to whole rows.
+ */
+const DISABLED_RULES: Record<string, string[]> = { 'queue-swipe-open': ['label-content-name-mismatch'] };
+
 /** Returns what the page has logged since the previous call, or since it loaded. */
 async function takeWarnings(page: Page) {
   const messages = await page.consoleMessages();
@@ -42,7 +48,9 @@ for (const name of Object.keys(SCENARIOS)) {
     // axe uses timers.
     await page.clock.resume();
 
-    const lightViolations = await findSeriousViolations(createAxeBuilder(page));
+    const lightViolations = await findSeriousViolations(
+      createAxeBuilder(page).disableRules(DISABLED_RULES[name] ?? []),
+    );
     await page.emulateMedia({ colorScheme: 'dark' });
     await waitUntilIdle(page);
     const darkViolations = await findSeriousViolations(createAxeBuilder(page).withRules('color-contrast'));

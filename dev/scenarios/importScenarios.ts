@@ -161,7 +161,7 @@ export const IMPORT_SCENARIOS: Record<string, Scenario> = {
     expectedText: 'Import them too',
   },
   'import-note-logins': buildLastPassScenario('2 logins found', /look like rows of the file/),
-  'import-combined-rows': buildLastPassScenario('1 address combined', /shares its sign-in/),
+  'import-combined-rows': buildLastPassScenario('1 address combined', /^Addresses with the same sign-in/),
   'import-skipped-rows': {
     async runSteps(driver) {
       await importFile(driver, DAMAGED_FILE);
