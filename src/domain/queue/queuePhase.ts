@@ -1,4 +1,3 @@
-import { isChecked } from '../credential/credential';
 import type { Plan, Stage } from '../plan/buildPlan';
 import {
   getStageProgress,
@@ -6,6 +5,7 @@ import {
   type RefreshTarget,
   type StageProgress,
 } from '../plan/planNavigation';
+import { countUnchecked, findTodoStep, listOpenSteps } from '../progress/progress';
 import type { QueueItem } from './buildQueue';
 
 export interface StagePhase {
@@ -33,7 +33,7 @@ function getEndPhase(queue: readonly QueueItem[], { steps, strongItems }: Plan):
   const items = steps.map(({ item }) => item);
   const [startItem] = items;
   if (startItem && startTarget) return { kind: 'skippedOnly', items, startItem, startTarget };
-  const uncheckedCount = queue.filter(({ credential }) => !isChecked(credential)).length;
+  const uncheckedCount = countUnchecked(queue);
   if (uncheckedCount > 0) return { kind: 'unchecked', count: uncheckedCount };
   if (strongItems.length > 0) return { kind: 'strongOnly', count: strongItems.length };
   return { kind: queue.every(({ status }) => status === 'done') ? 'complete' : 'unfinishedOnly' };
@@ -41,11 +41,11 @@ function getEndPhase(queue: readonly QueueItem[], { steps, strongItems }: Plan):
 
 /** Returns the stage of the plan's first to-do credential, or else what remains after the plan. */
 export function getQueuePhase(queue: readonly QueueItem[], plan: Plan): StagePhase | EndPhase {
-  const startStep = plan.steps.find(({ item }) => item.status === 'todo');
+  const startStep = findTodoStep(plan.steps);
   if (!startStep) return getEndPhase(queue, plan);
 
   const { stage } = startStep;
-  const items = plan.steps.filter((step) => step.stage === stage).map(({ item }) => item);
+  const items = listOpenSteps(plan, stage).map(({ item }) => item);
   return {
     kind: 'stage',
     stage,
@@ -54,6 +54,6 @@ export function getQueuePhase(queue: readonly QueueItem[], plan: Plan): StagePha
       .filter(({ status }) => status === 'todo')
       .concat(items.filter(({ status }) => status === 'skipped')),
     startItem: startStep.item,
-    skippedKeyCount: stage === 'key' ? 0 : plan.steps.filter((step) => step.stage === 'key').length,
+    skippedKeyCount: stage === 'key' ? 0 : listOpenSteps(plan, 'key').length,
   };
 }
